@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const settingsSchema = z.object({
+  weekStart: z.literal([0, 1, 2, 3, 4, 5, 6]),
+  /** `null` follows the device. */
+  hour24: z.boolean().nullable(),
+  theme: z.enum(['light', 'dark', 'system']),
+  diagnostics: z.boolean(),
+  lastOpenedTimetableId: z.string().nullable(),
+  isHoldHintDismissed: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type ThemePreference = Settings['theme'];
+
+export const DEFAULT_SETTINGS: Settings = {
+  weekStart: 1,
+  hour24: null,
+  theme: 'system',
+  diagnostics: true,
+  lastOpenedTimetableId: null,
+  isHoldHintDismissed: false,
+};
