@@ -1,0 +1,90 @@
+import type { TextStyle } from 'react-native';
+
+export type ColorScheme = 'light' | 'dark';
+
+const lightColors = {
+  background: '#FFFFFF',
+  /** Fields, chips, tonal buttons and banners. */
+  field: '#F4F4F5',
+  /** The page behind cards and grouped lists. */
+  groupedBackground: '#F4F4F5',
+  /** A card on `groupedBackground`. */
+  card: '#FFFFFF',
+  text: '#17171A',
+  secondaryText: '#6E6E75',
+  disabledText: '#B4B4BA',
+  /** Dividers and the grid's hour lines. */
+  divider: '#E8E8EB',
+  halfHourLine: '#F5F5F6',
+  accent: '#00817B',
+  onAccent: '#FFFFFF',
+  /** Today's column and selected rows. */
+  accentTint: '#F2F9F8',
+  /** Accent for content on a surface whose color is `text`, such as a snackbar. */
+  inverseAccent: '#3CCFC5',
+  danger: '#C9303F',
+  dangerTint: '#FDF1F2',
+  /** The sheet handle, and the track of a switch that is off. */
+  control: '#C7C7CC',
+  switchThumb: '#FFFFFF',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
+};
+
+export type ColorToken = keyof typeof lightColors;
+
+const darkColors: Record<ColorToken, string> = {
+  background: '#1E1E20',
+  field: '#2B2B2E',
+  groupedBackground: '#2B2B2E',
+  card: '#1E1E20',
+  text: '#F5F5F6',
+  secondaryText: '#A8A8AE',
+  disabledText: '#636368',
+  divider: '#36363A',
+  halfHourLine: '#28282B',
+  accent: '#3CCFC5',
+  onAccent: '#17171A',
+  accentTint: '#202B2C',
+  inverseAccent: '#007671',
+  danger: '#FF8A8A',
+  dangerTint: '#38272A',
+  control: '#55555A',
+  switchThumb: '#FFFFFF',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+};
+
+export type Theme = { colorScheme: ColorScheme; colors: Record<ColorToken, string> };
+
+export const themes: Record<ColorScheme, Theme> = {
+  light: { colorScheme: 'light', colors: lightColors },
+  dark: { colorScheme: 'dark', colors: darkColors },
+};
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screenMargin: 20, xl: 24, xxl: 32 };
+
+export const radii = { block: 6, field: 10, button: 14, card: 20, pill: 999 };
+
+export const sizes = { touchTarget: 44, row: 52, appBar: 56, maxContentWidth: 560 };
+
+export const opacities = { pressed: 0.6, disabled: 0.35 };
+
+export const ANIMATION_DURATION_MS = 220;
+
+export const MAX_FONT_SCALE = 2;
+
+// Each weight is a family of its own. Adding `fontWeight` makes Android fall back to the system font.
+export const fontFamilies = {
+  regular: 'Pretendard-Regular',
+  medium: 'Pretendard-Medium',
+  semiBold: 'Pretendard-SemiBold',
+  bold: 'Pretendard-Bold',
+};
+
+export const typography = {
+  title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },
+} satisfies Record<string, TextStyle>;
