@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { daySchema } from './day';
+
 export const settingsSchema = z.object({
-  weekStart: z.literal([0, 1, 2, 3, 4, 5, 6]),
+  weekStart: daySchema,
   /** `null` follows the device. */
   hour24: z.boolean().nullable(),
   theme: z.enum(['light', 'dark', 'system']),

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { alertsSchema } from './alert';
+import { colorSchema } from './color';
+import { type Day, daySchema } from './day';
+import { minuteSchema } from './minute';
+import { periodIndexSchema } from './periodPlan';
+import { STEP_MINUTES } from './worklets/time';
+
+export const titleSchema = z.string().trim().min(1, 'Enter a title').max(60, 'Use at most 60 characters');
+
+export const eventSchema = z
+  .object({
+    id: z.string().min(1),
+    title: titleSchema,
+    color: colorSchema,
+    day: daySchema,
+    startMin: minuteSchema,
+    endMin: minuteSchema,
+    /** Both set for an event that is bound to periods, both `null` for one on clock times. */
+    startPeriod: periodIndexSchema.nullable(),
+    endPeriod: periodIndexSchema.nullable(),
+    location: z.string().trim().max(60, 'Use at most 60 characters'),
+    notes: z.string().max(1000, 'Use at most 1,000 characters'),
+    alerts: alertsSchema,
+    createdAt: z.iso.datetime(),
+  })
+  .refine((event) => event.endMin - event.startMin >= STEP_MINUTES, {
+    path: ['endMin'],
+    error: 'End at least 5 minutes after the start',
+  })
+  .refine(
+    ({ startPeriod, endPeriod }) =>
+      startPeriod === null || endPeriod === null ? startPeriod === endPeriod : startPeriod <= endPeriod,
+    { path: ['endPeriod'], error: 'End in the start period or a later one' },
+  );
+
+export type TimetableEvent = z.infer<typeof eventSchema>;
+
+/** The fields that say when an event takes place. */
+export type Placement = Pick<TimetableEvent, 'day' | 'startMin' | 'endMin' | 'startPeriod' | 'endPeriod'>;
+
+/** The form in which titles are compared: trimmed, case-insensitive and Unicode-normalized. */
+export const normalizeTitle = (title: string): string => title.normalize('NFKC').trim().toUpperCase().toLowerCase();
+
+/** The events of `day` by start time. Of two that start together, the longer one is first. */
+export const listEventsOnDay = (events: TimetableEvent[], day: Day): TimetableEvent[] =>
+  events
+    .filter((event) => event.day === day)
+    .sort((first, second) => first.startMin - second.startMin || second.endMin - first.endMin);
+
+export const hasUniqueIds = (events: TimetableEvent[]): boolean =>
+  new Set(events.map((event) => event.id)).size === events.length;

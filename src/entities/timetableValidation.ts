@@ -1,0 +1,42 @@
+import { hasUniqueIds, type TimetableEvent } from './event';
+import { type Timetable, timetableSchema } from './timetable';
+
+const MAX_EVENT_COUNT = 1000;
+/** Android's storage cannot read back a row above about 2 MB. */
+const MAX_BYTE_COUNT = 1_500_000;
+
+const countJsonBytes = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
+
+// Events are immutable, so an edit measures only those that it created.
+const byteCountCache = new WeakMap<TimetableEvent, number>();
+
+const countEventBytes = (event: TimetableEvent): number => {
+  const byteCount = byteCountCache.get(event) ?? countJsonBytes(event);
+  byteCountCache.set(event, byteCount);
+  return byteCount;
+};
+
+const countTimetableBytes = (timetable: Timetable): number =>
+  timetable.events.reduce(
+    (total, event) => total + countEventBytes(event) + ','.length,
+    countJsonBytes({ ...timetable, events: [] }),
+  );
+
+/**
+ * Why `timetable` cannot be stored, in the user's words, or `null` if it can.
+ * `validEvents` were checked before and are not parsed again.
+ */
+export const findTimetableError = (timetable: Timetable, validEvents: TimetableEvent[] = []): string | null => {
+  const { events } = timetable;
+  if (events.length > MAX_EVENT_COUNT) return 'A timetable can hold up to 1,000 events';
+  if (!hasUniqueIds(events)) return 'Two events share an id';
+
+  const validEventSet = new Set(validEvents);
+  const uncheckedEvents = events.filter((event) => !validEventSet.has(event));
+  const [issue] = timetableSchema.safeParse({ ...timetable, events: uncheckedEvents }).error?.issues ?? [];
+  if (issue) return issue.message;
+
+  return countTimetableBytes(timetable) > MAX_BYTE_COUNT
+    ? 'A timetable can hold up to 1.5 MB. Shorten some notes to make room'
+    : null;
+};

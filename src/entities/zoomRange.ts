@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { minuteSchema } from './minute';
+import { hasOverlap } from './worklets/time';
+
+const zoomRangeSchema = z
+  .object({ startMin: minuteSchema, endMin: minuteSchema, scale: z.number().min(1).max(3) })
+  .refine((range) => range.endMin > range.startMin, { path: ['endMin'], error: 'End after the start' });
+
+export type ZoomRange = z.infer<typeof zoomRangeSchema>;
+
+export const zoomRangesSchema = z
+  .array(zoomRangeSchema)
+  .refine(
+    (ranges) => ranges.every((range, index) => !ranges.slice(index + 1).some((other) => hasOverlap(range, other))),
+    'Zoomed hours can’t overlap',
+  );
+
+export const getZoomScale = (zoomRanges: ZoomRange[], minute: number): number =>
+  zoomRanges.find((range) => range.startMin <= minute && minute < range.endMin)?.scale ?? 1;

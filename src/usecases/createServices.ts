@@ -1,0 +1,32 @@
+import type { Clients } from '../clients';
+import { createDiagnosticsService } from './diagnosticsService';
+import { createEditService, type EditService } from './editService';
+import type { PersistedStores } from './persistedStores';
+import { createPresetService } from './presetService';
+import { createSettingsService } from './settingsService';
+import { createStorageService, type StorageService } from './storageService';
+import { createTimetableService, type TimetableService } from './timetableService';
+import { createTimetableStore } from './timetableStore';
+
+export type Services = PersistedStores &
+  Pick<Clients, 'clock' | 'deviceSettings' | 'haptics'> & {
+    editService: EditService;
+    storageService: StorageService;
+    timetableService: TimetableService;
+  };
+
+export const createServices = (clients: Clients): Services => {
+  const { clock, deviceSettings, fileSharer, haptics, keyValueStore } = clients;
+
+  const timetableStore = createTimetableStore();
+  const settingsService = createSettingsService();
+  const presetService = createPresetService(clock);
+  const diagnosticsService = createDiagnosticsService({ settingsService, clock, fileSharer });
+  const stores = { timetableStore, settingsService, presetService, diagnosticsService };
+
+  const editService = createEditService(timetableStore, clock);
+  const storageService = createStorageService({ stores, keyValueStore, fileSharer });
+  const timetableService = createTimetableService({ timetableStore, settingsService, clock });
+
+  return { ...stores, clock, deviceSettings, haptics, editService, storageService, timetableService };
+};
