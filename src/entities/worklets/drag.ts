@@ -1,0 +1,54 @@
+import type { Placement } from '../event';
+import { drawOnClock, moveOnClock, resizeOnClock } from './clockDrag';
+import { getDayAt, type GridGeometry, listFramesOnDay, type Point } from './gridGeometry';
+import type { TouchTarget } from './hitTest';
+import { drawOnPeriods, moveOnPeriods, resizeOnPeriods } from './periodDrag';
+import { type DragOutcome, placeOnTimes } from './placement';
+import { clamp, MINUTES_PER_HOUR } from './time';
+import { getAxisRange, getMinute } from './timeAxis';
+
+/** Where the finger came down, and on what. Empty space is drawn on, a block is moved, and a handle resizes. */
+export type Drag = { origin: Point; target: TouchTarget };
+
+/** What a tap on empty space adds: one period, or one hour from the full hour or from the end of the event above. */
+export const getTapPlacement = (geometry: GridGeometry, point: Point): Placement => {
+  'worklet';
+  const { axis } = geometry;
+  const day = getDayAt(geometry.columns, point.x);
+  const period = axis.isPeriodDisplay && drawOnPeriods(axis, day, point.y, point.y);
+  if (period) return period;
+
+  const range = getAxisRange(axis, day);
+  const tapMin = getMinute(axis, day, point.y);
+  const freeFromMin = listFramesOnDay(geometry, day).reduce(
+    (latestMin, frame) => (frame.endMin <= tapMin ? Math.max(latestMin, frame.endMin) : latestMin),
+    Math.floor(tapMin / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
+  );
+  const duration = Math.min(MINUTES_PER_HOUR, range.endMin - range.startMin);
+  const startMin = clamp(freeFromMin, range.startMin, range.endMin - duration);
+  return placeOnTimes(day, { startMin, endMin: startMin + duration }, axis.periodsByDay[day]);
+};
+
+/** The result of releasing `drag` at `point`, or `null` while nothing is drawn. */
+export const resolveDrag = (geometry: GridGeometry, { origin, target }: Drag, point: Point): DragOutcome | null => {
+  'worklet';
+  const { axis, columns } = geometry;
+  const deltaY = point.y - origin.y;
+
+  if (target.kind === 'empty') {
+    const day = getDayAt(columns, origin.x);
+    if (!axis.isPeriodDisplay) return drawOnClock(geometry, day, origin.y, point.y);
+    const placement = drawOnPeriods(axis, day, origin.y, point.y);
+    return placement && { placement, guideMin: null };
+  }
+
+  if (target.kind === 'block') {
+    const day = getDayAt(columns, point.x);
+    if (!axis.isPeriodDisplay) return moveOnClock(geometry, target.frame, day, origin.y, point.y);
+    return { placement: moveOnPeriods(axis, target.frame, day, deltaY), guideMin: null };
+  }
+
+  const edge = target.kind === 'startHandle' ? 'startMin' : 'endMin';
+  if (!axis.isPeriodDisplay) return resizeOnClock(geometry, target.frame, edge, deltaY);
+  return { placement: resizeOnPeriods(axis, target.frame, edge, deltaY), guideMin: null };
+};

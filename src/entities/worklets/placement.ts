@@ -1,0 +1,37 @@
+import type { Day } from '../day';
+import type { Placement } from '../event';
+import type { Period } from '../periodPlan';
+import type { TimeRange } from './time';
+
+/** What releasing the finger would produce. */
+export type DragOutcome = {
+  placement: Placement;
+  /** Where an edge lines up with a neighbor, or `null`. */
+  guideMin: number | null;
+};
+
+export const placeOnPeriods = (day: Day, first: Period, last: Period): Placement => {
+  'worklet';
+  return { day, startMin: first.startMin, endMin: last.endMin, startPeriod: first.index, endPeriod: last.index };
+};
+
+/** Bound to `periods` if both edges lie on period edges, otherwise on clock times. */
+export const placeOnTimes = (day: Day, { startMin, endMin }: TimeRange, periods: Period[]): Placement => {
+  'worklet';
+  const first = periods.find((period) => period.startMin === startMin);
+  const last = periods.find((period) => period.endMin === endMin);
+  return first && last
+    ? placeOnPeriods(day, first, last)
+    : { day, startMin, endMin, startPeriod: null, endPeriod: null };
+};
+
+export const hasSameTimes = (first: TimeRange, second: TimeRange): boolean => {
+  'worklet';
+  return first.startMin === second.startMin && first.endMin === second.endMin;
+};
+
+/** The same times and binding on another day. */
+export const placeOnDay = (day: Day, { startMin, endMin, startPeriod, endPeriod }: Placement): Placement => {
+  'worklet';
+  return { day, startMin, endMin, startPeriod, endPeriod };
+};

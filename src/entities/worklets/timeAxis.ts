@@ -1,0 +1,44 @@
+import type { Day } from '../day';
+import type { Period } from '../periodPlan';
+import { clamp, type TimeRange } from './time';
+
+/** A horizontal strip of the grid, in which time runs at a constant rate. */
+export type AxisRow = TimeRange & {
+  kind: 'clock' | 'period' | 'break' | 'lunch' | 'extra';
+  top: number;
+  height: number;
+};
+
+/** Converts between minutes and vertical offsets, in clock, zoomed and period display. */
+export type TimeAxis = {
+  height: number;
+  isPeriodDisplay: boolean;
+  /** Contiguous and never empty. These are the rows that the gutter labels. */
+  rows: AxisRow[];
+  /** The rows of each day. All days have the same offsets. */
+  rowsByDay: Record<Day, AxisRow[]>;
+  /** The periods of each day, in clock display too. Empty without a period plan. */
+  periodsByDay: Record<Day, Period[]>;
+};
+
+export const getAxisRange = (axis: TimeAxis, day: Day): TimeRange => {
+  'worklet';
+  const rows = axis.rowsByDay[day];
+  return { startMin: rows[0]?.startMin ?? 0, endMin: rows.at(-1)?.endMin ?? 0 };
+};
+
+/** A minute outside the axis gives the offset of the nearest end. */
+export const getOffset = (axis: TimeAxis, day: Day, minute: number): number => {
+  'worklet';
+  const row = axis.rowsByDay[day].find((candidate) => minute < candidate.endMin);
+  if (!row) return axis.height;
+  return row.top + row.height * clamp((minute - row.startMin) / (row.endMin - row.startMin), 0, 1);
+};
+
+/** The unrounded minute at `offset`. An offset outside the axis gives the minute of the nearest end. */
+export const getMinute = (axis: TimeAxis, day: Day, offset: number): number => {
+  'worklet';
+  const row = axis.rowsByDay[day].find((candidate) => offset < candidate.top + candidate.height);
+  if (!row) return getAxisRange(axis, day).endMin;
+  return row.startMin + (row.endMin - row.startMin) * clamp((offset - row.top) / row.height, 0, 1);
+};
