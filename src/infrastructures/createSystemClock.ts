@@ -1,0 +1,5 @@
+import type { Clock } from '../clients/clock';
+
+export const createSystemClock = (): Clock => ({
+  getNow: () => new Date(),
+});
