@@ -1,0 +1,39 @@
+import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+import path from 'node:path';
+
+import { withTemporaryDirectory } from '../files';
+import { runReactNative } from '../reactNativeCli';
+
+const MAX_BYTECODE_BYTES = 7_000_000;
+const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+
+const formatMegabytes = (byteCount: number): string => `${(byteCount / 1_000_000).toFixed(2)} MB`;
+
+/** Bundles and compiles with the options of a release build, and returns the size of the bytecode in bytes. */
+const measureBytecode = (platform: string, outputDirectory: string): number => {
+  const bundlePath = path.join(outputDirectory, 'index.js');
+  const bytecodePath = path.join(outputDirectory, 'index.hbc');
+  runReactNative([
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], { stdio: 'pipe' });
+  return statSync(bytecodePath).size;
+};
+
+/** Both release bundles compile to Hermes bytecode of at most `MAX_BYTECODE_BYTES`. */
+export const checkBundles = (): string[] =>
+  ['ios', 'android'].flatMap((platform) => {
+    const byteCount = withTemporaryDirectory((outputDirectory) => measureBytecode(platform, outputDirectory));
+    console.log(`INFO ${platform} bytecode: ${formatMegabytes(byteCount)}`);
+    return byteCount > MAX_BYTECODE_BYTES
+      ? [`The ${platform} bytecode exceeds the limit of ${formatMegabytes(MAX_BYTECODE_BYTES)}.`]
+      : [];
+  });
