@@ -24,12 +24,14 @@ export const createTimeAxis = (timetable: Timetable, height: number): TimeAxis =
     top: sumWeights(weightedRows.slice(0, index)) * unitHeight,
     height: weight * unitHeight,
   }));
+  const periods = timetable.periodPlan ? listPeriods(timetable.periodPlan) : [];
 
   return {
     height,
     isPeriodDisplay: isPeriodDisplay(timetable),
     rows,
     rowsByDay: repeatForEachDay(rows),
-    periodsByDay: repeatForEachDay(timetable.periodPlan ? listPeriods(timetable.periodPlan) : []),
+    periods,
+    periodsByDay: repeatForEachDay(periods),
   };
 };

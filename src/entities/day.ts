@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { setDay } from 'date-fns/setDay';
+import { enUS } from 'date-fns/locale/en-US';
 import { z } from 'zod';
 
 /** From 0 for Sunday to 6 for Saturday. */
@@ -7,11 +6,12 @@ export const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export const daySchema = z.literal(ALL_DAYS);
 export type Day = z.infer<typeof daySchema>;
 
-const DAY_NAME_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEE' };
-type DayNameWidth = keyof typeof DAY_NAME_PATTERNS;
+const DAY_NAME_WIDTHS = { long: 'wide', short: 'abbreviated', narrow: 'narrow' } as const;
 
-export const formatDay = (day: Day, width: DayNameWidth): string =>
-  format(setDay(new Date(2001, 0, 7), day), DAY_NAME_PATTERNS[width]);
+export const formatDay = (day: Day, width: keyof typeof DAY_NAME_WIDTHS): string =>
+  enUS.localize.day(day, { width: DAY_NAME_WIDTHS[width] });
+
+export const getDay = (date: Date): Day => daySchema.parse(date.getDay());
 
 /** Orders `days` as the columns of a week that begins on `weekStart`. */
 export const sortDays = (days: readonly Day[], weekStart: Day): Day[] =>

@@ -17,7 +17,9 @@ export type TimeAxis = {
   rows: AxisRow[];
   /** The rows of each day. All days have the same offsets. */
   rowsByDay: Record<Day, AxisRow[]>;
-  /** The periods of each day, in clock display too. Empty without a period plan. */
+  /** The periods that the gutter labels. Empty without a period plan. */
+  periods: Period[];
+  /** The periods of each day, in clock display too. */
   periodsByDay: Record<Day, Period[]>;
 };
 

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridGeometry } from '../../../entities/worklets/gridGeometry';
+import { formatTimeRange, MINUTES_PER_HOUR } from '../../../entities/worklets/time';
+import type { AxisRow } from '../../../entities/worklets/timeAxis';
+import { useTheme } from '../../contexts/ThemeContext';
+import { GridText } from './GridText';
+
+type Props = Pick<GridGeometry, 'axis' | 'columns'> & { hour24: boolean };
+
+/** A row this thin is covered by the line of the next row. */
+const MIN_OUTLINED_ROW_HEIGHT = 4;
+
+const isWholeHour = (row: AxisRow): boolean => row.kind === 'clock' && row.endMin - row.startMin === MINUTES_PER_HOUR;
+
+/** The lines between hours, half hours and periods, and the lunch band. */
+export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
+  const { colors } = useTheme();
+  const gutterWidth = columns[0]?.left;
+
+  return axis.rows.flatMap((row) => {
+    const { kind, top, height, startMin } = row;
+    if (kind === 'lunch') {
+      return (
+        <View key={startMin} style={[styles.lunchBand, { top, height, backgroundColor: colors.field }]}>
+          <GridText variant="micro" isTabular>{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
+        </View>
+      );
+    }
+    return [
+      top > 0 && height >= MIN_OUTLINED_ROW_HEIGHT && (
+        <View key={startMin} style={[styles.line, { top, backgroundColor: colors.divider }]} />
+      ),
+      isWholeHour(row) && (
+        <View
+          key={`${startMin}-half`}
+          style={[styles.line, { top: top + height / 2, left: gutterWidth, backgroundColor: colors.halfHourLine }]}
+        />
+      ),
+    ];
+  });
+});
+
+const styles = StyleSheet.create({
+  line: { position: 'absolute', left: 0, right: 0, height: 1 },
+  lunchBand: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+});

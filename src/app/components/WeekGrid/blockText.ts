@@ -1,0 +1,83 @@
+import type { TimetableEvent } from '../../../entities/event';
+import type { Rectangle } from '../../../entities/worklets/gridGeometry';
+import { clamp, formatTime } from '../../../entities/worklets/time';
+import { estimateTextWidth, wrapText } from './textMetrics';
+
+const SMALL_FONT_SIZE = 11;
+const LINE_HEIGHT_RATIO = 1.25;
+/** A narrower block would show less than two letters and an ellipsis. */
+const MIN_TEXT_WIDTH_IN_EM = 2.2;
+const WIDE_BLOCK_WIDTH = 100;
+
+export type BlockTextOptions = {
+  hour24: boolean;
+  /** Multiplies all font sizes. */
+  fontScale: number;
+  /** A block that fills its period rows needs no start time. */
+  hasStartTime: boolean;
+  isUnassigned: boolean;
+};
+
+type Paragraph = { text: string; lineCount: number };
+
+export type BlockText = {
+  title: Paragraph;
+  details: Paragraph[];
+  titleFontSize: number;
+  detailFontSize: number;
+  lineHeight: number;
+  paddingLeft: number;
+  paddingTop: number;
+  /** The width of the text, which may run closer to the block's right edge than to its left. */
+  width: number;
+};
+
+const RIGHT_PADDING = 2;
+
+const hasOverflow = (lines: string[], fontSize: number, width: number): boolean =>
+  estimateTextWidth(lines.at(-1) ?? '', fontSize) > width;
+
+/** Drops "AM" or "PM", and then the whole time, rather than cutting it. */
+const fitStartTime = (event: TimetableEvent, hour24: boolean, fontSize: number, width: number): string => {
+  const time = formatTime(event.startMin, hour24);
+  return [time, time.replace(/ .M$/, '')].find((text) => estimateTextWidth(text, fontSize) <= width) ?? '';
+};
+
+/** Title, location and start time, with lines dropped from the end as space shrinks. `null` if no text fits. */
+export const layoutBlockText = (
+  event: TimetableEvent,
+  size: Pick<Rectangle, 'width' | 'height'>,
+  { hour24, fontScale, hasStartTime, isUnassigned }: BlockTextOptions,
+): BlockText | null => {
+  const smallFontSize = SMALL_FONT_SIZE * fontScale;
+  const paddingLeft = clamp(Math.floor(size.width / 12), 2, 7);
+  const width = size.width - paddingLeft - RIGHT_PADDING;
+  if (width < smallFontSize * MIN_TEXT_WIDTH_IN_EM || size.height < smallFontSize * LINE_HEIGHT_RATIO) return null;
+
+  const preferredFontSize = (size.width >= WIDE_BLOCK_WIDTH ? 13 : 12) * fontScale;
+  const preferredLines = wrapText(event.title, preferredFontSize, width);
+  const isCramped =
+    size.height < preferredFontSize * LINE_HEIGHT_RATIO || hasOverflow(preferredLines, preferredFontSize, width);
+  const titleFontSize = isCramped ? smallFontSize : preferredFontSize;
+  const titleLines = isCramped ? wrapText(event.title, smallFontSize, width) : preferredLines;
+  const detailFontSize = Math.max(smallFontSize, titleFontSize - fontScale);
+
+  const lineHeight = titleFontSize * LINE_HEIGHT_RATIO;
+  const totalLineCount = Math.max(1, Math.floor((size.height - 2) / lineHeight));
+  const title = { text: event.title, lineCount: Math.min(titleLines.length, totalLineCount) };
+
+  let freeLineCount = totalLineCount - title.lineCount;
+  const details: Paragraph[] = [];
+  const addDetail = (text: string, neededLineCount: number): void => {
+    const lineCount = Math.min(neededLineCount, freeLineCount);
+    if (text === '' || lineCount === 0) return;
+    details.push({ text, lineCount });
+    freeLineCount -= lineCount;
+  };
+  if (isUnassigned) addDetail('Unassigned period', wrapText('Unassigned period', detailFontSize, width).length);
+  addDetail(event.location, 1);
+  if (hasStartTime) addDetail(fitStartTime(event, hour24, detailFontSize, width), 1);
+
+  const paddingTop = clamp((size.height - (totalLineCount - freeLineCount) * lineHeight) / 2, 0, paddingLeft);
+  return { title, details, titleFontSize, detailFontSize, lineHeight, paddingLeft, paddingTop, width };
+};

@@ -1,0 +1,46 @@
+import { createTimeAxis } from './axisLayout';
+import { listEventsOnDay, type TimetableEvent } from './event';
+import { type Block, layoutBlocks } from './gridLayout';
+import type { Timetable } from './timetable';
+import type { BlockFrame, Column, GridGeometry } from './worklets/gridGeometry';
+import type { TimeAxis } from './worklets/timeAxis';
+
+type ColumnLayout = { column: Column; events: TimetableEvent[]; blocks: Block[]; frames: BlockFrame[] };
+
+export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; columnLayouts: ColumnLayout[] };
+
+const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean =>
+  JSON.stringify([first.rows, first.periods]) === JSON.stringify([second.rows, second.periods]);
+
+const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
+  first.length === second.length && first.every((item, index) => item === second[index]);
+
+/**
+ * Places the timetable's events in `columns`, on an axis of `height`. The unchanged parts of `previous` keep their
+ * identity, so an edit renders only its own columns and copies only those to the UI thread.
+ */
+export const layoutWeek = (
+  timetable: Timetable,
+  columns: Column[],
+  height: number,
+  previous?: WeekLayout,
+): WeekLayout => {
+  const newAxis = createTimeAxis(timetable, height);
+  const reusable = previous && isSameAxis(previous.geometry.axis, newAxis) ? previous : undefined;
+  const axis = reusable?.geometry.axis ?? newAxis;
+
+  const columnLayouts = columns.map((column, index): ColumnLayout => {
+    const events = timetable.events.filter((event) => event.day === column.day);
+    const candidate = reusable?.columnLayouts[index];
+    if (candidate?.column === column && hasSameItems(candidate.events, events)) return candidate;
+
+    const blocks = layoutBlocks(listEventsOnDay(events, column.day), column, axis);
+    return { column, events, blocks, frames: blocks.map((block) => block.frame) };
+  });
+
+  return {
+    geometry: { axis, columns, framesByColumn: columnLayouts.map((layout) => layout.frames) },
+    blocksByColumn: columnLayouts.map((layout) => layout.blocks),
+    columnLayouts,
+  };
+};
