@@ -18,6 +18,8 @@ const lightColors = {
   halfHourLine: '#F5F5F6',
   accent: '#00817B',
   onAccent: '#FFFFFF',
+  /** Accent for text on `field`, where `accent` has a contrast below 4.5:1 in the light scheme. */
+  accentOnField: '#007671',
   /** Today's column and selected rows. */
   accentTint: '#F2F9F8',
   /** Accent for content on a surface whose color is `text`, such as a snackbar. */
@@ -44,6 +46,7 @@ const darkColors: Record<ColorToken, string> = {
   halfHourLine: '#28282B',
   accent: '#3CCFC5',
   onAccent: '#17171A',
+  accentOnField: '#3CCFC5',
   accentTint: '#202B2C',
   inverseAccent: '#007671',
   danger: '#FF8A8A',

@@ -1,0 +1,32 @@
+import { type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+
+import { useServices } from './contexts/ServiceContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/CrashScreen';
+import { LoadFailureScreen } from './screens/LoadFailureScreen';
+import { LoadingScreen } from './screens/LoadingScreen';
+
+/** Loads the stored data, then shows the screens. */
+export const AppContent = (): ReactElement => {
+  const { diagnosticsService, storageService, timetableService } = useServices();
+  const loadStatus = useStore(storageService.store, (state) => state.loadStatus);
+
+  useEffect(() => {
+    void storageService.loadAll();
+  }, [storageService]);
+
+  if (loadStatus === 'failed') return <LoadFailureScreen onRetry={storageService.loadAll} />;
+  if (loadStatus !== 'loaded') return <LoadingScreen />;
+
+  return (
+    <ErrorBoundary
+      FallbackComponent={CrashScreen}
+      onError={(error) => diagnosticsService.recordError('render', error)}
+      onReset={timetableService.closeTimetable}
+    >
+      <RootNavigator />
+    </ErrorBoundary>
+  );
+};

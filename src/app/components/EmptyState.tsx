@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../assets/icons';
+import { useTheme } from '../contexts/ThemeContext';
+import { radii, spacing } from '../styles/theme';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
+
+type Props = PropsWithChildren<{ icon: IconName; title: string; message: string; tone?: 'neutral' | 'danger' }>;
+
+/** An empty or failed state, centered in the available space. `children` are the buttons for the next step. */
+export const EmptyState = ({ icon, title, message, tone = 'neutral', children }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const isDanger = tone === 'danger';
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.tile, { backgroundColor: isDanger ? colors.dangerTint : colors.accentTint }]}>
+        <Icon name={icon} size={36} color={isDanger ? colors.danger : colors.accent} />
+      </View>
+      <Typography role="heading" variant="title" style={styles.text}>
+        {title}
+      </Typography>
+      <Typography color="secondaryText" style={styles.text}>
+        {message}
+      </Typography>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxl,
+  },
+  tile: { padding: spacing.screenMargin, marginBottom: spacing.md, borderRadius: radii.card },
+  text: { maxWidth: 320, textAlign: 'center' },
+  actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.lg },
+});

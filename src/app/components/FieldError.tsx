@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { spacing } from '../styles/theme';
+import { Typography } from './Typography';
+
+/** The validation message below a field. Renders nothing without `message`. */
+export const FieldError = ({ message }: { message?: string }): ReactElement | null => {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+
+  return (
+    <Typography role="alert" variant="label" color="danger" style={styles.message}>
+      {message}
+    </Typography>
+  );
+};
+
+const styles = StyleSheet.create({
+  message: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useTheme } from '../contexts/ThemeContext';
+import { fontFamilies, radii, spacing } from '../styles/theme';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+import { Typography } from './Typography';
+
+const DIGIT_WIDTH = 10;
+
+type Props = {
+  label: string;
+  value: number;
+  /** The buttons stay within `min` and `max`. A typed number is reported as it is, for the form to validate. */
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  /** Shown after the number, such as "min". */
+  unit?: string;
+  /** Shows the returned text in place of the editable number. */
+  formatValue?: (value: number) => string;
+  isDisabled?: boolean;
+};
+
+export const Stepper = ({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  unit,
+  formatValue,
+  isDisabled,
+}: Props): ReactElement => {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [isCleared, setIsCleared] = useState(false);
+  const digits = isCleared ? '' : String(value);
+
+  const handleChangeText = (text: string) => {
+    const typedDigits = text.replace(/\D/g, '');
+    setIsCleared(typedDigits === '');
+    if (typedDigits !== '') onChange(Number(typedDigits));
+  };
+
+  const addToValue = (difference: number) => {
+    setIsCleared(false);
+    onChange(Math.min(max, Math.max(min, value + difference)));
+  };
+
+  return (
+    <View style={[styles.stepper, { backgroundColor: colors.field }]}>
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        size={18}
+        isDisabled={isDisabled || value <= min}
+        onPress={() => addToValue(-step)}
+      />
+      <View style={styles.value}>
+        {formatValue ? (
+          <Typography aria-live="polite" weight="medium" isTabular>
+            {formatValue(value)}
+          </Typography>
+        ) : (
+          <Input
+            label={label}
+            value={digits}
+            onChangeText={handleChangeText}
+            onBlur={() => setIsCleared(false)}
+            readOnly={isDisabled}
+            inputMode="numeric"
+            maxLength={String(max).length}
+            selectTextOnFocus
+            hitSlop={spacing.lg}
+            style={[styles.input, { width: (Math.max(digits.length, 1) * DIGIT_WIDTH + spacing.xs) * fontScale }]}
+          />
+        )}
+        {!!unit && <Typography weight="medium">{unit}</Typography>}
+      </View>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        size={18}
+        isDisabled={isDisabled || value >= max}
+        onPress={() => addToValue(step)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
+  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2, minWidth: 52 },
+  input: { fontFamily: fontFamilies.medium, fontVariant: ['tabular-nums'], textAlign: 'center' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import type { IconName } from '../assets/icons';
+import { useTheme } from '../contexts/ThemeContext';
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+/** The whole row is the control, which gives the switch a full-size touch target. */
+export const SwitchRow = ({ label, description, icon, value, onChange, isDisabled }: Props): ReactElement => {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow label={label} description={description} icon={icon}>
+        <View aria-hidden pointerEvents="none">
+          <Switch
+            value={value}
+            color={colors.switchThumb}
+            thumbColor={colors.switchThumb}
+            trackColor={{ true: colors.accent, false: colors.control }}
+          />
+        </View>
+      </ListRow>
+    </Touchable>
+  );
+};

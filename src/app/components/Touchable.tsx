@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { opacities } from '../styles/theme';
+
+type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** The base of every control: a `Pressable` that dims while pressed or disabled. `role` defaults to `button`. */
+export const Touchable = ({ style, ...pressableProps }: Props): ReactElement => (
+  <Pressable
+    role="button"
+    style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});

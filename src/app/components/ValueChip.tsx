@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../contexts/ThemeContext';
+import { radii, sizes, spacing } from '../styles/theme';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type Props = {
+  label: string;
+  text: string;
+  isExpanded: boolean;
+  onPress: () => void;
+  isInvalid?: boolean;
+  isDisabled?: boolean;
+};
+
+/** Shows a value, such as a time, and toggles its inline picker. The accessibility label is "<label>, <text>". */
+export const ValueChip = ({ label, text, isExpanded, onPress, isInvalid, isDisabled }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const validColor = isExpanded ? 'accentOnField' : 'text';
+  const color = isInvalid ? 'danger' : validColor;
+
+  return (
+    <Touchable
+      aria-label={`${label}, ${text}`}
+      aria-expanded={isExpanded}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.chip, { backgroundColor: colors.field, borderColor: isExpanded ? colors[color] : colors.field }]}
+    >
+      <Typography weight="medium" color={color} isTabular>
+        {text}
+      </Typography>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 60,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm + 2,
+    borderWidth: 1.5,
+    borderRadius: radii.field,
+  },
+});

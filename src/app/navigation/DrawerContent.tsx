@@ -1,0 +1,64 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Mark from '../assets/mark.svg';
+import { Divider } from '../components/Divider';
+import { ListRow } from '../components/ListRow';
+import { Typography } from '../components/Typography';
+import { useServices } from '../contexts/ServiceContext';
+import { useTimetableStore } from '../hooks/useTimetableStore';
+import { sizes, spacing } from '../styles/theme';
+import { DrawerTimetableRow } from './DrawerTimetableRow';
+
+export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
+  const { timetableService } = useServices();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const isOpen = useDrawerStatus() === 'open';
+  const timetables = useTimetableStore((state) => state.timetables);
+  const openTimetableId = useTimetableStore((state) => state.openTimetableId);
+
+  const switchTimetable = (timetableId: string) => {
+    timetableService.openTimetable(timetableId);
+    onClose();
+  };
+
+  return (
+    <View aria-hidden={!isOpen} style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}>
+      <View style={styles.header}>
+        <Mark width={28} height={28} aria-hidden />
+        <Typography role="heading" variant="heading">
+          Sketchweek
+        </Typography>
+      </View>
+      <ScrollView contentContainerStyle={styles.timetables}>
+        {timetables.map((timetable) => (
+          <DrawerTimetableRow
+            key={timetable.id}
+            timetable={timetable}
+            isOpen={timetable.id === openTimetableId}
+            onPress={() => switchTimetable(timetable.id)}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.links}>
+        <Divider />
+        <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  drawer: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.appBar,
+    paddingHorizontal: spacing.screenMargin,
+  },
+  timetables: { gap: spacing.xs, padding: spacing.sm },
+  links: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.sm },
+});

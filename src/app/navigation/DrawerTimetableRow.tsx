@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDays } from '../../entities/day';
+import type { Timetable } from '../../entities/timetable';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { Typography } from '../components/Typography';
+import { useTheme } from '../contexts/ThemeContext';
+import { useSettings } from '../hooks/useSettings';
+import { radii, sizes, spacing } from '../styles/theme';
+
+type Props = { timetable: Timetable; isOpen: boolean; onPress: () => void };
+
+export const DrawerTimetableRow = ({ timetable, isOpen, onPress }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const { weekStart } = useSettings();
+  const { name, days, events, locked } = timetable;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={locked ? `${name}, locked` : name}
+      aria-checked={isOpen}
+      onPress={onPress}
+      style={[styles.row, isOpen && { backgroundColor: colors.accentTint }]}
+    >
+      <View style={styles.labels}>
+        <View style={styles.title}>
+          <Typography weight={isOpen ? 'semiBold' : 'medium'} numberOfLines={2} style={styles.name}>
+            {name}
+          </Typography>
+          {locked && <Icon name="lock" size={16} color={colors.secondaryText} />}
+        </View>
+        <Typography variant="caption" color="secondaryText">
+          {formatDays(days, weekStart)} · {events.length === 1 ? '1 event' : `${events.length} events`}
+        </Typography>
+      </View>
+      {isOpen && <Icon name="check" color={colors.accent} />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.row,
+    padding: spacing.md,
+    borderRadius: radii.button,
+  },
+  labels: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

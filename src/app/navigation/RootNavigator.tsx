@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+
+import { ModalStackProvider } from '../contexts/ModalStackContext';
+import { useTheme } from '../contexts/ThemeContext';
+import { useTimetableStore } from '../hooks/useTimetableStore';
+import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { createNavigationTheme } from '../styles/navigationTheme';
+import { GridDrawer } from './GridDrawer';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/**
+ * The store decides the bottom screen: `timetableService.openTimetable` shows the grid and `closeTimetable` the
+ * switcher. Neither is a target of `navigate`.
+ */
+export const RootNavigator = (): ReactElement => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const hasOpenTimetable = useTimetableStore((state) => state.openTimetableId !== null);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <ModalStackProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {hasOpenTimetable ? (
+            <Stack.Screen name="Grid" component={GridDrawer} options={{ gestureEnabled: false }} />
+          ) : (
+            <Stack.Screen name="Switcher" component={SwitcherScreen} options={{ animationTypeForReplace: 'pop' }} />
+          )}
+          {/* A change of `navigationKey` removes the screens of this group, together with the screen below them. */}
+          <Stack.Group navigationKey={hasOpenTimetable ? 'grid' : 'switcher'}>{null}</Stack.Group>
+        </Stack.Navigator>
+      </ModalStackProvider>
+    </NavigationContainer>
+  );
+};
