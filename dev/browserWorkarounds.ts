@@ -1,0 +1,66 @@
+import { BackHandler, TextInput } from 'react-native';
+
+/** Warnings that react-native-web prints about props that are correct on a phone. */
+const WEB_ONLY_WARNINGS = [
+  'props.pointerEvents is deprecated',
+  '"shadow*" style props are deprecated',
+  'Animated: `useNativeDriver` is not supported',
+];
+
+/** Keep it below the hold duration that starts a drag on the grid. */
+const HOLD_DURATION_MS = 180;
+const HOLD_TOLERANCE_PX = 10;
+
+const filterWebOnlyWarnings = (): void => {
+  const printWarning = console.warn;
+  console.warn = (...values: unknown[]) => {
+    if (!WEB_ONLY_WARNINGS.some((warning) => String(values[0]).startsWith(warning))) printWarning(...values);
+  };
+};
+
+/** On a phone, a gesture that activates after a hold cancels scrolling. A browser scrolls regardless. */
+const preventScrollAfterHold = (): void => {
+  let touchStart = { timeStamp: 0, y: 0 };
+  let isSwipe = false;
+
+  document.addEventListener('touchstart', ({ timeStamp, touches }) => {
+    touchStart = { timeStamp, y: touches[0]?.clientY ?? 0 };
+    isSwipe = false;
+  });
+  document.addEventListener(
+    'touchmove',
+    (event) => {
+      if (event.timeStamp - touchStart.timeStamp < HOLD_DURATION_MS) {
+        isSwipe ||= Math.abs((event.touches[0]?.clientY ?? 0) - touchStart.y) > HOLD_TOLERANCE_PX;
+      } else if (!isSwipe && event.cancelable) {
+        event.preventDefault();
+      }
+    },
+    { passive: false },
+  );
+  // A long press would open the context menu, which cancels the touch.
+  document.addEventListener('contextmenu', (event) => event.preventDefault());
+};
+
+/** react-native-web logs an error for each back-button listener. Escape stands in for Android's back button. */
+const mapEscapeToBackButton = (): void => {
+  let handlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
+
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers = [handler, ...handlers];
+    return { remove: () => (handlers = handlers.filter((candidate) => candidate !== handler)) };
+  };
+  document.addEventListener(
+    'keydown',
+    (event) => event.key === 'Escape' && handlers.some((handler) => handler(event)),
+    { capture: true },
+  );
+};
+
+export const applyBrowserWorkarounds = (): void => {
+  filterWebOnlyWarnings();
+  preventScrollAfterHold();
+  mapEscapeToBackButton();
+  // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+};

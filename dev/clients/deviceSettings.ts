@@ -1,0 +1,12 @@
+import type { DeviceSettings } from '../../src/clients/deviceSettings';
+
+export const createBrowserDeviceSettings = (): DeviceSettings => {
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+
+  return {
+    uses24HourClock: () => !hour12,
+    setColorScheme: (theme) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  };
+};
