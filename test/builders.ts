@@ -1,4 +1,6 @@
 import type { TimetableEvent } from '../src/entities/event';
+import { type EventDraft, toDraft } from '../src/entities/eventDraft';
+import type { EventTiming } from '../src/entities/eventTiming';
 import { findBoundTimes } from '../src/entities/periodBinding';
 import { listPeriods, type PeriodPlan } from '../src/entities/periodPlan';
 import type { Preset } from '../src/entities/preset';
@@ -107,4 +109,17 @@ export const buildStoredItems = ({ timetables = [], presets = [], settings }: St
   }),
   [PRESETS_RECORD.key]: encodeRecord(presets),
   ...Object.fromEntries(timetables.map((timetable) => [getTimetableKey(timetable.id), encodeRecord(timetable)])),
+});
+
+/** The editor's values for `buildEvent()`. */
+export const buildDraft = (overrides: Partial<EventDraft> = {}): EventDraft => ({
+  ...toDraft(buildEvent()),
+  ...overrides,
+});
+
+/** Clock times from a range such as "22:00-6:00". */
+export const buildTiming = (range: string, overrides: Partial<EventTiming> = {}): EventTiming => ({
+  ...buildDraft().timing,
+  ...parseRange(range),
+  ...overrides,
 });

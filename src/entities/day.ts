@@ -24,3 +24,5 @@ export const formatDays = (days: readonly Day[], weekStart: Day): string => {
   const isConsecutive = sortedDays.slice(1).every((day, index) => (day + 6) % 7 === sortedDays[index]);
   return isConsecutive && names.length >= 3 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 };
+
+export const getNextDay = (day: Day): Day => ALL_DAYS[day + 1] ?? 0;

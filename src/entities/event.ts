@@ -7,6 +7,8 @@ import { minuteSchema } from './minute';
 import { periodIndexSchema } from './periodPlan';
 import { STEP_MINUTES } from './worklets/time';
 
+export const SHORT_EVENT_MESSAGE = 'End at least 5 minutes after the start';
+
 export const titleSchema = z.string().trim().min(1, 'Enter a title').max(60, 'Use at most 60 characters');
 
 export const eventSchema = z
@@ -27,7 +29,7 @@ export const eventSchema = z
   })
   .refine((event) => event.endMin - event.startMin >= STEP_MINUTES, {
     path: ['endMin'],
-    error: 'End at least 5 minutes after the start',
+    error: SHORT_EVENT_MESSAGE,
   })
   .refine(
     ({ startPeriod, endPeriod }) =>

@@ -1,6 +1,7 @@
 import type { Clients } from '../clients';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createEditService, type EditService } from './editService';
+import { createEventService, type EventService } from './eventService';
 import type { PersistedStores } from './persistedStores';
 import { createPresetService } from './presetService';
 import { createSettingsService } from './settingsService';
@@ -11,6 +12,7 @@ import { createTimetableStore } from './timetableStore';
 export type Services = PersistedStores &
   Pick<Clients, 'clock' | 'deviceSettings' | 'haptics'> & {
     editService: EditService;
+    eventService: EventService;
     storageService: StorageService;
     timetableService: TimetableService;
   };
@@ -25,8 +27,9 @@ export const createServices = (clients: Clients): Services => {
   const stores = { timetableStore, settingsService, presetService, diagnosticsService };
 
   const editService = createEditService(timetableStore, clock);
+  const eventService = createEventService({ timetableStore, editService, presetService, clock });
   const storageService = createStorageService({ stores, keyValueStore, fileSharer });
   const timetableService = createTimetableService({ timetableStore, settingsService, clock });
 
-  return { ...stores, clock, deviceSettings, haptics, editService, storageService, timetableService };
+  return { ...stores, clock, deviceSettings, haptics, editService, eventService, storageService, timetableService };
 };

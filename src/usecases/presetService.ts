@@ -3,37 +3,47 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '../clients/clock';
 import { hasSameTitleAndColor, type Preset, type TitleAndColor } from '../entities/preset';
-import { type Result, SUCCESS } from './result';
+import { type Refusal, type Result, SUCCESS } from './result';
 
 export type PresetService = {
   /** Ordered by last use, the most recent first. */
   store: StoreApi<Preset[]>;
   /** Adds the pair as a preset, or updates `lastUsed` of the preset that has it. */
   recordUse: (pair: TitleAndColor) => void;
+  addPreset: (pair: TitleAndColor) => Result;
   updatePreset: (presetId: string, pair: TitleAndColor) => Result;
   deletePreset: (presetId: string) => void;
 };
+
+const DUPLICATE_REFUSAL: Refusal = { ok: false, message: 'You already have a preset with this title and color' };
 
 export const createPresetService = (clock: Clock): PresetService => {
   const store = createStore<Preset[]>(() => []);
   const setPresets = (presets: Preset[]): void => store.setState(presets, true);
 
+  const findPreset = (pair: TitleAndColor): Preset | undefined =>
+    store.getState().find((preset) => hasSameTitleAndColor(preset, pair));
+
+  const recordUse = ({ title, color }: TitleAndColor): void => {
+    const existing = findPreset({ title, color });
+    const used = { id: existing?.id ?? createUuid(), title, color, lastUsed: clock.getNow().toISOString() };
+    setPresets([used, ...store.getState().filter((preset) => preset !== existing)]);
+  };
+
   return {
     store,
+    recordUse,
 
-    recordUse: ({ title, color }) => {
-      const presets = store.getState();
-      const existing = presets.find((preset) => hasSameTitleAndColor(preset, { title, color }));
-      const used = { id: existing?.id ?? createUuid(), title, color, lastUsed: clock.getNow().toISOString() };
-      setPresets([used, ...presets.filter((preset) => preset !== existing)]);
+    addPreset: (pair) => {
+      if (findPreset(pair)) return DUPLICATE_REFUSAL;
+      recordUse(pair);
+      return SUCCESS;
     },
 
     updatePreset: (presetId, { title, color }) => {
-      const presets = store.getState();
-      if (presets.some((preset) => preset.id !== presetId && hasSameTitleAndColor(preset, { title, color }))) {
-        return { ok: false, message: 'You already have a preset with this title and color' };
-      }
-      setPresets(presets.map((preset) => (preset.id === presetId ? { ...preset, title, color } : preset)));
+      const existing = findPreset({ title, color });
+      if (existing && existing.id !== presetId) return DUPLICATE_REFUSAL;
+      setPresets(store.getState().map((preset) => (preset.id === presetId ? { ...preset, title, color } : preset)));
       return SUCCESS;
     },
 
