@@ -6,6 +6,7 @@ import { createServices } from '../src/usecases/createServices';
 import { selectOpenTimetable } from '../src/usecases/timetableStore';
 import type { StoredData } from './builders';
 import { createFakeClients, type FakeClients } from './fakes';
+import { layoutGrid } from './gridDriver';
 
 setUpTests();
 
@@ -14,6 +15,7 @@ export const launchApp = async (clients: FakeClients) => {
   const services = createServices(clients);
   render(<App services={services} />);
   await act(services.storageService.waitUntilSaved);
+  layoutGrid();
 
   const getOpenTimetable = () => selectOpenTimetable(services.timetableStore.getState())!;
   const listTimetables = () => services.timetableStore.getState().timetables;

@@ -1,9 +1,11 @@
 import { createTimeAxis } from './axisLayout';
 import { listEventsOnDay, type TimetableEvent } from './event';
 import { type Block, layoutBlocks } from './gridLayout';
+import { getMinuteOfDay } from './minute';
 import type { Timetable } from './timetable';
 import type { BlockFrame, Column, GridGeometry } from './worklets/gridGeometry';
-import type { TimeAxis } from './worklets/timeAxis';
+import { MINUTES_PER_HOUR } from './worklets/time';
+import { getOffset, type TimeAxis } from './worklets/timeAxis';
 
 type ColumnLayout = { column: Column; events: TimetableEvent[]; blocks: Block[]; frames: BlockFrame[] };
 
@@ -43,4 +45,16 @@ export const layoutWeek = (
     blocksByColumn: columnLayouts.map((layout) => layout.blocks),
     columnLayouts,
   };
+};
+
+export const findBlock = ({ blocksByColumn }: WeekLayout, eventId: string | null): Block | undefined =>
+  eventId === null ? undefined : blocksByColumn.flat().find((block) => block.event.id === eventId);
+
+/** An hour above today's current or next block. If today has none left, an hour above the week's earliest block. */
+export const getInitialScrollOffset = ({ axis, framesByColumn }: GridGeometry, now: Date): number => {
+  const frames = framesByColumn.flat();
+  const frame =
+    frames.find(({ day, endMin }) => day === now.getDay() && endMin > getMinuteOfDay(now)) ??
+    frames.sort((first, second) => first.top - second.top)[0];
+  return frame ? getOffset(axis, frame.day, frame.startMin - MINUTES_PER_HOUR) : 0;
 };

@@ -72,6 +72,8 @@ export const sizes = { touchTarget: 44, row: 52, appBar: 56, maxContentWidth: 56
 export const opacities = { pressed: 0.6, disabled: 0.35 };
 
 export const ANIMATION_DURATION_MS = 220;
+/** For feedback under the finger: lift, drop and snap. */
+export const SHORT_ANIMATION_DURATION_MS = 150;
 
 export const MAX_FONT_SCALE = 2;
 

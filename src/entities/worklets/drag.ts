@@ -3,9 +3,12 @@ import { drawOnClock, moveOnClock, resizeOnClock } from './clockDrag';
 import { getDayAt, type GridGeometry, listFramesOnDay, type Point } from './gridGeometry';
 import type { TouchTarget } from './hitTest';
 import { drawOnPeriods, moveOnPeriods, resizeOnPeriods } from './periodDrag';
-import { type DragOutcome, placeOnTimes } from './placement';
+import { type DragOutcome, hasSameTimes, placeOnDay, placeOnTimes } from './placement';
 import { clamp, MINUTES_PER_HOUR } from './time';
 import { getAxisRange, getMinute } from './timeAxis';
+
+/** The distance in points that a finger can shift without meaning to move. */
+export const DRAG_SLOP = 6;
 
 /** Where the finger came down, and on what. Empty space is drawn on, a block is moved, and a handle resizes. */
 export type Drag = { origin: Point; target: TouchTarget };
@@ -51,4 +54,26 @@ export const resolveDrag = (geometry: GridGeometry, { origin, target }: Drag, po
   const edge = target.kind === 'startHandle' ? 'startMin' : 'endMin';
   if (!axis.isPeriodDisplay) return resizeOnClock(geometry, target.frame, edge, deltaY);
   return { placement: resizeOnPeriods(axis, target.frame, edge, deltaY), guideMin: null };
+};
+
+/** The result of releasing `drag` before the finger has moved: what a tap would add, or the block as it is. */
+export const resolveHold = (geometry: GridGeometry, { origin, target }: Drag): DragOutcome => {
+  'worklet';
+  const placement =
+    target.kind === 'empty' ? getTapPlacement(geometry, origin) : placeOnDay(target.frame.day, target.frame);
+  return { placement, guideMin: null };
+};
+
+/** How a change of outcome is felt: an impact when an edge snaps, and a tick for any other step. */
+export const getFeedback = (
+  { target }: Drag,
+  previous: DragOutcome | null,
+  next: DragOutcome | null,
+): 'unchanged' | 'silent' | 'tick' | 'impact' => {
+  'worklet';
+  if (!previous || !next) return previous === next ? 'unchanged' : 'tick';
+  const hasNewGuide = next.guideMin !== previous.guideMin;
+  if (hasNewGuide && next.guideMin !== null && target.kind !== 'empty') return 'impact';
+  if (next.placement.day !== previous.placement.day || !hasSameTimes(next.placement, previous.placement)) return 'tick';
+  return hasNewGuide || next.placement.startPeriod !== previous.placement.startPeriod ? 'silent' : 'unchanged';
 };

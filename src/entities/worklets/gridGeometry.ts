@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { Placement } from '../event';
-import type { TimeAxis } from './timeAxis';
+import { getOffset, type TimeAxis } from './timeAxis';
 
 /** Relative to the top left corner of the scrolled grid content, gutter included. */
 export type Point = { x: number; y: number };
@@ -49,4 +49,13 @@ export const getColumnIndex = (columns: Column[], day: Day): number => {
 export const listFramesOnDay = (geometry: GridGeometry, day: Day): BlockFrame[] => {
   'worklet';
   return geometry.framesByColumn[getColumnIndex(geometry.columns, day)] ?? [];
+};
+
+/** The full width of the placement's column, or no width if that day has no column. */
+export const getPlacementRectangle = (axis: TimeAxis, columns: Column[], placement: Placement): Rectangle => {
+  'worklet';
+  const { day, startMin, endMin } = placement;
+  const { left, width } = columns[getColumnIndex(columns, day)] ?? { left: 0, width: 0 };
+  const top = getOffset(axis, day, startMin);
+  return { left, top, width, height: getOffset(axis, day, endMin) - top };
 };

@@ -1,22 +1,36 @@
-import type { DrawerScreenProps } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { getDay } from '../../../entities/day';
+import { getDefaultPlacement } from '../../../entities/defaultPlacement';
+import type { Timetable } from '../../../entities/timetable';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
-import { AppBar } from '../../components/AppBar';
-import { IconButton } from '../../components/IconButton';
+import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
+import { useServices } from '../../contexts/ServiceContext';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
-import type { GridDrawerParamList } from '../../navigation/routes';
+import type { EditorTarget } from './editorTarget';
+import { GridAppBar } from './GridAppBar';
+import { GridToolbar } from './GridToolbar';
+import { GridViewport } from './GridViewport';
 
-export const GridScreen = ({ navigation }: DrawerScreenProps<GridDrawerParamList>): ReactElement | null => {
-  const timetable = useTimetableStore(selectOpenTimetable);
-  if (!timetable) return null;
+const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement => {
+  const { clock } = useServices();
+  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
+  const addEvent = () =>
+    setEditorTarget({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
 
   return (
-    <Screen
-      appBar={
-        <AppBar title={timetable.name} left={<IconButton icon="menu" label="Menu" onPress={navigation.openDrawer} />} />
-      }
-    />
+    <Screen appBar={<GridAppBar timetable={timetable} />}>
+      <LockedBanner timetable={timetable} />
+      <GridViewport timetable={timetable} editorTarget={editorTarget} onOpenEditor={setEditorTarget} />
+      <GridToolbar timetable={timetable} onAdd={addEvent} />
+    </Screen>
   );
+};
+
+export const GridScreen = (): ReactElement | null => {
+  const timetable = useTimetableStore(selectOpenTimetable);
+
+  // The key resets the selection, the scroll position and the editor when another timetable opens.
+  return timetable ? <OpenTimetable key={timetable.id} timetable={timetable} /> : null;
 };

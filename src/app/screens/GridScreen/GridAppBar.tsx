@@ -1,0 +1,23 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { describeNowOrNext } from '../../../entities/nowAndNext';
+import type { Timetable } from '../../../entities/timetable';
+import { AppBar } from '../../components/AppBar';
+import { IconButton } from '../../components/IconButton';
+import { useHour24 } from '../../hooks/useHour24';
+import { useNow } from '../../hooks/useNow';
+
+export const GridAppBar = ({ timetable }: { timetable: Timetable }): ReactElement => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const hour24 = useHour24();
+
+  return (
+    <AppBar
+      title={timetable.name}
+      subtitle={describeNowOrNext(timetable, now, hour24) ?? undefined}
+      left={<IconButton icon="menu" label="Menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />}
+    />
+  );
+};

@@ -1,0 +1,109 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { getMinimumAxisHeight } from '../../../../entities/axisLayout';
+import { getDay } from '../../../../entities/day';
+import type { Timetable } from '../../../../entities/timetable';
+import { findBlock, getInitialScrollOffset } from '../../../../entities/weekLayout';
+import type { Column } from '../../../../entities/worklets/gridGeometry';
+import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
+import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
+import { GridFrame } from '../../../components/WeekGrid/GridFrame';
+import { GutterLayer } from '../../../components/WeekGrid/GutterLayer';
+import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
+import { NowLineLayer } from '../../../components/WeekGrid/NowLineLayer';
+import type { EditorTarget } from '../editorTarget';
+import { DraftLayer } from './DraftLayer';
+import { DragLayer } from './DragLayer';
+import { GridHints } from './GridHints';
+import { SelectionLayer } from './SelectionLayer';
+import { useBlockOptions } from './useBlockOptions';
+import { useDragSession } from './useDragSession';
+import { useGridActions } from './useGridActions';
+import { useGridGesture } from './useGridGesture';
+import { useGridScroll } from './useGridScroll';
+import { useWeekLayout } from './useWeekLayout';
+
+type Props = {
+  timetable: Timetable;
+  columns: Column[];
+  height: number;
+  now: Date;
+  hour24: boolean;
+  fontScale: number;
+  editorTarget: EditorTarget | null;
+  onOpenEditor: (target: EditorTarget) => void;
+};
+
+/** The scrolling area below the day header: the layers, and the gestures that act on them. */
+export const GridBody = (props: Props): ReactElement => {
+  const { timetable, columns, height, now, hour24, fontScale, editorTarget, onOpenEditor } = props;
+  const isLocked = timetable.locked;
+  const layout = useWeekLayout(timetable, columns, Math.max(height, getMinimumAxisHeight(timetable)));
+  const { geometry } = layout;
+  const { axis } = geometry;
+
+  const { droppedEventId, handleTap, handleDrop, openEvent, adjustEvent } = useGridActions(
+    timetable,
+    geometry,
+    onOpenEditor,
+  );
+  const editedEventId = editorTarget?.kind === 'existing' ? editorTarget.eventId : null;
+  const selectedFrame = findBlock(layout, droppedEventId ?? editedEventId)?.frame ?? null;
+
+  const session = useDragSession(geometry, handleDrop);
+  const scroll = useGridScroll(axis.height, height, session);
+  const gesture = useGridGesture({ geometry, selectedFrame, isLocked, session, scroll, onTap: handleTap });
+  const blockOptions = useBlockOptions(timetable, { hour24, fontScale, onOpen: openEvent, onAdjust: adjustEvent });
+  const { activeTarget, outcome } = session;
+
+  const scrollToInitialOffset = useEffectEvent(() => {
+    if (scroll.isScrollable)
+      scroll.scrollViewRef.current?.scrollTo({ y: getInitialScrollOffset(geometry, now), animated: false });
+  });
+  useEffect(() => scrollToInitialOffset(), []);
+
+  return (
+    <View style={{ height }}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={{ height }}>
+          <Animated.ScrollView
+            ref={scroll.scrollViewRef}
+            testID="grid-scroll-view"
+            scrollEnabled={scroll.isScrollable && !activeTarget}
+            bounces={false}
+            overScrollMode="never"
+            onScroll={scroll.handleScroll}
+          >
+            <GridFrame axis={axis}>
+              <ColumnsLayer columns={columns} today={getDay(now)} />
+              <LinesLayer axis={axis} columns={columns} hour24={hour24} />
+              <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
+              <NowLineLayer axis={axis} columns={columns} now={now} />
+              <BlocksLayer blocksByColumn={layout.blocksByColumn} options={blockOptions} />
+              {editorTarget?.kind === 'new' && (
+                <DraftLayer axis={axis} columns={columns} placement={editorTarget.placement} />
+              )}
+              {selectedFrame && !activeTarget && <SelectionLayer frame={selectedFrame} hasHandles={!isLocked} />}
+              {activeTarget && (
+                <DragLayer
+                  axis={axis}
+                  columns={columns}
+                  block={activeTarget.kind === 'empty' ? undefined : findBlock(layout, activeTarget.frame.eventId)}
+                  outcome={outcome}
+                  hour24={hour24}
+                  fontScale={fontScale}
+                />
+              )}
+            </GridFrame>
+          </Animated.ScrollView>
+        </View>
+      </GestureDetector>
+      {!isLocked && !activeTarget && !editorTarget && (
+        <GridHints isEmpty={timetable.events.length === 0} isScrollable={scroll.isScrollable} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Icon } from '../../../components/Icon';
+import { Typography } from '../../../components/Typography';
+import { useServices } from '../../../contexts/ServiceContext';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { useSettings } from '../../../hooks/useSettings';
+import { radii, sizes, spacing } from '../../../styles/theme';
+
+type Props = { isEmpty: boolean; isScrollable: boolean };
+
+/** Floats over the grid, so that showing or hiding a hint does not resize the rows. */
+export const GridHints = ({ isEmpty, isScrollable }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const { settingsService } = useServices();
+  const { isHoldHintDismissed } = useSettings();
+
+  return (
+    <View pointerEvents="box-none" style={styles.overlay}>
+      <View pointerEvents="none" style={styles.center}>
+        {isEmpty && (
+          <View style={[styles.card, { backgroundColor: colors.field }]}>
+            <Icon name="touch" size={32} color={colors.accent} />
+            <Typography weight="medium" style={styles.text}>
+              Drag on the grid to add your first event
+            </Typography>
+          </View>
+        )}
+      </View>
+      {isScrollable && !isHoldHintDismissed && (
+        <Banner
+          icon="info"
+          text="Swipe to scroll. Hold, then drag to draw."
+          onDismiss={() => settingsService.updateSettings({ isHoldHintDismissed: true })}
+          style={styles.banner}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, alignItems: 'center', padding: spacing.md },
+  center: { flex: 1, justifyContent: 'center' },
+  card: { alignItems: 'center', gap: spacing.sm, maxWidth: 220, padding: spacing.lg, borderRadius: radii.card },
+  text: { textAlign: 'center' },
+  banner: { width: '100%', maxWidth: sizes.maxContentWidth, borderRadius: radii.button },
+});

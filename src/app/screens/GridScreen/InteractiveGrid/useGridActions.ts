@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { type Adjustment, adjustPlacement } from '../../../../entities/adjustment';
+import type { Placement, TimetableEvent } from '../../../../entities/event';
+import { describeEvent } from '../../../../entities/eventDescription';
+import { updateEvent } from '../../../../entities/eventEdits';
+import type { Timetable } from '../../../../entities/timetable';
+import { getTapPlacement } from '../../../../entities/worklets/drag';
+import type { GridGeometry, Point } from '../../../../entities/worklets/gridGeometry';
+import { findTouchTarget, type TouchTarget } from '../../../../entities/worklets/hitTest';
+import { useServices } from '../../../contexts/ServiceContext';
+import { useSnackbar } from '../../../contexts/SnackbarContext';
+import { useHour24 } from '../../../hooks/useHour24';
+import type { EditorTarget } from '../editorTarget';
+
+/** The handlers keep their identity. */
+type GridActions = {
+  /** The block that was dropped last, until a tap deselects it. */
+  droppedEventId: string | null;
+  handleTap: (point: Point) => void;
+  handleDrop: (target: TouchTarget, placement: Placement) => void;
+  openEvent: (eventId: string) => void;
+  adjustEvent: (event: TimetableEvent, adjustment: Adjustment) => void;
+};
+
+/** Turns gestures and accessibility actions into edits and requests for the editor. */
+export const useGridActions = (
+  timetable: Timetable,
+  geometry: GridGeometry,
+  onOpenEditor: (target: EditorTarget) => void,
+): GridActions => {
+  const { editService } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const hour24 = useHour24();
+  const [lastDroppedId, setLastDroppedId] = useState<string | null>(null);
+  const isSelectable = !timetable.locked && timetable.events.some((event) => event.id === lastDroppedId);
+  const droppedEventId = isSelectable ? lastDroppedId : null;
+
+  const openEditor = (target: EditorTarget): void => {
+    setLastDroppedId(null);
+    onOpenEditor(target);
+  };
+
+  const placeEvent = (eventId: string, placement: Placement, label: string): boolean => {
+    const result = editService.applyEdit(timetable.id, label, (current) => updateEvent(current, eventId, placement));
+    if (!result.ok) showSnackbar({ text: result.message });
+    return result.ok;
+  };
+
+  const openEvent = useLatestCallback((eventId: string) => openEditor({ kind: 'existing', eventId }));
+
+  const handleTap = useLatestCallback((point: Point) => {
+    const target = findTouchTarget(geometry, null, point);
+    const eventId = target.kind === 'empty' ? null : target.frame.eventId;
+    if (droppedEventId !== null && eventId !== droppedEventId) setLastDroppedId(null);
+    else if (eventId !== null) openEvent(eventId);
+    else if (!timetable.locked) openEditor({ kind: 'new', placement: getTapPlacement(geometry, point) });
+  });
+
+  const handleDrop = useLatestCallback((target: TouchTarget, placement: Placement) => {
+    if (target.kind === 'empty') return openEditor({ kind: 'new', placement });
+    setLastDroppedId(target.frame.eventId);
+    placeEvent(target.frame.eventId, placement, target.kind === 'block' ? 'Move event' : 'Resize event');
+  });
+
+  const adjustEvent = useLatestCallback((event: TimetableEvent, adjustment: Adjustment) => {
+    const placement = adjustPlacement(geometry, event, adjustment);
+    if (!placement) return AccessibilityInfo.announceForAccessibility('No room for that change');
+    if (placeEvent(event.id, placement, adjustment.startsWith('move') ? 'Move event' : 'Resize event')) {
+      AccessibilityInfo.announceForAccessibility(
+        describeEvent({ ...event, ...placement }, timetable.periodPlan, hour24),
+      );
+    }
+  });
+
+  return { droppedEventId, handleTap, handleDrop, openEvent, adjustEvent };
+};

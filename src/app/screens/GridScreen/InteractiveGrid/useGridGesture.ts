@@ -1,0 +1,128 @@
+import {
+  type ComposedGesture,
+  GestureStateManager,
+  type GestureTouchEvent,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { type Drag, DRAG_SLOP } from '../../../../entities/worklets/drag';
+import type { BlockFrame, GridGeometry, Point } from '../../../../entities/worklets/gridGeometry';
+import { findTouchTarget } from '../../../../entities/worklets/hitTest';
+import type { DragSession } from './useDragSession';
+import type { GridScroll } from './useGridScroll';
+
+const HOLD_DURATION_MS = 200;
+/** A finger that travels farther before the hold has elapsed is swiping. */
+const SWIPE_DISTANCE = 10;
+
+type Options = {
+  geometry: GridGeometry;
+  selectedFrame: BlockFrame | null;
+  isLocked: boolean;
+  session: DragSession;
+  scroll: GridScroll;
+  /** Must keep its identity. `point` is in content coordinates. */
+  onTap: (point: Point) => void;
+};
+
+/** The gestures of the whole grid. They attach to the viewport and find their block by hit test. */
+export const useGridGesture = ({
+  geometry,
+  selectedFrame,
+  isLocked,
+  session,
+  scroll,
+  onTap,
+}: Options): ComposedGesture => {
+  const { startDrag, moveDrag, endDrag } = session;
+  const { finger, isScrollable, toContentPoint } = scroll;
+  const touchDown = useSharedValue<{ viewportPoint: Point; drag: Drag } | null>(null);
+
+  const handleBegin = ({ x, y }: Point): void => {
+    'worklet';
+    const origin = toContentPoint({ x, y });
+    touchDown.set({
+      viewportPoint: { x, y },
+      drag: { origin, target: findTouchTarget(geometry, selectedFrame, origin) },
+    });
+  };
+
+  const handleUpdate = ({ x, y }: Point): void => {
+    'worklet';
+    finger.set({ x, y, originY: touchDown.get()?.viewportPoint.y ?? y });
+    moveDrag(toContentPoint({ x, y }));
+  };
+
+  const handleActivate = (point: Point): void => {
+    'worklet';
+    const drag = touchDown.get()?.drag;
+    if (!drag) return;
+    startDrag(drag);
+    handleUpdate(point);
+  };
+
+  const handleDeactivate = ({ canceled }: { canceled: boolean }): void => {
+    'worklet';
+    finger.set(null);
+    endDrag(canceled);
+  };
+
+  // On iOS `maxPointers` only ignores a second finger, so the drag is canceled here.
+  const handleTouchesDown = ({ numberOfTouches }: GestureTouchEvent): void => {
+    'worklet';
+    if (numberOfTouches > 1) endDrag(true);
+  };
+
+  // No hold is needed on the selected block and its handles, or on empty space that cannot scroll.
+  const activateIfDraggable = ({ handlerTag, allTouches: [touch] }: GestureTouchEvent): void => {
+    'worklet';
+    const down = touchDown.get();
+    if (!down || !touch || finger.get()) return;
+    const { target } = down.drag;
+    const deltaY = touch.y - down.viewportPoint.y;
+    const distance = target.kind === 'empty' ? Math.abs(deltaY) : Math.hypot(touch.x - down.viewportPoint.x, deltaY);
+    const isDraggable = target.kind === 'empty' ? !isScrollable : target.frame.eventId === selectedFrame?.eventId;
+    if (isDraggable && distance >= DRAG_SLOP) GestureStateManager.activate(handlerTag);
+  };
+
+  const immediateDrag = usePanGesture({
+    testID: 'immediate-drag',
+    enabled: !isLocked,
+    manualActivation: true,
+    maxPointers: 1,
+    onBegin: handleBegin,
+    onTouchesDown: handleTouchesDown,
+    onTouchesMove: activateIfDraggable,
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: handleDeactivate,
+  });
+
+  const holdDrag = usePanGesture({
+    testID: 'hold-drag',
+    enabled: !isLocked,
+    activateAfterLongPress: HOLD_DURATION_MS,
+    failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    maxPointers: 1,
+    onBegin: handleBegin,
+    onTouchesDown: handleTouchesDown,
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: handleDeactivate,
+  });
+
+  const tap = useTapGesture({
+    testID: 'tap',
+    maxDistance: SWIPE_DISTANCE,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(onTap, toContentPoint({ x, y }));
+    },
+  });
+
+  return useCompetingGestures(immediateDrag, holdDrag, tap);
+};

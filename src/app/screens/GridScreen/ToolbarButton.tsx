@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '../../assets/icons';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { GridText } from '../../components/WeekGrid/GridText';
+import { useTheme } from '../../contexts/ThemeContext';
+import { sizes, spacing } from '../../styles/theme';
+
+type Props = { icon: IconName; label: string; onPress: () => void; isDisabled?: boolean; isActive?: boolean };
+
+export const ToolbarButton = ({ icon, label, onPress, isDisabled, isActive }: Props): ReactElement => {
+  const color = isActive ? 'accent' : 'text';
+  const { colors } = useTheme();
+
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} color={colors[color]} />
+      <GridText variant="micro" weight="medium" color={color}>
+        {label}
+      </GridText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.row, gap: spacing.xs / 2 },
+});
