@@ -11,7 +11,10 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/
 
 const formatMegabytes = (byteCount: number): string => `${(byteCount / 1_000_000).toFixed(2)} MB`;
 
-/** Bundles and compiles with the options of a release build, and returns the size of the bytecode in bytes. */
+/**
+ * Returns the bytecode's size in bytes, compiled with the options of an iOS release build. Gradle also passes
+ * `-output-source-map`, which strips debug information, so the figure is an upper bound for Android.
+ */
 const measureBytecode = (platform: string, outputDirectory: string): number => {
   const bundlePath = path.join(outputDirectory, 'index.js');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
