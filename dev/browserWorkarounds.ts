@@ -1,10 +1,12 @@
 import { BackHandler, TextInput } from 'react-native';
 
-/** Warnings that react-native-web prints about props that are correct on a phone. */
+/** Warnings that libraries print only in a browser, about code that is correct on a phone. */
 const WEB_ONLY_WARNINGS = [
   'props.pointerEvents is deprecated',
   '"shadow*" style props are deprecated',
   'Animated: `useNativeDriver` is not supported',
+  // BottomSheetTextInput prints this for every input.
+  'could not find scrollable ref',
 ];
 
 /** Keep it below the hold duration that starts a drag on the grid. */

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { CDPSession, Locator } from '@playwright/test';
 
 export type Point = { x: number; y: number };
 
 /** Longer than the hold that starts a drawing or lifts a block. */
 const HOLD_DURATION_MS = 600;
+/** A finger that lifts while moving starts a fling, and Chromium discards the next tap to stop it. */
+const REST_DURATION_MS = 120;
 const MOVE_STEP_COUNT = 12;
 
 export const getCenter = async (locator: Locator): Promise<Point> => {
@@ -25,16 +29,21 @@ export const createTouchDriver = (session: CDPSession) => {
   };
 
   const down = (point: Point) => dispatchTouch('touchStart', [(position = point)]);
-  const hold = () => new Promise<void>((resolve) => setTimeout(resolve, HOLD_DURATION_MS));
+  const hold = () => sleep(HOLD_DURATION_MS);
   const up = () => dispatchTouch('touchEnd', []);
 
-  const moveTo = async (target: Point, stepCount = MOVE_STEP_COUNT) => {
+  const moveInSteps = async (target: Point, stepCount = MOVE_STEP_COUNT) => {
     const start = position;
     for (let step = 1; step <= stepCount; step++) {
       const progress = step / stepCount;
       position = { x: start.x + (target.x - start.x) * progress, y: start.y + (target.y - start.y) * progress };
       await dispatchTouch('touchMove', [position]);
     }
+  };
+
+  const moveTo = async (target: Point, stepCount?: number) => {
+    await moveInSteps(target, stepCount);
+    await sleep(REST_DURATION_MS);
   };
 
   return {
@@ -50,6 +59,13 @@ export const createTouchDriver = (session: CDPSession) => {
     drag: async (from: Point, to: Point) => {
       await down(from);
       await moveTo(to);
+      await up();
+    },
+
+    /** Lifts the finger while it moves, so a scroll view continues with momentum. */
+    swipe: async (from: Point, to: Point) => {
+      await down(from);
+      await moveInSteps(to);
       await up();
     },
 

@@ -20,7 +20,7 @@ type Props = PropsWithChildren<{
   onPress?: () => void;
 }>;
 
-/** `children` are placed at the end of the row, and wrap onto a second line when the text is large. */
+/** `children` are placed at the end of the row. Without a `description`, they move to a second line if space is short. */
 export const ListRow = ({
   label,
   description,
@@ -35,10 +35,10 @@ export const ListRow = ({
   const { colors } = useTheme();
 
   const row = (
-    <View style={styles.row}>
-      {icon && <Icon name={icon} size={20} color={isDanger ? colors.danger : colors.secondaryText} />}
-      <View style={styles.content}>
-        <View style={styles.labels}>
+    <View style={[styles.row, !description && styles.wrapping]}>
+      <View style={styles.leading}>
+        {icon && <Icon name={icon} size={20} color={isDanger ? colors.danger : colors.secondaryText} />}
+        <View style={styles.shrinking}>
           <Typography color={isDanger ? 'danger' : 'text'}>{label}</Typography>
           {!!description && (
             <Typography variant="caption" color="secondaryText">
@@ -46,14 +46,16 @@ export const ListRow = ({
             </Typography>
           )}
         </View>
+      </View>
+      <View style={styles.trailing}>
         {!!value && (
-          <Typography color="secondaryText" isTabular>
+          <Typography color="secondaryText" isTabular style={styles.shrinking}>
             {value}
           </Typography>
         )}
         {children}
+        {hasChevron && <Icon name="chevronRight" size={20} color={colors.secondaryText} />}
       </View>
-      {hasChevron && <Icon name="chevronRight" size={20} color={colors.secondaryText} />}
     </View>
   );
 
@@ -74,17 +76,21 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: sizes.row,
     paddingVertical: spacing.xs,
   },
-  content: {
-    flex: 1,
+  wrapping: { flexWrap: 'wrap' },
+  leading: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
   },
-  labels: { flexGrow: 1, flexBasis: 0, minWidth: '25%', paddingVertical: spacing.xs },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2, maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
 });

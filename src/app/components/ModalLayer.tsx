@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useIsTopModal } from '../contexts/ModalStackContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
 import { ANIMATION_DURATION_MS } from '../styles/theme';
 
 type Props = {
@@ -18,6 +19,7 @@ type Props = {
  */
 export const ModalLayer = ({ isOpen, label, onRequestClose, renderContent }: Props): ReactElement | null => {
   const isTopModal = useIsTopModal(isOpen);
+  const { hideSnackbar } = useSnackbar();
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   const [openCount, setOpenCount] = useState(0);
   const renderLastOpenContent = useRef(renderContent);
@@ -40,6 +42,11 @@ export const ModalLayer = ({ isOpen, label, onRequestClose, renderContent }: Pro
   useLayoutEffect(() => {
     if (phase !== 'closed') Keyboard.dismiss();
   }, [phase]);
+
+  // An earlier snackbar would cover the modal's controls.
+  useEffect(() => {
+    if (isOpen) hideSnackbar();
+  }, [isOpen, hideSnackbar]);
 
   if (phase === 'closed') return null;
 

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   chip: {
     alignItems: 'center',
     justifyContent: 'center',
+    flexShrink: 1,
     minWidth: 60,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm + 2,
