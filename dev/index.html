@@ -58,6 +58,14 @@
         scrollbar-width: none;
       }
 
+      /* react-native-web ignores `snapToInterval`. */
+      [data-testid='carousel'] {
+        scroll-snap-type: x mandatory;
+      }
+      [data-testid='carousel-page'] {
+        scroll-snap-align: center;
+      }
+
       #progress {
         margin: auto;
         padding: 20px;

@@ -8,25 +8,27 @@ export const MAX_PERIOD_COUNT = 15;
 /** Indices start at 1, whatever number the first period shows. */
 export const periodIndexSchema = z.int().min(1).max(MAX_PERIOD_COUNT);
 
+export const periodLabelSchema = z.string().trim().max(6, 'Use at most 6 characters');
+
 const planFieldsSchema = z.object({
   firstStartMin: minuteSchema,
-  classLen: minuteSchema.min(STEP_MINUTES),
+  classLen: minuteSchema.min(STEP_MINUTES, 'Enter at least 5 minutes'),
   breakLen: minuteSchema,
-  count: periodIndexSchema,
+  count: z.int().min(1, 'Enter at least 1 period').max(MAX_PERIOD_COUNT, `Enter at most ${MAX_PERIOD_COUNT} periods`),
   lunchAfter: periodIndexSchema.nullable(),
   lunchLen: minuteSchema,
   overrides: z.array(z.object({ index: periodIndexSchema, startMin: minuteSchema, endMin: minuteSchema })),
   /** The number shown for the first period. */
   firstNumber: z.literal([0, 1]),
-  labels: z.array(
-    z.object({ index: periodIndexSchema, label: z.string().trim().min(1).max(6, 'Use at most 6 characters') }),
-  ),
+  labels: z.array(z.object({ index: periodIndexSchema, label: periodLabelSchema.min(1) })),
 });
 
 export type PeriodPlan = z.infer<typeof planFieldsSchema>;
 
 /** `label` is the custom label if there is one, otherwise the period's number. */
 export type Period = TimeRange & { index: number; label: string };
+
+export const getPeriodNumber = (plan: PeriodPlan, index: number): number => index - 1 + plan.firstNumber;
 
 export const listPeriods = (plan: PeriodPlan): Period[] => {
   const periods: Period[] = [];
@@ -35,7 +37,7 @@ export const listPeriods = (plan: PeriodPlan): Period[] => {
     const override = plan.overrides.find((candidate) => candidate.index === index);
     const { startMin, endMin } = override ?? { startMin: nextStartMin, endMin: nextStartMin + plan.classLen };
     const customLabel = plan.labels.find((candidate) => candidate.index === index)?.label;
-    periods.push({ index, label: customLabel ?? String(index - 1 + plan.firstNumber), startMin, endMin });
+    periods.push({ index, label: customLabel ?? String(getPeriodNumber(plan, index)), startMin, endMin });
     nextStartMin = endMin + (index === plan.lunchAfter ? plan.lunchLen : plan.breakLen);
   }
   return periods;

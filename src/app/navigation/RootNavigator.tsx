@@ -5,7 +5,11 @@ import { type ReactElement, useMemo } from 'react';
 import { ModalStackProvider } from '../contexts/ModalStackContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
+import { NewTimetableScreen } from '../screens/NewTimetableScreen';
+import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
+import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
 import { GridDrawer } from './GridDrawer';
 import type { RootStackParamList } from './routes';
@@ -31,7 +35,12 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="Switcher" component={SwitcherScreen} options={{ animationTypeForReplace: 'pop' }} />
           )}
           {/* A change of `navigationKey` removes the screens of this group, together with the screen below them. */}
-          <Stack.Group navigationKey={hasOpenTimetable ? 'grid' : 'switcher'}>{null}</Stack.Group>
+          <Stack.Group navigationKey={hasOpenTimetable ? 'grid' : 'switcher'}>
+            <Stack.Screen name="NewTimetable" component={NewTimetableScreen} />
+            <Stack.Screen name="NewTimetablePeriods" component={NewTimetablePeriodsScreen} />
+            <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
+            <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
+          </Stack.Group>
         </Stack.Navigator>
       </ModalStackProvider>
     </NavigationContainer>

@@ -1,6 +1,12 @@
+import type { TimetableDetails } from '../../entities/timetable';
+
 export type RootStackParamList = {
   Switcher: undefined;
   Grid: undefined;
+  NewTimetable: undefined;
+  NewTimetablePeriods: { details: TimetableDetails };
+  TimetableSettings: undefined;
+  PeriodBuilder: undefined;
 };
 
 export type GridDrawerParamList = {

@@ -7,6 +7,7 @@ import DiagnosticsIcon from './bug_report.svg';
 import CalendarIcon from './calendar_today.svg';
 import TimetableIcon from './calendar_view_week.svg';
 import CheckIcon from './check.svg';
+import ChevronLeftIcon from './chevron_left.svg';
 import ChevronRightIcon from './chevron_right.svg';
 import CloseIcon from './close.svg';
 import CopyIcon from './content_copy.svg';
@@ -47,6 +48,7 @@ export const ICONS = {
   calendar: CalendarIcon,
   check: CheckIcon,
   chevronDown: ChevronDownIcon,
+  chevronLeft: ChevronLeftIcon,
   chevronRight: ChevronRightIcon,
   clock: ClockIcon,
   close: CloseIcon,

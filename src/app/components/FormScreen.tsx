@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { AppBar } from './AppBar';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Screen } from './Screen';
+
+type Props = PropsWithChildren<{
+  title: string;
+  confirm: { label: string; onPress: () => void; isDisabled?: boolean };
+  /** Makes the Back button, Android's back button and the iOS back swipe ask before leaving. */
+  hasChanges: boolean;
+  /** Goes back without asking when it becomes true. */
+  isSaved?: boolean;
+}>;
+
+export const FormScreen = ({ title, confirm, hasChanges, isSaved, children }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const { requestExit, discardDialog } = useDiscardGuard(hasChanges);
+
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => requestExit(() => navigation.dispatch(data.action)));
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen
+      appBar={
+        <AppBar
+          title={title}
+          left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+          right={<Button variant="text" {...confirm} />}
+        />
+      }
+    >
+      {children}
+      {discardDialog}
+    </Screen>
+  );
+};

@@ -1,0 +1,40 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../styles/theme';
+import { FieldError } from './FieldError';
+import { ListRow } from './ListRow';
+import { ValueChip } from './ValueChip';
+
+type Props = PropsWithChildren<{ label: string; text: string; error?: string; isDisabled?: boolean }>;
+
+/** A row that shows its value as `text`. A tap on the value expands `children`, the picker, below the row. */
+export const PickerRow = ({ label, text, error, isDisabled, children }: Props): ReactElement => {
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const togglePicker = () => {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  };
+
+  return (
+    <View>
+      <ListRow label={label}>
+        <ValueChip
+          label={label}
+          text={text}
+          isExpanded={isExpanded}
+          isInvalid={!!error}
+          isDisabled={isDisabled}
+          onPress={togglePicker}
+        />
+      </ListRow>
+      {isExpanded && <View style={styles.picker}>{children}</View>}
+      <FieldError message={error} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: { paddingBottom: spacing.sm },
+});

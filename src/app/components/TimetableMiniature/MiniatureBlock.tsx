@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Rect, Text } from 'react-native-svg';
+
+import { getTextColor } from '../../../entities/color';
+import type { Block } from '../../../entities/gridLayout';
+import { clamp } from '../../../entities/worklets/time';
+import { fontFamilies } from '../../styles/theme';
+import { listTitleLines } from './titleLines';
+
+const CORNER_RADIUS = 4;
+const PADDING = 3;
+const LINE_HEIGHT_RATIO = 1.25;
+
+export const MiniatureBlock = ({ block: { event, frame } }: { block: Block }): ReactElement => {
+  const { left, top, width, height } = frame;
+  const fontSize = clamp(Math.floor(width / 6), 8, 11);
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  const lines = listTitleLines(event.title, fontSize, width - PADDING - 1, Math.floor(height / lineHeight));
+  const textTop = top + Math.min(PADDING, (height - lines.length * lineHeight) / 2);
+
+  return (
+    <>
+      <Rect
+        x={left}
+        y={top}
+        width={width}
+        height={height}
+        rx={Math.min(CORNER_RADIUS, width / 2, height / 2)}
+        fill={event.color}
+      />
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          x={left + PADDING}
+          y={textTop + index * lineHeight + fontSize}
+          fontFamily={fontFamilies.semiBold}
+          fontSize={fontSize}
+          fill={getTextColor(event.color)}
+        >
+          {line}
+        </Text>
+      ))}
+    </>
+  );
+};

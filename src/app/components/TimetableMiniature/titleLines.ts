@@ -1,0 +1,24 @@
+import { estimateTextWidth, wrapText } from '../WeekGrid/textMetrics';
+
+/** A title cut shorter than this is not recognizable. */
+const MIN_CHARACTER_COUNT = 4;
+
+const truncateLine = (line: string, fontSize: number, maxWidth: number): string | null => {
+  if (estimateTextWidth(line, fontSize) <= maxWidth) return line;
+
+  for (const characters = Array.from(line); characters.length >= MIN_CHARACTER_COUNT; characters.pop()) {
+    const truncatedLine = `${characters.join('').trimEnd()}…`;
+    if (estimateTextWidth(truncatedLine, fontSize) <= maxWidth) return truncatedLine;
+  }
+  return null;
+};
+
+/** SVG text neither wraps nor truncates. Gives no lines if too little of `title` fits. */
+export const listTitleLines = (title: string, fontSize: number, maxWidth: number, maxLineCount: number): string[] => {
+  if (maxLineCount < 1) return [];
+
+  const lines = wrapText(title, fontSize, maxWidth);
+  const lastIndex = Math.min(lines.length, maxLineCount) - 1;
+  const lastLine = truncateLine(lines.slice(lastIndex).join(' '), fontSize, maxWidth);
+  return lastLine === null ? [] : [...lines.slice(0, lastIndex), lastLine];
+};

@@ -1,0 +1,16 @@
+import type { PeriodPlan } from '../../entities/periodPlan';
+import type { TimetableDetails } from '../../entities/timetable';
+import { useServices } from '../contexts/ServiceContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
+
+/** The returned function also opens the new timetable, which replaces the wizard's screens with the grid. */
+export const useCreateTimetable = (): ((details: TimetableDetails, plan: PeriodPlan | null) => void) => {
+  const { timetableService } = useServices();
+  const { showSnackbar } = useSnackbar();
+
+  return (details, plan) => {
+    const result = timetableService.createTimetable(details, plan);
+    if (result.ok) timetableService.openTimetable(result.value.id);
+    else showSnackbar({ text: result.message });
+  };
+};

@@ -1,0 +1,22 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { DEFAULT_PERIOD_PLAN } from '../../../entities/periodPlanEdits';
+import { fitHoursToPlan } from '../../../entities/timetableDetails';
+import { useCreateTimetable } from '../../hooks/useCreateTimetable';
+import type { RootStackParamList } from '../../navigation/routes';
+import { PeriodPlanForm } from './PeriodPlanForm';
+
+type Props = NativeStackScreenProps<RootStackParamList, 'NewTimetablePeriods'>;
+
+/** The Period Builder as the wizard's second step. The timetable does not exist until this is saved. */
+export const NewTimetablePeriodsScreen = ({ route }: Props): ReactElement => {
+  const createTimetable = useCreateTimetable();
+
+  return (
+    <PeriodPlanForm
+      initialPlan={DEFAULT_PERIOD_PLAN}
+      onSubmit={(plan) => createTimetable(fitHoursToPlan(route.params.details, plan), plan)}
+    />
+  );
+};

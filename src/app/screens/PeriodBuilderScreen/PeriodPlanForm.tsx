@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  findPlanError,
+  MAX_PERIOD_COUNT,
+  type Period,
+  type PeriodPlan,
+  periodPlanSchema,
+} from '../../../entities/periodPlan';
+import { Banner } from '../../components/Banner';
+import { FormScreen } from '../../components/FormScreen';
+import { LockBanner } from '../../components/LockBanner';
+import { BuilderLayout } from './BuilderLayout';
+import { PeriodList } from './PeriodList';
+import { PeriodSheet } from './PeriodSheet';
+import { PlanFields } from './PlanFields';
+
+type Props = {
+  initialPlan: PeriodPlan;
+  /** Makes the form read-only and offers to unlock this timetable. */
+  lockedTimetableId?: string;
+  isSaved?: boolean;
+  onSubmit: (plan: PeriodPlan) => void;
+};
+
+export const PeriodPlanForm = ({ initialPlan, lockedTimetableId, isSaved, onSubmit }: Props): ReactElement => {
+  const [editedPeriod, setEditedPeriod] = useState<Period | null>(null);
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(periodPlanSchema),
+    defaultValues: initialPlan,
+    mode: 'onChange',
+  });
+  const values = watch();
+  // A typed count can exceed the limit. Its field shows that error, and the list stops at the limit.
+  const plan = { ...values, count: Math.min(values.count, MAX_PERIOD_COUNT) };
+  const planError = findPlanError(plan);
+  const isLocked = lockedTimetableId !== undefined;
+
+  const applyCustomizations = ({ overrides, labels }: PeriodPlan) => {
+    setValue('overrides', overrides, { shouldDirty: true });
+    setValue('labels', labels, { shouldDirty: true });
+    setEditedPeriod(null);
+  };
+
+  return (
+    <FormScreen
+      title="Periods"
+      confirm={{
+        label: 'Save',
+        onPress: handleSubmit((validPlan) => onSubmit(validPlan)),
+        isDisabled: isLocked || planError !== null,
+      }}
+      hasChanges={formState.isDirty}
+      isSaved={isSaved}
+    >
+      {isLocked && <LockBanner timetableId={lockedTimetableId} />}
+      <BuilderLayout
+        fields={<PlanFields control={control} plan={plan} isDisabled={isLocked} />}
+        list={
+          <PeriodList
+            plan={plan}
+            invalidIndex={planError?.index}
+            onPressPeriod={isLocked ? undefined : setEditedPeriod}
+          />
+        }
+      />
+      {planError && <Banner icon="warning" tone="danger" text={planError.message} />}
+      <PeriodSheet
+        plan={plan}
+        period={editedPeriod}
+        onChange={applyCustomizations}
+        onClose={() => setEditedPeriod(null)}
+      />
+    </FormScreen>
+  );
+};

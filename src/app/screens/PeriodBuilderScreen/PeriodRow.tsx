@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Period, PeriodPlan } from '../../../entities/periodPlan';
+import { hasOverride } from '../../../entities/periodPlanEdits';
+import { formatTime, formatTimeRange, MINUTES_PER_DAY } from '../../../entities/worklets/time';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useHour24 } from '../../hooks/useHour24';
+import { radii, spacing } from '../../styles/theme';
+import { TimeListRow } from './TimeListRow';
+
+type Props = { plan: PeriodPlan; period: Period; isInvalid: boolean; onPress?: (period: Period) => void };
+
+export const PeriodRow = ({ plan, period, isInvalid, onPress }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const hour24 = useHour24();
+  const { index, label, startMin, endMin } = period;
+  const isOverridden = hasOverride(plan, index);
+  const isAfterMidnight = endMin > MINUTES_PER_DAY;
+
+  const spokenTimes = isAfterMidnight
+    ? 'ends after midnight'
+    : `${formatTime(startMin, hour24)} to ${formatTime(endMin, hour24)}`;
+  const accessibilityLabel = `Period ${label}, ${spokenTimes}${isOverridden ? ', own times' : ''}`;
+
+  const row = (
+    <TimeListRow
+      badge={
+        <View style={[styles.badge, { backgroundColor: isOverridden ? colors.accent : colors.field }]}>
+          <Typography variant="label" weight="semiBold" color={isOverridden ? 'onAccent' : 'text'} isTabular>
+            {label}
+          </Typography>
+        </View>
+      }
+      text={isAfterMidnight ? 'Ends after midnight' : formatTimeRange(period, hour24)}
+      color={isInvalid ? 'danger' : 'text'}
+      durationMinutes={endMin - startMin}
+    />
+  );
+
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress(period)}>
+      {row}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel}>
+      {row}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: spacing.xs + 1,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { getPeriodNumber, type Period, type PeriodPlan } from '../../../entities/periodPlan';
+import {
+  createCustomizationSchema,
+  customizePeriod,
+  getCustomization,
+  isCustomized,
+  resetPeriod,
+} from '../../../entities/periodPlanEdits';
+import { MINUTES_PER_DAY } from '../../../entities/worklets/time';
+import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
+import { ListSection } from '../../components/ListSection';
+import { TextField } from '../../components/TextField';
+import { spacing } from '../../styles/theme';
+import { TimeRow } from './TimeRow';
+
+type Props = {
+  plan: PeriodPlan;
+  /** `null` closes the sheet. */
+  period: Period | null;
+  onChange: (plan: PeriodPlan) => void;
+  onClose: () => void;
+};
+
+export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactElement => {
+  const index = period?.index ?? 1;
+  const { control, formState, handleSubmit, reset, setValue } = useForm({
+    resolver: zodResolver(createCustomizationSchema(plan, index)),
+    defaultValues: { startMin: 0, endMin: 0, label: '' },
+    mode: 'onChange',
+  });
+  const start = useController({ control, name: 'startMin' });
+  const end = useController({ control, name: 'endMin' });
+  const label = useController({ control, name: 'label' });
+
+  const loadPeriod = useEffectEvent((openedPeriod: Period) => reset(getCustomization(plan, openedPeriod)));
+  useEffect(() => {
+    if (period) loadPeriod(period);
+  }, [period]);
+
+  const moveToStart = (startMin: number) => {
+    const endMin = Math.min(startMin + Math.max(end.field.value - start.field.value, 0), MINUTES_PER_DAY);
+    start.field.onChange(startMin);
+    setValue('endMin', endMin, { shouldDirty: true, shouldValidate: true });
+  };
+
+  const submitPeriod = handleSubmit((customization) => onChange(customizePeriod(plan, index, customization)));
+
+  return (
+    <FormSheet
+      isOpen={period !== null}
+      title={`Period ${getPeriodNumber(plan, index)}`}
+      confirm={{ label: 'Done', onPress: submitPeriod }}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <View style={styles.fields}>
+        <ListSection footer="Later periods follow from this period’s end.">
+          <TimeRow label="Start" value={start.field.value} onChange={moveToStart} />
+          <TimeRow
+            label="End"
+            value={end.field.value}
+            onChange={end.field.onChange}
+            includesEndOfDay
+            error={end.fieldState.error?.message}
+          />
+        </ListSection>
+        <TextField
+          label="Label"
+          placeholder="Optional, such as Reg"
+          value={label.field.value}
+          onChangeText={label.field.onChange}
+          error={label.fieldState.error?.message}
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={() => submitPeriod()}
+        />
+        {isCustomized(plan, index) && (
+          <Button variant="tonal" icon="undo" label="Reset period" onPress={() => onChange(resetPeriod(plan, index))} />
+        )}
+      </View>
+    </FormSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

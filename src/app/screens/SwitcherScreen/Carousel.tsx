@@ -1,0 +1,83 @@
+import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clamp } from '../../../entities/worklets/time';
+import { spacing } from '../../styles/theme';
+import { PageIndicator } from './PageIndicator';
+
+const MAX_PAGE_WIDTH = 480;
+const PAGE_GAP = spacing.md;
+/** The least of each neighboring page that stays in view. */
+const MIN_SIDE_INSET = 24;
+/** In a lower window, the indicator sits beside the buttons to leave the height to the pages. */
+const MIN_STACKED_WINDOW_HEIGHT = 480;
+
+/** `pages` are keyed elements, of which only those near the current one are mounted. `children` are the buttons below. */
+type Props = PropsWithChildren<{ pages: ReactElement[]; initialIndex: number }>;
+
+export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement => {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList>(null);
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+
+  const listWidth = window.width - insets.left - insets.right;
+  const pageWidth = Math.min(listWidth - 2 * MIN_SIDE_INSET, MAX_PAGE_WIDTH);
+  const pageIndex = clamp(scrolledIndex, 0, pages.length - 1);
+  const scrollToPage = (index: number) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+
+  return (
+    <>
+      <FlatList
+        // A rotation changes every offset, so the list starts again on the current page.
+        key={listWidth}
+        ref={listRef}
+        testID="carousel"
+        data={pages}
+        renderItem={({ item }) => (
+          <View testID="carousel-page" style={[styles.page, { width: pageWidth }]}>
+            {item}
+          </View>
+        )}
+        getItemLayout={(_pages, index) => ({ index, length: pageWidth, offset: index * pageWidth })}
+        initialScrollIndex={pageIndex}
+        initialNumToRender={2}
+        windowSize={5}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={pageWidth}
+        decelerationRate="fast"
+        onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ paddingHorizontal: (listWidth - pageWidth) / 2 }}
+      />
+      <View style={[styles.footer, window.height < MIN_STACKED_WINDOW_HEIGHT && styles.rowFooter]}>
+        {pages.length > 1 && <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onChange={scrollToPage} />}
+        <View style={styles.buttons}>{children}</View>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: PAGE_GAP / 2, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.lg,
+  },
+  rowFooter: { flexDirection: 'row', paddingBottom: spacing.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH - PAGE_GAP,
+  },
+});

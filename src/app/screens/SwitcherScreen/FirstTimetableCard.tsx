@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { spacing } from '../../styles/theme';
+import { Card } from './Card';
+import { SketchIllustration } from './SketchIllustration';
+
+const TITLE = 'Create your first timetable';
+
+export const FirstTimetableCard = ({ onPress }: { onPress: () => void }): ReactElement => (
+  <Card>
+    <Touchable aria-label={TITLE} onPress={onPress} style={styles.content}>
+      <View style={styles.illustration}>
+        <SketchIllustration />
+      </View>
+      <Typography variant="title" style={styles.text}>
+        {TITLE}
+      </Typography>
+      <Typography color="secondaryText" style={styles.text}>
+        Give it a name, then draw your week with a finger.
+      </Typography>
+    </Touchable>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.screenMargin, overflow: 'hidden' },
+  illustration: { flex: 1, maxHeight: 260, marginBottom: spacing.md },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { UnreadableRecord } from '../../../entities/unreadableRecord';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { useServices } from '../../contexts/ServiceContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { spacing } from '../../styles/theme';
+import { Card } from './Card';
+import { explainRecord, RECORD_TITLES } from './unreadableRecordText';
+
+export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): ReactElement => {
+  const { diagnosticsService, storageService } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { key, kind, reason, rawText } = record;
+
+  const shareMutation = useMutation({
+    mutationFn: storageService.shareUnreadableRecord,
+    onError: (error) => {
+      diagnosticsService.recordError('storage.shareUnreadable', error);
+      showSnackbar({ text: 'Couldn’t share the data. Try again' });
+    },
+  });
+
+  const retryMutation = useMutation({
+    mutationFn: storageService.retryUnreadableRecords,
+    onSuccess: () => {
+      const isStillUnreadable = storageService.store.getState().unreadableRecords.some((other) => other.key === key);
+      showSnackbar({ text: isStillUnreadable ? 'The data still can’t be read' : 'Your data is back' });
+    },
+  });
+
+  return (
+    <Card>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState icon="warning" tone="danger" title={RECORD_TITLES[kind]} message={explainRecord(record)}>
+          {reason === 'readFailed' && (
+            <Button label="Try again" isBusy={retryMutation.isPending} onPress={retryMutation.mutate} />
+          )}
+          {rawText !== null && (
+            <Button
+              variant="tonal"
+              icon="share"
+              label="Share raw data"
+              isBusy={shareMutation.isPending}
+              onPress={() => shareMutation.mutate(rawText)}
+            />
+          )}
+          <Button variant="danger" icon="delete" label="Delete" onPress={() => setIsConfirmingDelete(true)} />
+        </EmptyState>
+      </ScrollView>
+      <ConfirmDialog
+        isOpen={isConfirmingDelete}
+        title="Delete this data?"
+        message="It will be removed from this device. This can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => storageService.deleteUnreadableRecord(key)}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+});
