@@ -44,6 +44,33 @@ const preventScrollAfterHold = (): void => {
   document.addEventListener('contextmenu', (event) => event.preventDefault());
 };
 
+/**
+ * A browser follows a tap with mouse events at the same point. If the tap opened the editor, they would press its
+ * backdrop or take the focus from its title field.
+ */
+const suppressMouseEventsAfterTap = (): void => {
+  let pressed: { target: Node; activeElement: Element | null } | null = null;
+
+  const suppressIfStale = (event: MouseEvent): void => {
+    // `detail` is 0 for a click that comes from the keyboard or a script.
+    if (!pressed || event.detail === 0) return;
+    const target = event.target as Node;
+    const isCovered = !target.contains(pressed.target) && !pressed.target.contains(target);
+    const hasFocusMoved = event.type === 'mousedown' && document.activeElement !== pressed.activeElement;
+    if (!isCovered && !hasFocusMoved) return;
+    event.preventDefault();
+    event.stopPropagation();
+  };
+
+  const recordPress = ({ target }: PointerEvent): void => {
+    pressed = { target: target as Node, activeElement: document.activeElement };
+  };
+
+  document.addEventListener('pointerdown', recordPress, { capture: true });
+  document.addEventListener('mousedown', suppressIfStale, { capture: true });
+  document.addEventListener('click', suppressIfStale, { capture: true });
+};
+
 /** react-native-web logs an error for each back-button listener. Escape stands in for Android's back button. */
 const mapEscapeToBackButton = (): void => {
   let handlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
@@ -62,6 +89,7 @@ const mapEscapeToBackButton = (): void => {
 export const applyBrowserWorkarounds = (): void => {
   filterWebOnlyWarnings();
   preventScrollAfterHold();
+  suppressMouseEventsAfterTap();
   mapEscapeToBackButton();
   // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

@@ -37,3 +37,14 @@ export const getTextColor = (backgroundColor: string): string => {
   textColorCache.set(backgroundColor, textColor);
   return textColor;
 };
+
+/** The palette name of `color`, or its hex code. */
+export const getColorName = (color: string): string => PALETTE.find((entry) => entry.color === color)?.name ?? color;
+
+/** The palette color that the fewest `items` have. Of several, the first. */
+export const findLeastUsedColor = (items: { color: string }[]): string => {
+  const countUses = (color: string): number => items.filter((item) => item.color === color).length;
+  return PALETTE.map(({ color }) => color).reduce((least, color) =>
+    countUses(color) < countUses(least) ? color : least,
+  );
+};

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PALETTE } from './color';
+import { findLeastUsedColor } from './color';
 import { type Day, daySchema, getNextDay } from './day';
 import { eventSchema, type Placement, type TimetableEvent } from './event';
 import { eventTimingSchema, splitAtMidnight } from './eventTiming';
@@ -25,13 +25,6 @@ export const toDraft = (content: EventContent): EventDraft => {
   const { title, color, day, startMin, endMin, startPeriod, endPeriod, location, notes, alerts } = content;
   const timing = { startMin, endMin, startPeriod, endPeriod, isSplit: false };
   return { title, color, days: [day], timing, location, notes, alerts };
-};
-
-const findLeastUsedColor = (events: TimetableEvent[]): string => {
-  const countUses = (color: string): number => events.filter((event) => event.color === color).length;
-  return PALETTE.map(({ color }) => color).reduce((least, color) =>
-    countUses(color) < countUses(least) ? color : least,
-  );
 };
 
 export const createDraft = (placement: Placement, events: TimetableEvent[]): EventDraft =>

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { eventSchema, SHORT_EVENT_MESSAGE } from './event';
-import type { Period } from './periodPlan';
+import { findBoundTimes } from './periodBinding';
+import { listPeriods, type Period, type PeriodPlan } from './periodPlan';
 import { MINUTES_PER_DAY, STEP_MINUTES, type TimeRange } from './worklets/time';
 
 const { shape } = eventSchema;
@@ -80,3 +81,9 @@ export const bindNearestPeriods = (timing: EventTiming, periods: Period[]): Even
   const endPeriod = findNearestPeriodIndex(periods, 'endMin', timing.endMin);
   return bindPeriods(timing, startPeriod, Math.max(startPeriod, endPeriod), periods);
 };
+
+/** Gives a bound `timing` the times of `plan`, which can be rebuilt while a draft is open. */
+export const updatePeriodTimes = (timing: EventTiming, plan: PeriodPlan | null): EventTiming => ({
+  ...timing,
+  ...findBoundTimes(timing, plan ? listPeriods(plan) : []),
+});

@@ -3,24 +3,39 @@ import { hasSameTitleAndColor, type TitleAndColor } from './preset';
 
 const MAX_SUGGESTION_COUNT = 20;
 
+/** Events by normalized title, the newest first. */
+export type TitleIndex = Map<string, TimetableEvent[]>;
+
+export const createTitleIndex = (events: TimetableEvent[]): TitleIndex => {
+  const titleIndex: TitleIndex = new Map();
+  for (const event of [...events].reverse()) {
+    const key = normalizeTitle(event.title);
+    const matches = titleIndex.get(key) ?? [];
+    matches.push(event);
+    titleIndex.set(key, matches);
+  }
+  return titleIndex;
+};
+
 /** The event whose color and location `title` prefills: the newest with that title, preferably one in `color`. */
 export const findPrefillSource = (
-  events: TimetableEvent[],
+  titleIndex: TitleIndex,
   title: string,
   color?: string,
 ): TimetableEvent | undefined => {
-  const normalizedTitle = normalizeTitle(title);
-  const matches = events.filter((event) => normalizeTitle(event.title) === normalizedTitle).reverse();
+  const matches = titleIndex.get(normalizeTitle(title)) ?? [];
   return matches.find((event) => event.color === color) ?? matches[0];
 };
 
 /**
- * The `presets` whose title contains `query`, in their given order. A title that `events` already use is suggested in
- * the color that it has there.
+ * The `presets` whose title contains `query`, in their given order. A title that the timetable already uses is
+ * suggested in the color that it has there.
  */
-export const listSuggestions = (presets: TitleAndColor[], query: string, events: TimetableEvent[]): TitleAndColor[] =>
-  presets
-    .filter((preset) => normalizeTitle(preset.title).includes(normalizeTitle(query)))
+export const listSuggestions = (presets: TitleAndColor[], query: string, titleIndex: TitleIndex): TitleAndColor[] => {
+  const normalizedQuery = normalizeTitle(query);
+  return presets
+    .filter((preset) => normalizeTitle(preset.title).includes(normalizedQuery))
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ title, color }) => ({ title, color: findPrefillSource(events, title, color)?.color ?? color }))
+    .map(({ title, color }) => ({ title, color: findPrefillSource(titleIndex, title, color)?.color ?? color }))
     .filter((suggestion, index, all) => all.findIndex((other) => hasSameTitleAndColor(other, suggestion)) === index);
+};

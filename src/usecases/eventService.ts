@@ -4,6 +4,7 @@ import type { Clock } from '../clients/clock';
 import type { TimetableEvent } from '../entities/event';
 import { type EventContent, type EventDraft, eventDraftSchema, listEventContents } from '../entities/eventDraft';
 import { addEvents, removeEvent, updateEvent } from '../entities/eventEdits';
+import { updatePeriodTimes } from '../entities/eventTiming';
 import { applyGroupChange } from '../entities/group';
 import type { Timetable } from '../entities/timetable';
 import type { EditService } from './editService';
@@ -46,10 +47,13 @@ export const createEventService = ({
 
   /** Stores the first event of `draft` under `eventId`, and the others under new ids. */
   const writeDraft = (timetable: Timetable, eventId: string, draft: EventDraft): Timetable =>
-    listEventContents(draft).reduce((edited, content, index) => {
-      const id = index === 0 ? eventId : createUuid();
-      return hasEvent(edited, id) ? updateEvent(edited, id, content) : addEvents(edited, [createEvent(content, id)]);
-    }, timetable);
+    listEventContents({ ...draft, timing: updatePeriodTimes(draft.timing, timetable.periodPlan) }).reduce(
+      (edited, content, index) => {
+        const id = index === 0 ? eventId : createUuid();
+        return hasEvent(edited, id) ? updateEvent(edited, id, content) : addEvents(edited, [createEvent(content, id)]);
+      },
+      timetable,
+    );
 
   const applyDraftEdit = (
     timetableId: string,

@@ -13,6 +13,8 @@ export type PresetService = {
   addPreset: (pair: TitleAndColor) => Result;
   updatePreset: (presetId: string, pair: TitleAndColor) => Result;
   deletePreset: (presetId: string) => void;
+  /** Reverts `deletePreset`, unless the same pair has been added since. */
+  restorePreset: (preset: Preset) => void;
 };
 
 const DUPLICATE_REFUSAL: Refusal = { ok: false, message: 'You already have a preset with this title and color' };
@@ -48,5 +50,12 @@ export const createPresetService = (clock: Clock): PresetService => {
     },
 
     deletePreset: (presetId) => setPresets(store.getState().filter((preset) => preset.id !== presetId)),
+
+    restorePreset: (preset) => {
+      if (findPreset(preset)) return;
+      setPresets(
+        [...store.getState(), preset].sort((first, second) => Date.parse(second.lastUsed) - Date.parse(first.lastUsed)),
+      );
+    },
   };
 };

@@ -1,4 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { sizes, spacing } from '../styles/theme';
 import { DrawerTimetableRow } from './DrawerTimetableRow';
 
 export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
+  const navigation = useNavigation();
   const { timetableService } = useServices();
   const { top, bottom, left } = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
@@ -22,6 +24,11 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
   const switchTimetable = (timetableId: string) => {
     timetableService.openTimetable(timetableId);
     onClose();
+  };
+
+  const openScreen = (name: 'Presets') => {
+    onClose();
+    navigation.navigate(name);
   };
 
   return (
@@ -45,6 +52,7 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
       <View style={styles.links}>
         <Divider />
         <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
+        <ListRow icon="presets" label="Presets" onPress={() => openScreen('Presets')} />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { useTimetableStore } from '../hooks/useTimetableStore';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
 import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
+import { PresetsScreen } from '../screens/PresetsScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
@@ -40,6 +41,7 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="NewTimetablePeriods" component={NewTimetablePeriodsScreen} />
             <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
+            <Stack.Screen name="Presets" component={PresetsScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </ModalStackProvider>

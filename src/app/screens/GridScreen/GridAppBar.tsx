@@ -8,7 +8,13 @@ import { IconButton } from '../../components/IconButton';
 import { useHour24 } from '../../hooks/useHour24';
 import { useNow } from '../../hooks/useNow';
 
-export const GridAppBar = ({ timetable }: { timetable: Timetable }): ReactElement => {
+type Props = {
+  timetable: Timetable;
+  /** Guards the drawer, whose rows close this timetable and with it an open editor. */
+  requestLeave: (leave: () => void) => void;
+};
+
+export const GridAppBar = ({ timetable, requestLeave }: Props): ReactElement => {
   const navigation = useNavigation();
   const now = useNow();
   const hour24 = useHour24();
@@ -17,7 +23,13 @@ export const GridAppBar = ({ timetable }: { timetable: Timetable }): ReactElemen
     <AppBar
       title={timetable.name}
       subtitle={describeNowOrNext(timetable, now, hour24) ?? undefined}
-      left={<IconButton icon="menu" label="Menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />}
+      left={
+        <IconButton
+          icon="menu"
+          label="Menu"
+          onPress={() => requestLeave(() => navigation.dispatch(DrawerActions.openDrawer()))}
+        />
+      }
     />
   );
 };

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getDay } from '../../../entities/day';
 import { getDefaultPlacement } from '../../../entities/defaultPlacement';
@@ -8,23 +9,27 @@ import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
-import type { EditorTarget } from './editorTarget';
+import { EventEditor } from './EventEditor';
+import { useEditorController } from './EventEditor/useEditorController';
 import { GridAppBar } from './GridAppBar';
 import { GridToolbar } from './GridToolbar';
 import { GridViewport } from './GridViewport';
 
 const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { clock } = useServices();
-  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
+  const editor = useEditorController();
   const addEvent = () =>
-    setEditorTarget({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
+    editor.requestOpen({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
 
   return (
-    <Screen appBar={<GridAppBar timetable={timetable} />}>
-      <LockedBanner timetable={timetable} />
-      <GridViewport timetable={timetable} editorTarget={editorTarget} onOpenEditor={setEditorTarget} />
-      <GridToolbar timetable={timetable} onAdd={addEvent} />
-    </Screen>
+    <View style={styles.row}>
+      <Screen appBar={<GridAppBar timetable={timetable} requestLeave={editor.requestClose} />}>
+        <LockedBanner timetable={timetable} />
+        <GridViewport timetable={timetable} editorTarget={editor.target} onOpenEditor={editor.requestOpen} />
+        <GridToolbar timetable={timetable} onAdd={addEvent} />
+      </Screen>
+      <EventEditor timetable={timetable} controller={editor} />
+    </View>
   );
 };
 
@@ -34,3 +39,7 @@ export const GridScreen = (): ReactElement | null => {
   // The key resets the selection, the scroll position and the editor when another timetable opens.
   return timetable ? <OpenTimetable key={timetable.id} timetable={timetable} /> : null;
 };
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { TimetableEvent } from '../../../../entities/event';
+import type { EventDraft } from '../../../../entities/eventDraft';
+import type { TitleIndex } from '../../../../entities/suggestions';
+import type { Timetable } from '../../../../entities/timetable';
+import { ColorPicker } from '../../../components/ColorPicker';
+import { ListSection } from '../../../components/ListSection';
+import { spacing } from '../../../styles/theme';
+import { DaysField } from './DaysField';
+import { LocationField } from './LocationField';
+import { NotesField } from './NotesField';
+import { TimingField } from './TimingField';
+import { TitleField } from './TitleField';
+import type { Prefill } from './usePrefill';
+
+type Props = { timetable: Timetable; event: TimetableEvent | undefined; titleIndex: TitleIndex; prefill: Prefill };
+
+export const DraftFields = ({ timetable, event, titleIndex, prefill }: Props): ReactElement => {
+  const color = useController<EventDraft, 'color'>({ name: 'color' });
+
+  const changeColor = (value: string) => {
+    prefill.markAsSet('color');
+    color.field.onChange(value);
+  };
+
+  return (
+    <View style={styles.fields}>
+      <TitleField event={event} titleIndex={titleIndex} prefill={prefill} />
+      <ColorPicker value={color.field.value} onChange={changeColor} error={color.fieldState.error?.message} />
+      <DaysField isSingleSelect={!!event} />
+      <ListSection>
+        <TimingField periodPlan={timetable.periodPlan} />
+        <LocationField onEdit={() => prefill.markAsSet('location')} />
+        <NotesField />
+      </ListSection>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDay } from '../../../../entities/day';
+import type { TimetableEvent } from '../../../../entities/event';
+import { isUnassigned } from '../../../../entities/periodBinding';
+import { listPeriods, type PeriodPlan } from '../../../../entities/periodPlan';
+import { formatTimeRange } from '../../../../entities/worklets/time';
+import { ColorDot } from '../../../components/ColorDot';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { Typography } from '../../../components/Typography';
+import { useHour24 } from '../../../hooks/useHour24';
+import { spacing } from '../../../styles/theme';
+import { UnassignedBanner } from './UnassignedBanner';
+
+const formatPeriods = ({ startPeriod, endPeriod }: TimetableEvent, plan: PeriodPlan): string | undefined => {
+  const labels = listPeriods(plan)
+    .filter(({ index }) => index === startPeriod || index === endPeriod)
+    .map(({ label }) => label);
+  if (labels.length === 0) return undefined;
+  return `${labels.length === 1 ? 'Period' : 'Periods'} ${labels.join('–')}`;
+};
+
+type Props = { event: TimetableEvent; periodPlan: PeriodPlan | null };
+
+/** The read-only view of an event in a locked timetable. */
+export const EventDetails = ({ event, periodPlan }: Props): ReactElement => {
+  const hour24 = useHour24();
+  const hasMissingPeriod = isUnassigned(event, periodPlan);
+  const periodsText = periodPlan && !hasMissingPeriod ? formatPeriods(event, periodPlan) : undefined;
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <ColorDot color={event.color} size={20} />
+        <Typography variant="title" style={styles.title}>
+          {event.title}
+        </Typography>
+      </View>
+      {hasMissingPeriod && <UnassignedBanner />}
+      <ListSection>
+        <ListRow icon="calendar" label={formatDay(event.day, 'long')} />
+        <ListRow icon="clock" label={formatTimeRange(event, hour24)} value={periodsText} />
+        {!!event.location && <ListRow icon="location" label={event.location} />}
+        {!!event.notes && <ListRow icon="notes" label={event.notes} />}
+      </ListSection>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.screenMargin,
+    paddingBottom: spacing.md,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getColorName, getTextColor } from '../../../../entities/color';
+import { formatDay } from '../../../../entities/day';
+import type { TimetableEvent } from '../../../../entities/event';
+import type { TitleAndColor } from '../../../../entities/preset';
+import { formatTimeRange } from '../../../../entities/worklets/time';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { Typography } from '../../../components/Typography';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { useHour24 } from '../../../hooks/useHour24';
+import { radii, spacing } from '../../../styles/theme';
+
+const describePair = ({ title, color }: TitleAndColor): string => `${title} in ${getColorName(color)}`;
+
+const TitleBlock = ({ title, color, textColor = getTextColor(color) }: TitleAndColor & { textColor?: string }) => (
+  <View style={[styles.block, { backgroundColor: color }]}>
+    <Typography variant="label" weight="semiBold" numberOfLines={2} style={{ color: textColor }}>
+      {title}
+    </Typography>
+  </View>
+);
+
+type Props = { event: TimetableEvent; change: TitleAndColor; isSelected: boolean; onPress: () => void };
+
+export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const timeText = formatTimeRange(event, useHour24());
+  const outcomeText = isSelected ? `becomes ${describePair(change)}` : 'stays unchanged';
+  const selectedMarkStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${formatDay(event.day, 'long')} ${timeText}, ${describePair(event)} ${outcomeText}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.mark, isSelected ? selectedMarkStyle : { borderColor: colors.secondaryText }]}>
+        {isSelected && <Icon name="check" size={16} color={colors.onAccent} />}
+      </View>
+      <View style={styles.content}>
+        <Typography variant="caption" color="secondaryText" isTabular>
+          {formatDay(event.day, 'short')} {timeText}
+        </Typography>
+        <View style={styles.comparison}>
+          <TitleBlock title={event.title} color={event.color} />
+          <Icon name="arrowForward" size={18} color={colors.secondaryText} />
+          {isSelected ? (
+            <TitleBlock title={change.title} color={change.color} />
+          ) : (
+            <TitleBlock title="Unchanged" color={colors.field} textColor={colors.secondaryText} />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 22,
+    height: 22,
+    borderWidth: 1.5,
+    borderRadius: radii.pill,
+  },
+  content: { flex: 1, gap: spacing.xs },
+  comparison: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  block: { flex: 1, padding: spacing.sm, borderRadius: radii.block },
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../../../assets/icons';
+import { ListRow } from '../../../components/ListRow';
+import { Typography } from '../../../components/Typography';
+import { ValueChip } from '../../../components/ValueChip';
+import { spacing } from '../../../styles/theme';
+
+type EdgeName = 'start' | 'end';
+type Edge = { label: string; text: string; isInvalid?: boolean; picker: ReactNode };
+type Props = Record<EdgeName, Edge> & { icon: IconName; label: string; description?: string };
+
+/** A start and an end, each of which expands its picker below the row. */
+export const RangeRow = ({ icon, label, description, ...edges }: Props): ReactElement => {
+  const [expandedEdge, setExpandedEdge] = useState<EdgeName | null>(null);
+
+  const toggleEdge = (name: EdgeName) => {
+    Keyboard.dismiss();
+    setExpandedEdge(name === expandedEdge ? null : name);
+  };
+
+  const renderChip = (name: EdgeName) => (
+    <ValueChip
+      label={edges[name].label}
+      text={edges[name].text}
+      isInvalid={edges[name].isInvalid}
+      isExpanded={name === expandedEdge}
+      onPress={() => toggleEdge(name)}
+    />
+  );
+
+  return (
+    <View>
+      <ListRow icon={icon} label={label} description={description}>
+        <View style={styles.chips}>
+          {renderChip('start')}
+          <Typography aria-hidden color="secondaryText">
+            –
+          </Typography>
+          {renderChip('end')}
+        </View>
+      </ListRow>
+      {expandedEdge && (
+        <View key={expandedEdge} style={styles.picker}>
+          {edges[expandedEdge].picker}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  picker: { paddingBottom: spacing.sm },
+});

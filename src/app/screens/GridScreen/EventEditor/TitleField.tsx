@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { TimetableEvent } from '../../../../entities/event';
+import type { EventDraft } from '../../../../entities/eventDraft';
+import { hasSameTitleAndColor } from '../../../../entities/preset';
+import { listSuggestions, type TitleIndex } from '../../../../entities/suggestions';
+import { TextField } from '../../../components/TextField';
+import { useServices } from '../../../contexts/ServiceContext';
+import { SuggestionRow } from './SuggestionRow';
+import type { Prefill } from './usePrefill';
+
+type Props = { event: TimetableEvent | undefined; titleIndex: TitleIndex; prefill: Prefill };
+
+export const TitleField = ({ event, titleIndex, prefill }: Props): ReactElement => {
+  const presets = useStore(useServices().presetService.store);
+  const { field, fieldState } = useController<EventDraft, 'title'>({ name: 'title' });
+
+  const listAlternatives = (query: string) =>
+    listSuggestions(presets, query, titleIndex).filter(
+      (suggestion) => !event || !hasSameTitleAndColor(suggestion, event),
+    );
+  const allSuggestions = listAlternatives('');
+  const isTitleEdited = field.value !== event?.title;
+
+  return (
+    <View>
+      <TextField
+        ref={field.ref}
+        label="Title"
+        variant="title"
+        value={field.value}
+        onChangeText={prefill.applyTitle}
+        error={fieldState.error?.message}
+        autoFocus={!event}
+        // iOS applies a pending correction on blur, which would overwrite a chosen suggestion.
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {allSuggestions.length > 0 && (
+        <SuggestionRow
+          suggestions={isTitleEdited ? listAlternatives(field.value) : allSuggestions}
+          onChoose={prefill.applySuggestion}
+        />
+      )}
+    </View>
+  );
+};

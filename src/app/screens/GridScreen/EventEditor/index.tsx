@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { Timetable } from '../../../../entities/timetable';
+import { DraftEditor } from './DraftEditor';
+import type { EditorController } from './useEditorController';
+
+type Props = { timetable: Timetable; controller: EditorController };
+
+/** A sheet on phones and a side pane on tablets, so it belongs at the end of a row that holds the grid. */
+export const EventEditor = ({ timetable, controller }: Props): ReactElement => {
+  const { session, discardDialog } = controller;
+
+  return (
+    <>
+      {session && <DraftEditor key={session.id} timetable={timetable} session={session} controller={controller} />}
+      {discardDialog}
+    </>
+  );
+};

@@ -1,0 +1,27 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import type { TimetableEvent } from '../../../../entities/event';
+import { type EventDraft, eventDraftSchema, rebaseDraft, toDraft } from '../../../../entities/eventDraft';
+
+/** The form of a draft. It follows `event`, which a drag or an undo can change while the side pane is open. */
+export const useDraftForm = (
+  initialDraft: EventDraft,
+  event: TimetableEvent | undefined,
+): UseFormReturn<EventDraft> => {
+  const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(eventDraftSchema) });
+  const baseEventRef = useRef(event);
+
+  useEffect(() => {
+    const baseEvent = baseEventRef.current;
+    if (!event || !baseEvent || event === baseEvent) return;
+
+    const draft = rebaseDraft(form.getValues(), toDraft(baseEvent), toDraft(event));
+    baseEventRef.current = event;
+    form.reset(toDraft(event));
+    form.reset(draft, { keepDefaultValues: true });
+  }, [event, form]);
+
+  return form;
+};

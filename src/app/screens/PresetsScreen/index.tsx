@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Preset } from '../../../entities/preset';
+import { AppBar } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Typography } from '../../components/Typography';
+import { useServices } from '../../contexts/ServiceContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { sizes, spacing } from '../../styles/theme';
+import { PresetRow } from './PresetRow';
+import { PresetSheet } from './PresetSheet';
+
+export const PresetsScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const { presetService } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const presets = useStore(presetService.store);
+  // A new `key` gives each opening a new form.
+  const [sheet, setSheet] = useState<{ key: number; isOpen: boolean; preset?: Preset }>({ key: 0, isOpen: false });
+
+  const openSheet = (preset?: Preset) => setSheet({ key: sheet.key + 1, isOpen: true, preset });
+
+  const deletePreset = (preset: Preset) => {
+    presetService.deletePreset(preset.id);
+    showSnackbar({
+      text: 'Preset deleted',
+      action: { label: 'Undo', onPress: () => presetService.restorePreset(preset) },
+    });
+  };
+
+  const appBar = (
+    <AppBar
+      title="Presets"
+      left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+      right={presets.length > 0 && <IconButton icon="add" label="Add preset" onPress={openSheet} />}
+    />
+  );
+
+  return (
+    <Screen appBar={appBar}>
+      {presets.length === 0 ? (
+        <ScrollContent>
+          <EmptyState
+            icon="presets"
+            title="No presets yet"
+            message="Each event you save keeps its title and color here, so the next one takes two taps."
+          >
+            <Button icon="add" label="Add preset" onPress={openSheet} />
+          </EmptyState>
+        </ScrollContent>
+      ) : (
+        <FlatList
+          data={presets}
+          renderItem={({ item }) => (
+            <PresetRow preset={item} onEdit={() => openSheet(item)} onDelete={() => deletePreset(item)} />
+          )}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <Typography variant="label" color="secondaryText" style={styles.introduction}>
+              Suggested as you type a title. Changing a preset leaves your events as they are.
+            </Typography>
+          }
+          contentContainerStyle={styles.list}
+        />
+      )}
+      <PresetSheet
+        key={sheet.key}
+        isOpen={sheet.isOpen}
+        preset={sheet.preset}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.xl,
+  },
+  introduction: { paddingVertical: spacing.sm },
+});
