@@ -1,0 +1,35 @@
+import { layoutBlockText } from '../../../../src/app/components/WeekGrid/blockText';
+import { buildEvent, parseRange } from '../../../builders';
+
+const event = buildEvent({ location: 'B204', ...parseRange('10:30-12:00') });
+
+const listLines = (width, height, options = {}) => {
+  const defaults = { hour24: true, fontScale: 1, hasStartTime: true, isUnassigned: false };
+  const text = layoutBlockText(event, { width, height }, { ...defaults, ...options });
+  return text ? [text.title, ...text.details].map((paragraph) => paragraph.text) : [];
+};
+
+it.each([
+  [60, ['Math', 'B204', '10:30']],
+  [35, ['Math', 'B204']],
+  [20, ['Math']],
+  [10, []],
+])('at a height of %i shows %j', (height, expectedLines) => {
+  expect(listLines(70, height)).toEqual(expectedLines);
+});
+
+it('shows no text in a block too narrow for two letters', () => {
+  expect(listLines(20, 100)).toEqual([]);
+});
+
+it('drops "AM" rather than cutting the time', () => {
+  expect(listLines(45, 100, { hour24: false }).at(-1)).toBe('10:30');
+});
+
+it('drops lines for larger text', () => {
+  expect(listLines(70, 50, { fontScale: 1.3 })).toEqual(['Math', 'B204']);
+});
+
+it('flags an unassigned event right after its title', () => {
+  expect(listLines(140, 40, { isUnassigned: true })).toEqual(['Math', 'Unassigned period']);
+});

@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+
+import { PALETTE } from '../src/entities/color';
+import { ALL_DAYS } from '../src/entities/day';
+import { findPlanError } from '../src/entities/periodPlan';
+import { buildEvent, buildLesson, buildPeriodPlan, buildTimetable } from './builders';
+
+export const dayArbitrary = fc.constantFrom(...ALL_DAYS);
+
+/** Any valid event times, to the minute. Most last under three hours. */
+export const timeRangeArbitrary = fc
+  .tuple(
+    fc.integer({ min: 0, max: 1435 }),
+    fc.oneof(fc.integer({ min: 5, max: 180 }), fc.integer({ min: 5, max: 1440 })),
+  )
+  .map(([startMin, duration]) => ({ startMin, endMin: Math.min(1440, startMin + duration) }));
+
+export const eventArbitrary = fc
+  .tuple(dayArbitrary, timeRangeArbitrary, fc.constantFrom('Math', 'Art', 'Gym'), fc.constantFrom(...PALETTE))
+  .map(([day, times, title, { color }]) => buildEvent({ day, title, color, ...times }));
+
+export const periodPlanArbitrary = fc
+  .record({
+    firstStartMin: fc.integer({ min: 0, max: 700 }),
+    classLen: fc.integer({ min: 5, max: 90 }),
+    breakLen: fc.integer({ min: 0, max: 20 }),
+    count: fc.integer({ min: 1, max: 15 }),
+    lunchAfter: fc.option(fc.integer({ min: 1, max: 15 })),
+    lunchLen: fc.integer({ min: 0, max: 90 }),
+    overrides: fc.array(
+      fc.tuple(fc.integer({ min: 1, max: 15 }), timeRangeArbitrary).map(([index, times]) => ({ index, ...times })),
+      { maxLength: 1 },
+    ),
+  })
+  .map(buildPeriodPlan)
+  .filter((plan) => findPlanError(plan) === null);
+
+const hoursArbitrary = (maxLength: number) =>
+  fc
+    .uniqueArray(fc.integer({ min: 0, max: 24 }), { minLength: 2, maxLength })
+    .map((hours) => hours.sort((first, second) => first - second).map((hour) => hour * 60));
+
+const zoomRangesArbitrary = fc
+  .tuple(hoursArbitrary(5), fc.array(fc.constantFrom(1, 1.5, 2, 3), { maxLength: 4 }))
+  .map(([minutes, scales]) =>
+    scales
+      .slice(0, minutes.length - 1)
+      .map((scale, index) => ({ startMin: minutes[index], endMin: minutes[index + 1], scale })),
+  );
+
+/** Any valid timetable: clock or period display, zoomed or not, with bound and unbound events. */
+export const timetableArbitrary = fc
+  .record({
+    days: fc.uniqueArray(dayArbitrary, { minLength: 1 }),
+    hours: hoursArbitrary(2),
+    periodPlan: fc.option(periodPlanArbitrary, { freq: 3 }),
+    showPeriods: fc.boolean(),
+    zoomRanges: zoomRangesArbitrary,
+    events: fc.array(eventArbitrary, { maxLength: 30, size: 'max' }),
+    lessons: fc.array(fc.tuple(dayArbitrary, fc.integer({ min: 1, max: 15 }), fc.nat(2)), { maxLength: 10 }),
+  })
+  .map(({ hours: [rangeStartMin, rangeEndMin], events, lessons, ...fields }) => {
+    const { periodPlan } = fields;
+    const boundEvents = periodPlan
+      ? lessons.map(([day, start, extra]) => buildLesson(start, Math.min(15, start + extra), { day }, periodPlan))
+      : [];
+    return buildTimetable({ ...fields, rangeStartMin, rangeEndMin, events: [...events, ...boundEvents] });
+  });
