@@ -30,6 +30,9 @@ export const GridAppBar = ({ timetable, requestLeave }: Props): ReactElement => 
           onPress={() => requestLeave(() => navigation.dispatch(DrawerActions.openDrawer()))}
         />
       }
+      right={
+        <IconButton icon="tune" label="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />
+      }
     />
   );
 };

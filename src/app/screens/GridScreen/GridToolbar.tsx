@@ -6,6 +6,7 @@ import type { Result } from '../../../usecases/result';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
+import { DisplayToggle } from './DisplayToggle';
 import { ToolbarButton } from './ToolbarButton';
 
 const announceStep = (verb: string, result: Result<string>): void =>
@@ -40,6 +41,7 @@ export const GridToolbar = ({ timetable, onAdd }: Props): ReactElement => {
         isActive={locked}
         onPress={() => editService.setOptions(id, { locked: !locked })}
       />
+      <DisplayToggle timetable={timetable} />
       <ToolbarButton icon="add" label="Add" isDisabled={locked} onPress={onAdd} />
     </View>
   );

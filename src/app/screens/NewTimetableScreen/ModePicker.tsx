@@ -8,7 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../styles/theme';
 
 const OPTIONS = [
-  { mode: 'clock', icon: 'clock', label: 'Clock', description: 'Events at any time of the day' },
+  { mode: 'clock', icon: 'clock', label: 'Clock', description: 'Events at any time you choose' },
   { mode: 'period', icon: 'numberedList', label: 'Periods', description: 'Numbered classes with breaks' },
 ] as const;
 

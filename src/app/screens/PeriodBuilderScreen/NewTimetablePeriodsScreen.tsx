@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { DEFAULT_PERIOD_PLAN } from '../../../entities/periodPlanEdits';
 import { fitHoursToPlan } from '../../../entities/timetableDetails';
 import { useCreateTimetable } from '../../hooks/useCreateTimetable';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -13,10 +12,5 @@ type Props = NativeStackScreenProps<RootStackParamList, 'NewTimetablePeriods'>;
 export const NewTimetablePeriodsScreen = ({ route }: Props): ReactElement => {
   const createTimetable = useCreateTimetable();
 
-  return (
-    <PeriodPlanForm
-      initialPlan={DEFAULT_PERIOD_PLAN}
-      onSubmit={(plan) => createTimetable(fitHoursToPlan(route.params.details, plan), plan)}
-    />
-  );
+  return <PeriodPlanForm onSubmit={(plan) => createTimetable(fitHoursToPlan(route.params.details, plan), plan)} />;
 };

@@ -9,34 +9,35 @@ import {
   type PeriodPlan,
   periodPlanSchema,
 } from '../../../entities/periodPlan';
+import { DEFAULT_PERIOD_PLAN } from '../../../entities/periodPlanEdits';
+import type { Timetable } from '../../../entities/timetable';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/FormScreen';
-import { LockBanner } from '../../components/LockBanner';
+import { LockedBanner } from '../../components/LockedBanner';
 import { BuilderLayout } from './BuilderLayout';
 import { PeriodList } from './PeriodList';
 import { PeriodSheet } from './PeriodSheet';
 import { PlanFields } from './PlanFields';
 
 type Props = {
-  initialPlan: PeriodPlan;
-  /** Makes the form read-only and offers to unlock this timetable. */
-  lockedTimetableId?: string;
+  /** The source of the initial plan and of the lock. The wizard has no timetable yet. */
+  timetable?: Timetable;
   isSaved?: boolean;
   onSubmit: (plan: PeriodPlan) => void;
 };
 
-export const PeriodPlanForm = ({ initialPlan, lockedTimetableId, isSaved, onSubmit }: Props): ReactElement => {
+export const PeriodPlanForm = ({ timetable, isSaved, onSubmit }: Props): ReactElement => {
   const [editedPeriod, setEditedPeriod] = useState<Period | null>(null);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(periodPlanSchema),
-    defaultValues: initialPlan,
+    defaultValues: timetable?.periodPlan ?? DEFAULT_PERIOD_PLAN,
     mode: 'onChange',
   });
   const values = watch();
   // A typed count can exceed the limit. Its field shows that error, and the list stops at the limit.
   const plan = { ...values, count: Math.min(values.count, MAX_PERIOD_COUNT) };
   const planError = findPlanError(plan);
-  const isLocked = lockedTimetableId !== undefined;
+  const isLocked = timetable?.locked ?? false;
 
   const applyCustomizations = ({ overrides, labels }: PeriodPlan) => {
     setValue('overrides', overrides, { shouldDirty: true });
@@ -55,7 +56,7 @@ export const PeriodPlanForm = ({ initialPlan, lockedTimetableId, isSaved, onSubm
       hasChanges={formState.isDirty}
       isSaved={isSaved}
     >
-      {isLocked && <LockBanner timetableId={lockedTimetableId} />}
+      {timetable && <LockedBanner timetable={timetable} />}
       <BuilderLayout
         fields={<PlanFields control={control} plan={plan} isDisabled={isLocked} />}
         list={

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import type { PeriodPlan } from '../../../entities/periodPlan';
-import { DEFAULT_PERIOD_PLAN } from '../../../entities/periodPlanEdits';
 import { describeRebuild, summarizeRebuild } from '../../../entities/rebuildSummary';
 import { savePeriodPlan } from '../../../usecases/savePeriodPlan';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
@@ -35,13 +34,7 @@ export const PeriodBuilderScreen = (): ReactElement | null => {
 
   return (
     <>
-      <PeriodPlanForm
-        key={timetable.id}
-        initialPlan={timetable.periodPlan ?? DEFAULT_PERIOD_PLAN}
-        lockedTimetableId={timetable.locked ? timetable.id : undefined}
-        isSaved={isSaved}
-        onSubmit={requestSave}
-      />
+      <PeriodPlanForm key={timetable.id} timetable={timetable} isSaved={isSaved} onSubmit={requestSave} />
       <ConfirmDialog
         isOpen={pendingRebuild !== null}
         title="Rebuild periods?"

@@ -19,7 +19,7 @@ export const FirstTimetableCard = ({ onPress }: { onPress: () => void }): ReactE
         {TITLE}
       </Typography>
       <Typography color="secondaryText" style={styles.text}>
-        Give it a name, then draw your week with a finger.
+        Name it, then draw your week.
       </Typography>
     </Touchable>
   </Card>

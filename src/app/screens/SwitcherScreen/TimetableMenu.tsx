@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Timetable } from '../../../entities/timetable';
 import { formatCount } from '../../../entities/timetableSummary';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { LockBanner } from '../../components/LockBanner';
+import { LockedBanner } from '../../components/LockedBanner';
 import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useServices } from '../../contexts/ServiceContext';
@@ -45,7 +45,9 @@ export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement 
         header={<SheetHeader title={name} onCancel={closeModal} />}
         onRequestClose={closeModal}
       >
-        {locked && <LockBanner timetableId={id} style={styles.banner} />}
+        <View style={styles.banner}>
+          <LockedBanner timetable={timetable} />
+        </View>
         <ListSection footer={locked ? 'Unlock this timetable to rename or delete it.' : undefined}>
           <ListRow icon="copy" label="Duplicate" onPress={duplicateTimetable} />
           <ListRow icon="edit" label="Rename" isDisabled={locked} onPress={() => setOpenModal('rename')} />
@@ -67,5 +69,5 @@ export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement 
 };
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.field },
+  banner: { borderRadius: radii.field, overflow: 'hidden' },
 });

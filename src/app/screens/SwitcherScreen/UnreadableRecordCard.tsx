@@ -1,19 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { UnreadableRecord } from '../../../entities/unreadableRecord';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../styles/theme';
 import { Card } from './Card';
 import { explainRecord, RECORD_TITLES } from './unreadableRecordText';
 
 export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): ReactElement => {
   const { diagnosticsService, storageService } = useServices();
+  const { colors } = useTheme();
   const { showSnackbar } = useSnackbar();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { key, kind, reason, rawText } = record;
@@ -37,21 +40,28 @@ export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): 
   return (
     <Card>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState icon="warning" tone="danger" title={RECORD_TITLES[kind]} message={explainRecord(record)}>
-          {reason === 'readFailed' && (
-            <Button label="Try again" isBusy={retryMutation.isPending} onPress={retryMutation.mutate} />
-          )}
-          {rawText !== null && (
-            <Button
-              variant="tonal"
-              icon="share"
-              label="Share raw data"
-              isBusy={shareMutation.isPending}
-              onPress={() => shareMutation.mutate(rawText)}
-            />
-          )}
-          <Button variant="danger" icon="delete" label="Delete" onPress={() => setIsConfirmingDelete(true)} />
-        </EmptyState>
+        <View style={styles.explanation}>
+          <Icon name="warning" size={32} color={colors.danger} />
+          <Typography role="heading" variant="heading" style={styles.text}>
+            {RECORD_TITLES[kind]}
+          </Typography>
+          <Typography color="secondaryText" style={styles.text}>
+            {explainRecord(record)}
+          </Typography>
+        </View>
+        {reason === 'readFailed' && (
+          <Button label="Try again" isBusy={retryMutation.isPending} onPress={retryMutation.mutate} />
+        )}
+        {rawText !== null && (
+          <Button
+            variant="tonal"
+            icon="share"
+            label="Share raw data"
+            isBusy={shareMutation.isPending}
+            onPress={() => shareMutation.mutate(rawText)}
+          />
+        )}
+        <Button variant="danger" icon="delete" label="Delete" onPress={() => setIsConfirmingDelete(true)} />
       </ScrollView>
       <ConfirmDialog
         isOpen={isConfirmingDelete}
@@ -67,5 +77,13 @@ export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): 
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  explanation: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  text: { maxWidth: 320, textAlign: 'center' },
 });

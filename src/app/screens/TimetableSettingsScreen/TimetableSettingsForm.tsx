@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { isPeriodDisplay, type Timetable, timetableDetailsSchema } from '../../../entities/timetable';
 import { getTimetableDetails } from '../../../entities/timetableDetails';
 import { FormScreen } from '../../components/FormScreen';
-import { LockBanner } from '../../components/LockBanner';
+import { LockedBanner } from '../../components/LockedBanner';
 import { ScrollContent } from '../../components/ScrollContent';
 import { DaysSection } from '../../components/TimetableFields/DaysSection';
 import { HoursSection } from '../../components/TimetableFields/HoursSection';
@@ -43,7 +43,7 @@ export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): 
       hasChanges={formState.isDirty}
       isSaved={isSaved}
     >
-      {locked && <LockBanner timetableId={id} />}
+      <LockedBanner timetable={timetable} />
       <ScrollContent contentStyle={styles.content}>
         <NameField control={control} readOnly={locked} />
         <DaysSection control={control} isDisabled={locked} />
