@@ -12,6 +12,7 @@ const WEB_ONLY_WARNINGS = [
 /** Keep it below the hold duration that starts a drag on the grid. */
 const HOLD_DURATION_MS = 180;
 const HOLD_TOLERANCE_PX = 10;
+const HANDLE_REACH_PX = 20;
 
 const filterWebOnlyWarnings = (): void => {
   const printWarning = console.warn;
@@ -20,19 +21,25 @@ const filterWebOnlyWarnings = (): void => {
   };
 };
 
-/** On a phone, a gesture that activates after a hold cancels scrolling. A browser scrolls regardless. */
-const preventScrollAfterHold = (): void => {
-  let touchStart = { timeStamp: 0, y: 0 };
+const isOnSelectedBlock = ({ clientX, clientY }: Touch): boolean => {
+  const box = document.querySelector('[data-testid="selection-outline"]')?.getBoundingClientRect();
+  if (!box || clientX < box.left || clientX > box.right) return false;
+  return clientY >= box.top - HANDLE_REACH_PX && clientY <= box.bottom + HANDLE_REACH_PX;
+};
+
+/** On a phone, a drag after a hold or on the selected block cancels scrolling. A browser scrolls regardless. */
+const preventScrollDuringDrag = (): void => {
+  let touchStart = { timeStamp: 0, y: 0, needsHold: true };
   let isSwipe = false;
 
   document.addEventListener('touchstart', ({ timeStamp, touches }) => {
-    touchStart = { timeStamp, y: touches[0]?.clientY ?? 0 };
+    touchStart = { timeStamp, y: touches[0].clientY, needsHold: !isOnSelectedBlock(touches[0]) };
     isSwipe = false;
   });
   document.addEventListener(
     'touchmove',
     (event) => {
-      if (event.timeStamp - touchStart.timeStamp < HOLD_DURATION_MS) {
+      if (touchStart.needsHold && event.timeStamp - touchStart.timeStamp < HOLD_DURATION_MS) {
         isSwipe ||= Math.abs((event.touches[0]?.clientY ?? 0) - touchStart.y) > HOLD_TOLERANCE_PX;
       } else if (!isSwipe && event.cancelable) {
         event.preventDefault();
@@ -88,7 +95,7 @@ const mapEscapeToBackButton = (): void => {
 
 export const applyBrowserWorkarounds = (): void => {
   filterWebOnlyWarnings();
-  preventScrollAfterHold();
+  preventScrollDuringDrag();
   suppressMouseEventsAfterTap();
   mapEscapeToBackButton();
   // BottomSheetTextInput calls this method, which react-native-web has only under its former name.

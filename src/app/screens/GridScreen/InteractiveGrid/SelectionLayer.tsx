@@ -30,7 +30,10 @@ export const SelectionLayer = ({ frame, hasHandles }: Props): ReactElement => {
   const handleColors = { borderColor: colors.text, backgroundColor: colors.background };
 
   return (
-    <Animated.View style={[styles.outline, outlineFrame, { borderColor: colors.text, opacity }]}>
+    <Animated.View
+      testID="selection-outline"
+      style={[styles.outline, outlineFrame, { borderColor: colors.text, opacity }]}
+    >
       {hasHandles && <View testID="start-handle" style={[styles.handle, handleColors, { top: HANDLE_OFFSET }]} />}
       {hasHandles && <View testID="end-handle" style={[styles.handle, handleColors, { bottom: HANDLE_OFFSET }]} />}
     </Animated.View>

@@ -4,6 +4,7 @@ import {
   type GestureTouchEvent,
   useCompetingGestures,
   usePanGesture,
+  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -41,6 +42,7 @@ export const useGridGesture = ({
   const { startDrag, moveDrag, endDrag } = session;
   const { finger, isScrollable, toContentPoint } = scroll;
   const touchDown = useSharedValue<{ viewportPoint: Point; drag: Drag } | null>(null);
+  const isMultiTouch = useSharedValue(false);
 
   const handleBegin = ({ x, y }: Point): void => {
     'worklet';
@@ -53,6 +55,7 @@ export const useGridGesture = ({
 
   const handleUpdate = ({ x, y }: Point): void => {
     'worklet';
+    if (isMultiTouch.get()) return;
     finger.set({ x, y, originY: touchDown.get()?.viewportPoint.y ?? y });
     moveDrag(toContentPoint({ x, y }));
   };
@@ -60,7 +63,7 @@ export const useGridGesture = ({
   const handleActivate = (point: Point): void => {
     'worklet';
     const drag = touchDown.get()?.drag;
-    if (!drag) return;
+    if (!drag || isMultiTouch.get()) return;
     startDrag(drag);
     handleUpdate(point);
   };
@@ -69,12 +72,6 @@ export const useGridGesture = ({
     'worklet';
     finger.set(null);
     endDrag(canceled);
-  };
-
-  // On iOS `maxPointers` only ignores a second finger, so the drag is canceled here.
-  const handleTouchesDown = ({ numberOfTouches }: GestureTouchEvent): void => {
-    'worklet';
-    if (numberOfTouches > 1) endDrag(true);
   };
 
   // No hold is needed on the selected block and its handles, or on empty space that cannot scroll.
@@ -93,9 +90,7 @@ export const useGridGesture = ({
     testID: 'immediate-drag',
     enabled: !isLocked,
     manualActivation: true,
-    maxPointers: 1,
     onBegin: handleBegin,
-    onTouchesDown: handleTouchesDown,
     onTouchesMove: activateIfDraggable,
     onActivate: handleActivate,
     onUpdate: handleUpdate,
@@ -107,9 +102,7 @@ export const useGridGesture = ({
     enabled: !isLocked,
     activateAfterLongPress: HOLD_DURATION_MS,
     failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
-    maxPointers: 1,
     onBegin: handleBegin,
-    onTouchesDown: handleTouchesDown,
     onActivate: handleActivate,
     onUpdate: handleUpdate,
     onDeactivate: handleDeactivate,
@@ -120,9 +113,19 @@ export const useGridGesture = ({
     maxDistance: SWIPE_DISTANCE,
     onActivate: ({ x, y }) => {
       'worklet';
-      scheduleOnRN(onTap, toContentPoint({ x, y }));
+      if (!isMultiTouch.get()) scheduleOnRN(onTap, toContentPoint({ x, y }));
     },
   });
 
-  return useCompetingGestures(immediateDrag, holdDrag, tap);
+  // Never activates. It sees every finger, whereas a gesture that has lost takes a second finger for a first one.
+  const touchObserver = usePanGesture({
+    manualActivation: true,
+    onTouchesDown: ({ numberOfTouches }) => {
+      'worklet';
+      isMultiTouch.set(numberOfTouches > 1);
+      if (numberOfTouches > 1) handleDeactivate({ canceled: true });
+    },
+  });
+
+  return useSimultaneousGestures(touchObserver, useCompetingGestures(immediateDrag, holdDrag, tap));
 };
