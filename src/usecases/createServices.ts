@@ -1,4 +1,5 @@
 import type { Clients } from '../clients';
+import { type BackupService, createBackupService } from './backupService';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
@@ -11,6 +12,7 @@ import { createTimetableStore } from './timetableStore';
 
 export type Services = PersistedStores &
   Pick<Clients, 'clock' | 'deviceSettings' | 'haptics'> & {
+    backupService: BackupService;
     editService: EditService;
     eventService: EventService;
     storageService: StorageService;
@@ -30,6 +32,17 @@ export const createServices = (clients: Clients): Services => {
   const eventService = createEventService({ timetableStore, editService, presetService, clock });
   const storageService = createStorageService({ stores, keyValueStore, fileSharer });
   const timetableService = createTimetableService({ timetableStore, settingsService, clock });
+  const backupService = createBackupService(fileSharer);
 
-  return { ...stores, clock, deviceSettings, haptics, editService, eventService, storageService, timetableService };
+  return {
+    ...stores,
+    clock,
+    deviceSettings,
+    haptics,
+    backupService,
+    editService,
+    eventService,
+    storageService,
+    timetableService,
+  };
 };

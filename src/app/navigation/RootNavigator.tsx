@@ -9,6 +9,7 @@ import { NewTimetableScreen } from '../screens/NewTimetableScreen';
 import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
 import { PresetsScreen } from '../screens/PresetsScreen';
+import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
@@ -42,6 +43,7 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
+            <Stack.Screen name="Share" component={ShareScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </ModalStackProvider>

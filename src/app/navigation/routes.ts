@@ -8,6 +8,7 @@ export type RootStackParamList = {
   TimetableSettings: undefined;
   PeriodBuilder: undefined;
   Presets: undefined;
+  Share: undefined;
 };
 
 export type GridDrawerParamList = {

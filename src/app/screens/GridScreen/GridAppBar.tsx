@@ -31,7 +31,10 @@ export const GridAppBar = ({ timetable, requestLeave }: Props): ReactElement => 
         />
       }
       right={
-        <IconButton icon="tune" label="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />
+        <>
+          <IconButton icon="share" label="Share" onPress={() => navigation.navigate('Share')} />
+          <IconButton icon="tune" label="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />
+        </>
       }
     />
   );

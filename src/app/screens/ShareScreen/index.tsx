@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { selectOpenTimetable } from '../../../usecases/timetableStore';
+import { AppBar } from '../../components/AppBar';
+import { IconButton } from '../../components/IconButton';
+import { ListSection } from '../../components/ListSection';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useTimetableStore } from '../../hooks/useTimetableStore';
+import { BackupRow } from './BackupRow';
+
+export const ShareScreen = (): ReactElement | null => {
+  const navigation = useNavigation();
+  const timetable = useTimetableStore(selectOpenTimetable);
+  if (!timetable) return null;
+
+  return (
+    <Screen
+      appBar={
+        <AppBar
+          title="Share"
+          subtitle={timetable.name}
+          left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+        />
+      }
+    >
+      <ScrollContent>
+        <ListSection>
+          <BackupRow timetable={timetable} />
+        </ListSection>
+      </ScrollContent>
+    </Screen>
+  );
+};
