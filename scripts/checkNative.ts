@@ -7,6 +7,7 @@ import { checkAutolinking } from './checks/autolinking';
 import { checkBundles } from './checks/bundles';
 import { checkCodegen } from './checks/codegen';
 import { checkFonts } from './checks/fonts';
+import { checkLicenses } from './checks/licenses';
 import { checkSwiftSyntax } from './checks/swiftSyntax';
 import { checkXcodeProject } from './checks/xcodeProject';
 
@@ -16,6 +17,7 @@ type Check = () => string[];
 const CHECKS: Record<string, Check> = {
   'app-identity': checkAppIdentity,
   fonts: checkFonts,
+  licenses: checkLicenses,
   'xcode-project': checkXcodeProject,
   'asset-catalogs': checkAssetCatalogs,
   'swift-syntax': checkSwiftSyntax,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { App } from './app/App';
+import { addUncaughtErrorListener } from './infrastructures/addUncaughtErrorListener';
 import { createAsyncStorageStore } from './infrastructures/createAsyncStorageStore';
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
 import { createNativeFileSharer } from './infrastructures/createNativeFileSharer';
@@ -14,6 +15,11 @@ const services = createServices({
   fileSharer: createNativeFileSharer(),
   haptics: createNativeHaptics(),
   keyValueStore: createAsyncStorageStore(),
+});
+
+addUncaughtErrorListener(async (error) => {
+  services.diagnosticsService.recordError('uncaught', error);
+  await services.storageService.waitUntilSaved();
 });
 
 export const Main = (): ReactElement => <App services={services} />;

@@ -6,6 +6,7 @@ import { listPeriods, type PeriodPlan } from '../src/entities/periodPlan';
 import type { Preset } from '../src/entities/preset';
 import { DEFAULT_SETTINGS, type Settings } from '../src/entities/settings';
 import type { Timetable } from '../src/entities/timetable';
+import type { ZoomRange } from '../src/entities/zoomRange';
 import { encodeRecord } from '../src/repositories/recordFormat';
 import { getTimetableKey, PRESETS_RECORD, SETTINGS_RECORD } from '../src/repositories/recordTypes';
 
@@ -123,3 +124,5 @@ export const buildTiming = (range: string, overrides: Partial<EventTiming> = {})
   ...parseRange(range),
   ...overrides,
 });
+
+export const buildZoomRange = (range: string, scale = 2): ZoomRange => ({ ...parseRange(range), scale });

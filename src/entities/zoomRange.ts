@@ -9,12 +9,15 @@ const zoomRangeSchema = z
 
 export type ZoomRange = z.infer<typeof zoomRangeSchema>;
 
-export const zoomRangesSchema = z
-  .array(zoomRangeSchema)
-  .refine(
-    (ranges) => ranges.every((range, index) => !ranges.slice(index + 1).some((other) => hasOverlap(range, other))),
-    'Zoomed hours can’t overlap',
-  );
+export const zoomRangesSchema = z.array(zoomRangeSchema).superRefine((ranges, context) => {
+  ranges.forEach((range, index) => {
+    if (ranges.some((other, otherIndex) => otherIndex !== index && hasOverlap(range, other))) {
+      context.addIssue({ code: 'custom', path: [index, 'endMin'], message: 'Zoomed hours can’t overlap' });
+    }
+  });
+});
+
+export const zoomFormSchema = z.object({ zoomRanges: zoomRangesSchema });
 
 export const getZoomScale = (zoomRanges: ZoomRange[], minute: number): number =>
   zoomRanges.find((range) => range.startMin <= minute && minute < range.endMin)?.scale ?? 1;

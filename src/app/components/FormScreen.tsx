@@ -3,8 +3,8 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { AppBar } from './AppBar';
+import { BackButton } from './BackButton';
 import { Button } from './Button';
-import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 
 type Props = PropsWithChildren<{
@@ -27,15 +27,7 @@ export const FormScreen = ({ title, confirm, hasChanges, isSaved, children }: Pr
   }, [isSaved, navigation]);
 
   return (
-    <Screen
-      appBar={
-        <AppBar
-          title={title}
-          left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
-          right={<Button variant="text" {...confirm} />}
-        />
-      }
-    >
+    <Screen appBar={<AppBar title={title} left={<BackButton />} right={<Button variant="text" {...confirm} />} />}>
       {children}
       {discardDialog}
     </Screen>

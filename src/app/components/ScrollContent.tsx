@@ -1,24 +1,22 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '../styles/theme';
 
 type Props = PropsWithChildren<{ contentStyle?: StyleProp<ViewStyle> }>;
 
-/** A scrolling column with the screen margins, centered and limited in width on tablets. */
+/** A column with the screen margins, centered and limited in width on tablets. Also for the content of a `FlatList`. */
+export const contentColumnStyle: ViewStyle = {
+  flexGrow: 1,
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  paddingHorizontal: spacing.screenMargin,
+  paddingBottom: spacing.xl,
+};
+
 export const ScrollContent = ({ contentStyle, children }: Props): ReactElement => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, contentStyle]}>
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[contentColumnStyle, contentStyle]}>
     {children}
   </ScrollView>
 );
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.xl,
-  },
-});

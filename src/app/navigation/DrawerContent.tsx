@@ -26,7 +26,7 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
     onClose();
   };
 
-  const openScreen = (name: 'Presets') => {
+  const openScreen = (name: 'Presets' | 'Settings') => {
     onClose();
     navigation.navigate(name);
   };
@@ -53,6 +53,7 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
         <Divider />
         <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
         <ListRow icon="presets" label="Presets" onPress={() => openScreen('Presets')} />
+        <ListRow icon="settings" label="Settings" onPress={() => openScreen('Settings')} />
       </View>
     </View>
   );

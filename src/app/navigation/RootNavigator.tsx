@@ -5,10 +5,13 @@ import { type ReactElement, useMemo } from 'react';
 import { ModalStackProvider } from '../contexts/ModalStackContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
+import { AboutScreen } from '../screens/AboutScreen';
+import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
 import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
 import { PresetsScreen } from '../screens/PresetsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
@@ -44,6 +47,15 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            {/* `getComponent` defers loading the license texts until one of these screens opens. */}
+            <Stack.Screen name="Licenses" getComponent={() => require('../screens/LicensesScreen').LicensesScreen} />
+            <Stack.Screen
+              name="LicenseText"
+              getComponent={() => require('../screens/LicensesScreen/LicenseTextScreen').LicenseTextScreen}
+            />
           </Stack.Group>
         </Stack.Navigator>
       </ModalStackProvider>

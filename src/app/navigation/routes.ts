@@ -9,6 +9,11 @@ export type RootStackParamList = {
   PeriodBuilder: undefined;
   Presets: undefined;
   Share: undefined;
+  Settings: undefined;
+  Diagnostics: undefined;
+  About: undefined;
+  Licenses: undefined;
+  LicenseText: { name: string; license: string; paragraphIndices: number[] };
 };
 
 export type GridDrawerParamList = {

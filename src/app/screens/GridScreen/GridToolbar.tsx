@@ -8,6 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { DisplayToggle } from './DisplayToggle';
 import { ToolbarButton } from './ToolbarButton';
+import { ZoomButton } from './ZoomSheet/ZoomButton';
 
 const announceStep = (verb: string, result: Result<string>): void =>
   AccessibilityInfo.announceForAccessibility(result.ok ? `${verb}: ${result.value}` : result.message);
@@ -42,6 +43,7 @@ export const GridToolbar = ({ timetable, onAdd }: Props): ReactElement => {
         onPress={() => editService.setOptions(id, { locked: !locked })}
       />
       <DisplayToggle timetable={timetable} />
+      <ZoomButton timetable={timetable} />
       <ToolbarButton icon="add" label="Add" isDisabled={locked} onPress={onAdd} />
     </View>
   );

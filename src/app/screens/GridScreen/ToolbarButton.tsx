@@ -8,14 +8,22 @@ import { GridText } from '../../components/WeekGrid/GridText';
 import { useTheme } from '../../contexts/ThemeContext';
 import { sizes, spacing } from '../../styles/theme';
 
-type Props = { icon: IconName; label: string; onPress: () => void; isDisabled?: boolean; isActive?: boolean };
+type Props = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  isActive?: boolean;
+  /** The state that screen readers announce, if `label` does not tell it. */
+  valueText?: string;
+};
 
-export const ToolbarButton = ({ icon, label, onPress, isDisabled, isActive }: Props): ReactElement => {
+export const ToolbarButton = ({ icon, label, onPress, isDisabled, isActive, valueText }: Props): ReactElement => {
   const color = isActive ? 'accent' : 'text';
   const { colors } = useTheme();
 
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-valuetext={valueText} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} color={colors[color]} />
       <GridText variant="micro" weight="medium" color={color}>
         {label}

@@ -1,25 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Preset } from '../../../entities/preset';
 import { AppBar } from '../../components/AppBar';
+import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
+import { contentColumnStyle, ScrollContent } from '../../components/ScrollContent';
 import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
-import { sizes, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { PresetRow } from './PresetRow';
 import { PresetSheet } from './PresetSheet';
 
 export const PresetsScreen = (): ReactElement => {
-  const navigation = useNavigation();
   const { presetService } = useServices();
   const { showSnackbar } = useSnackbar();
   const presets = useStore(presetService.store);
@@ -39,7 +38,7 @@ export const PresetsScreen = (): ReactElement => {
   const appBar = (
     <AppBar
       title="Presets"
-      left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+      left={<BackButton />}
       right={presets.length > 0 && <IconButton icon="add" label="Add preset" onPress={openSheet} />}
     />
   );
@@ -68,7 +67,7 @@ export const PresetsScreen = (): ReactElement => {
               Suggested as you type a title. Changing a preset leaves your events as they are.
             </Typography>
           }
-          contentContainerStyle={styles.list}
+          contentContainerStyle={contentColumnStyle}
         />
       )}
       <PresetSheet
@@ -82,12 +81,5 @@ export const PresetsScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  list: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.xl,
-  },
   introduction: { paddingVertical: spacing.sm },
 });

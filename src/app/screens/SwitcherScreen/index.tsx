@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import Mark from '../../assets/mark.svg';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
@@ -47,6 +48,7 @@ export const SwitcherScreen = (): ReactElement => {
               <Mark width={28} height={28} aria-hidden />
             </View>
           }
+          right={<IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />}
         />
       }
     >

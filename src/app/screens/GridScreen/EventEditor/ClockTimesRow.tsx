@@ -13,7 +13,7 @@ import { FieldError } from '../../../components/FieldError';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TimePicker } from '../../../components/TimePicker';
 import { useHour24 } from '../../../hooks/useHour24';
-import { RangeRow } from './RangeRow';
+import { RangeRow } from '../../../components/RangeRow';
 
 type Props = { timing: EventTiming; error?: string; onChange: (timing: EventTiming) => void };
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { type EventTiming, setEndPeriod, setStartPeriod } from '../../../../entities/eventTiming';
 import type { Period } from '../../../../entities/periodPlan';
 import { formatTimeRange } from '../../../../entities/worklets/time';
+import { RangeRow } from '../../../components/RangeRow';
 import { Select } from '../../../components/Select';
 import { useHour24 } from '../../../hooks/useHour24';
-import { RangeRow } from './RangeRow';
 
 /** A picker without its value would show another period as selected. */
 const MISSING_PERIOD_OPTION = { value: 0, label: 'Choose a period' };

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../../assets/icons';
-import { ListRow } from '../../../components/ListRow';
-import { Typography } from '../../../components/Typography';
-import { ValueChip } from '../../../components/ValueChip';
-import { spacing } from '../../../styles/theme';
+import type { IconName } from '../assets/icons';
+import { spacing } from '../styles/theme';
+import { ListRow } from './ListRow';
+import { Typography } from './Typography';
+import { ValueChip } from './ValueChip';
 
 type EdgeName = 'start' | 'end';
 type Edge = { label: string; text: string; isInvalid?: boolean; picker: ReactNode };

@@ -1,0 +1,42 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { DiagnosticEntry } from '../../../entities/diagnostics';
+import { getMinuteOfDay } from '../../../entities/minute';
+import { formatTime } from '../../../entities/worklets/time';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useHour24 } from '../../hooks/useHour24';
+import { spacing } from '../../styles/theme';
+
+export const EntryCard = ({ entry }: { entry: DiagnosticEntry }): ReactElement => {
+  const { colors } = useTheme();
+  const hour24 = useHour24();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const date = new Date(entry.time);
+  const timeText = `${lightFormat(date, 'yyyy-MM-dd')}, ${formatTime(getMinuteOfDay(date), hour24)}`;
+
+  return (
+    <ListSection isCard>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <ListRow label={entry.operation} description={`${entry.errorName} · ${timeText}`}>
+          <Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />
+        </ListRow>
+      </Touchable>
+      {isExpanded && (
+        <Typography variant="caption" color="secondaryText" selectable style={styles.stack}>
+          {entry.stackFrames.join('\n') || 'No further details'}
+        </Typography>
+      )}
+    </ListSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  stack: { paddingVertical: spacing.md },
+});

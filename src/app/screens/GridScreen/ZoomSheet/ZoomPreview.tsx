@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { createTimeAxis } from '../../../../entities/axisLayout';
+import { sortDays } from '../../../../entities/day';
+import { listEventsOnDay } from '../../../../entities/event';
+import { layoutBlocks, layoutColumns } from '../../../../entities/gridLayout';
+import type { Timetable } from '../../../../entities/timetable';
+import { clamp } from '../../../../entities/worklets/time';
+import type { AxisRow } from '../../../../entities/worklets/timeAxis';
+import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
+import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
+import { GridFrame } from '../../../components/WeekGrid/GridFrame';
+import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
+import { getGutterWidth, GutterLayer } from '../../../components/WeekGrid/GutterLayer';
+import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { useHour24 } from '../../../hooks/useHour24';
+import { useSettings } from '../../../hooks/useSettings';
+import { radii, typography } from '../../../styles/theme';
+import { ZoomedRowsLayer } from './ZoomedRowsLayer';
+
+const WINDOW_HEIGHT_SHARE = 0.36;
+const MIN_HEIGHT = 160;
+const MAX_HEIGHT = 320;
+
+/** The preview's rows can be shorter than a label, so this skips each row whose label would overlap the previous one. */
+const listLabeledRows = (rows: AxisRow[], labelHeight: number): AxisRow[] => {
+  const labeledRows: AxisRow[] = [];
+  for (const row of rows.filter(({ kind }) => kind === 'clock' || kind === 'period')) {
+    const previous = labeledRows.at(-1);
+    if (!previous || row.top - previous.top >= labelHeight) labeledRows.push(row);
+  }
+  return labeledRows;
+};
+
+/** The whole week at a fixed height, with the proportions that `timetable.zoomRanges` give it. */
+export const ZoomPreview = ({ timetable }: { timetable: Timetable }): ReactElement => {
+  const { colors } = useTheme();
+  const { weekStart } = useSettings();
+  const hour24 = useHour24();
+  const dimensions = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+
+  const fontScale = Math.min(dimensions.fontScale, MAX_GRID_FONT_SCALE);
+  const axis = createTimeAxis(timetable, clamp(dimensions.height * WINDOW_HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT));
+  const { isPeriodDisplay } = axis;
+  const gutterAxis = { ...axis, rows: listLabeledRows(axis.rows, typography.caption.lineHeight * fontScale) };
+  const gutterWidth = getGutterWidth(isPeriodDisplay, hour24, fontScale);
+  const columns = layoutColumns(sortDays(timetable.days, weekStart), gutterWidth, width);
+
+  return (
+    <View accessible role="img" aria-label="Preview" style={[styles.preview, { borderColor: colors.divider }]}>
+      <View testID="zoom-preview" aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <GridFrame axis={axis}>
+          {width > 0 && (
+            <>
+              <ZoomedRowsLayer axis={axis} zoomRanges={timetable.zoomRanges} />
+              <ColumnsLayer columns={columns} />
+              <LinesLayer axis={axis} columns={columns} hour24={hour24} />
+              <GutterLayer axis={gutterAxis} columns={columns} hour24={hour24} fontScale={fontScale} />
+              <BlocksLayer
+                blocksByColumn={columns.map((column) =>
+                  layoutBlocks(listEventsOnDay(timetable.events, column.day), column, axis),
+                )}
+                options={{ hour24, fontScale, isPeriodDisplay, periodPlan: timetable.periodPlan }}
+              />
+            </>
+          )}
+        </GridFrame>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: { borderWidth: 1, borderRadius: radii.field, overflow: 'hidden' },
+});

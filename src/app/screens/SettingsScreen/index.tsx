@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppBar } from '../../components/AppBar';
+import { BackButton } from '../../components/BackButton';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { spacing } from '../../styles/theme';
+import { AppearanceSection } from './AppearanceSection';
+import { AppSection } from './AppSection';
+import { WeekAndTimeSection } from './WeekAndTimeSection';
+
+export const SettingsScreen = (): ReactElement => (
+  <Screen isGrouped appBar={<AppBar title="Settings" left={<BackButton />} />}>
+    <ScrollContent contentStyle={styles.sections}>
+      <WeekAndTimeSection />
+      <AppearanceSection />
+      <AppSection />
+    </ScrollContent>
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.xl, paddingTop: spacing.screenMargin },
+});
