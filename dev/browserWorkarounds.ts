@@ -78,6 +78,14 @@ const suppressMouseEventsAfterTap = (): void => {
   document.addEventListener('click', suppressIfStale, { capture: true });
 };
 
+/** A sheet starts below the window. Scrolling to its focused field would shift the whole sheet for good. */
+const preventScrollOnOffscreenFocus = (): void => {
+  const focusInput = HTMLInputElement.prototype.focus;
+  HTMLInputElement.prototype.focus = function (options) {
+    focusInput.call(this, { preventScroll: this.getBoundingClientRect().bottom > window.innerHeight, ...options });
+  };
+};
+
 /** react-native-web logs an error for each back-button listener. Escape stands in for Android's back button. */
 const mapEscapeToBackButton = (): void => {
   let handlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
@@ -97,6 +105,7 @@ export const applyBrowserWorkarounds = (): void => {
   filterWebOnlyWarnings();
   preventScrollDuringDrag();
   suppressMouseEventsAfterTap();
+  preventScrollOnOffscreenFocus();
   mapEscapeToBackButton();
   // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

@@ -4,7 +4,15 @@ import { ALL_DAYS } from '../../src/entities/day';
 import type { TimetableEvent } from '../../src/entities/event';
 import { toDraft } from '../../src/entities/eventDraft';
 import type { Timetable } from '../../src/entities/timetable';
-import { buildDraft, buildEvent, buildTimetable, buildTiming, parseRange } from '../builders';
+import {
+  buildDraft,
+  buildEvent,
+  buildLesson,
+  buildPeriodPlan,
+  buildTimetable,
+  buildTiming,
+  parseRange,
+} from '../builders';
 import { loadServices } from '../loadServices';
 
 const GREEN = '#1B8552';
@@ -65,6 +73,16 @@ describe('saveDraft', () => {
     eventService.saveDraft(timetableId, event.id, { ...toDraft(event), notes: 'Quiz' });
 
     expect(listEvents()).toEqual([{ ...event, notes: 'Quiz' }]);
+  });
+
+  it('takes the times of a plan that was rebuilt while the draft was open', async () => {
+    const { eventService, timetableId, listEvents } = await loadEvents([], {
+      periodPlan: buildPeriodPlan({ classLen: 50 }),
+    });
+
+    eventService.saveDraft(timetableId, null, toDraft(buildLesson(2, 2)));
+
+    expect(listEvents()).toMatchObject([parseRange('9:00-9:50')]);
   });
 
   it('adds no undo step for an unchanged event', async () => {

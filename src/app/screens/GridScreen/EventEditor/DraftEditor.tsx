@@ -33,7 +33,7 @@ export const DraftEditor = ({ timetable, session, controller }: Props): ReactEle
 
   const form = useDraftForm(initialDraft, event);
   const prefill = usePrefill(form, event ? toDraft(event) : initialDraft, titleIndex);
-  const actions = useEditorActions(timetable.id, form, controller);
+  const actions = useEditorActions(timetable, form, controller);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   const { isDirty } = form.formState;

@@ -17,7 +17,10 @@ export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement 
 
   return (
     <View>
-      <ListRow icon="location" label="Location">
+      <View style={styles.row}>
+        <View aria-hidden>
+          <ListRow icon="location" label="Location" />
+        </View>
         <Input
           ref={field.ref}
           label="Location"
@@ -27,12 +30,13 @@ export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement 
           returnKeyType="done"
           style={styles.input}
         />
-      </ListRow>
+      </View>
       <FieldError message={fieldState.error?.message} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  input: { width: '65%', textAlign: 'right' },
+  row: { flexDirection: 'row' },
+  input: { flex: 1, minWidth: 0, textAlign: 'right' },
 });
