@@ -3,6 +3,7 @@ const untranspiledPackages = [
   '@react-native.*',
   '@react-navigation',
   '@gorhom',
+  'reanimated-color-picker',
   'standard-navigation',
   'uuid',
 ];
