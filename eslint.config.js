@@ -20,7 +20,9 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-localize',
+  'react-native-notify-kit',
   'react-native-share',
+  'react-native-sound',
 ];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedLayers]) => ({

@@ -8,6 +8,7 @@ import { checkBundles } from './checks/bundles';
 import { checkCodegen } from './checks/codegen';
 import { checkFonts } from './checks/fonts';
 import { checkLicenses } from './checks/licenses';
+import { checkSounds } from './checks/sounds';
 import { checkSwiftSyntax } from './checks/swiftSyntax';
 import { checkXcodeProject } from './checks/xcodeProject';
 
@@ -18,6 +19,7 @@ const CHECKS: Record<string, Check> = {
   'app-identity': checkAppIdentity,
   fonts: checkFonts,
   licenses: checkLicenses,
+  sounds: checkSounds,
   'xcode-project': checkXcodeProject,
   'asset-catalogs': checkAssetCatalogs,
   'swift-syntax': checkSwiftSyntax,

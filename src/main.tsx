@@ -6,15 +6,20 @@ import { createAsyncStorageStore } from './infrastructures/createAsyncStorageSto
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
 import { createNativeFileSharer } from './infrastructures/createNativeFileSharer';
 import { createNativeHaptics } from './infrastructures/createNativeHaptics';
+import { createNativeSoundPlayer } from './infrastructures/createNativeSoundPlayer';
+import { createNotifyKitScheduler } from './infrastructures/createNotifyKitScheduler';
 import { createSystemClock } from './infrastructures/createSystemClock';
 import { createServices } from './usecases/createServices';
 
+// This runs as index.js loads, which registers the handler of background notification events before any arrives.
 const services = createServices({
+  alertScheduler: createNotifyKitScheduler(),
   clock: createSystemClock(),
   deviceSettings: createNativeDeviceSettings(),
   fileSharer: createNativeFileSharer(),
   haptics: createNativeHaptics(),
   keyValueStore: createAsyncStorageStore(),
+  soundPlayer: createNativeSoundPlayer(),
 });
 
 addUncaughtErrorListener(async (error) => {

@@ -1,3 +1,4 @@
+import type { Alert } from '../src/entities/alert';
 import type { TimetableEvent } from '../src/entities/event';
 import { type EventDraft, toDraft } from '../src/entities/eventDraft';
 import type { EventTiming } from '../src/entities/eventTiming';
@@ -38,6 +39,14 @@ export const buildEvent = (overrides: Partial<TimetableEvent> = {}): TimetableEv
   notes: '',
   alerts: [],
   createdAt: CREATED_AT,
+  ...overrides,
+});
+
+/** Alert 1, 10 minutes before, with the Chime sound. */
+export const buildAlert = (overrides: Partial<Alert> = {}): Alert => ({
+  slot: 1,
+  offsetMin: 10,
+  soundId: 'chime',
   ...overrides,
 });
 

@@ -5,6 +5,7 @@ export const createBrowserDeviceSettings = (): DeviceSettings => {
 
   return {
     uses24HourClock: () => !hour12,
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     setColorScheme: (theme) => {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },

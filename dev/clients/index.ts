@@ -1,14 +1,21 @@
 import type { Clients } from '../../src/clients';
+import { createBrowserAlertScheduler } from './alertScheduler';
 import { createBrowserClock } from './clock';
 import { createBrowserDeviceSettings } from './deviceSettings';
 import { createBrowserFileSharer } from './fileSharer';
 import { createBrowserHaptics } from './haptics';
 import { createBrowserKeyValueStore } from './keyValueStore';
+import { createBrowserSoundPlayer } from './soundPlayer';
+
+const isDenied = (query: URLSearchParams, permission: string): boolean =>
+  (query.get('deny') ?? '').split(',').includes(permission);
 
 export const createBrowserClients = (query: URLSearchParams): Clients => ({
+  alertScheduler: createBrowserAlertScheduler(isDenied(query, 'notifications')),
   clock: createBrowserClock(query.get('now')),
   deviceSettings: createBrowserDeviceSettings(),
   fileSharer: createBrowserFileSharer(),
   haptics: createBrowserHaptics(),
   keyValueStore: createBrowserKeyValueStore(),
+  soundPlayer: createBrowserSoundPlayer(),
 });

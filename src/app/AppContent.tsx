@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { useServices } from './contexts/ServiceContext';
+import { useForegroundAlertSync } from './hooks/useForegroundAlertSync';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { LoadFailureScreen } from './screens/LoadFailureScreen';
@@ -13,6 +14,7 @@ export const AppContent = (): ReactElement => {
   const { diagnosticsService, storageService, timetableService } = useServices();
   const loadStatus = useStore(storageService.store, (state) => state.loadStatus);
 
+  useForegroundAlertSync();
   useEffect(() => {
     void storageService.loadAll();
   }, [storageService]);

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
-import { MINUTES_PER_DAY } from './worklets/time';
+import { getAlertSound } from './alertSound';
+import { formatDuration, MINUTES_PER_DAY } from './worklets/time';
+
+export const ALERT_SLOTS = [1, 2] as const;
 
 const alertSchema = z.object({
-  slot: z.literal([1, 2]),
+  slot: z.literal(ALERT_SLOTS),
   /** Minutes before the start of the event. */
   offsetMin: z.int().min(0).max(MINUTES_PER_DAY),
   soundId: z.string().min(1),
@@ -12,3 +15,25 @@ const alertSchema = z.object({
 export const alertsSchema = z
   .array(alertSchema)
   .refine((alerts) => new Set(alerts.map((alert) => alert.slot)).size === alerts.length, 'Two alerts share a slot');
+
+export type Alert = z.infer<typeof alertSchema>;
+export type AlertSlot = Alert['slot'];
+
+export const findAlert = (alerts: Alert[], slot: AlertSlot): Alert | null =>
+  alerts.find((alert) => alert.slot === slot) ?? null;
+
+/** Puts `replacement` in `slot`, or empties the slot if it is `null`. The result is ordered by slot. */
+export const replaceAlert = (alerts: Alert[], slot: AlertSlot, replacement: Alert | null): Alert[] =>
+  ALERT_SLOTS.flatMap((eachSlot) => (eachSlot === slot ? replacement : findAlert(alerts, eachSlot)) ?? []);
+
+/** "10 min", "1 h 30 min" or "1 day". */
+export const formatOffset = (offsetMin: number): string =>
+  offsetMin === MINUTES_PER_DAY ? '1 day' : formatDuration(offsetMin);
+
+/** "At start" or "10 min before". */
+export const describeOffset = (offsetMin: number): string =>
+  offsetMin === 0 ? 'At start' : `${formatOffset(offsetMin)} before`;
+
+/** "10 min before · Chime" or "None". */
+export const describeAlert = (alert: Alert | null): string =>
+  alert ? `${describeOffset(alert.offsetMin)} · ${getAlertSound(alert.soundId).name}` : 'None';

@@ -1,4 +1,6 @@
 import type { Clients } from '../clients';
+import { type AlertPressService, createAlertPressService } from './alertPressService';
+import { type AlertService, createAlertService } from './alertService';
 import { type BackupService, createBackupService } from './backupService';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createEditService, type EditService } from './editService';
@@ -11,7 +13,9 @@ import { createTimetableService, type TimetableService } from './timetableServic
 import { createTimetableStore } from './timetableStore';
 
 export type Services = PersistedStores &
-  Pick<Clients, 'clock' | 'deviceSettings' | 'haptics'> & {
+  Pick<Clients, 'clock' | 'deviceSettings' | 'haptics' | 'soundPlayer'> & {
+    alertPressService: AlertPressService;
+    alertService: AlertService;
     backupService: BackupService;
     editService: EditService;
     eventService: EventService;
@@ -20,7 +24,7 @@ export type Services = PersistedStores &
   };
 
 export const createServices = (clients: Clients): Services => {
-  const { clock, deviceSettings, fileSharer, haptics, keyValueStore } = clients;
+  const { alertScheduler, clock, deviceSettings, fileSharer, haptics, keyValueStore, soundPlayer } = clients;
 
   const timetableStore = createTimetableStore();
   const settingsService = createSettingsService();
@@ -33,12 +37,24 @@ export const createServices = (clients: Clients): Services => {
   const storageService = createStorageService({ stores, keyValueStore, fileSharer });
   const timetableService = createTimetableService({ timetableStore, settingsService, clock });
   const backupService = createBackupService(fileSharer);
+  const alertService = createAlertService({
+    stores,
+    editService,
+    storageService,
+    alertScheduler,
+    clock,
+    deviceSettings,
+  });
+  const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService });
 
   return {
     ...stores,
     clock,
     deviceSettings,
     haptics,
+    soundPlayer,
+    alertPressService,
+    alertService,
     backupService,
     editService,
     eventService,

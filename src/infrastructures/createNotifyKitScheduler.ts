@@ -1,0 +1,73 @@
+import { Linking, Platform } from 'react-native';
+import { getTimeZone } from 'react-native-localize';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  RepeatFrequency,
+  TriggerType,
+} from 'react-native-notify-kit';
+
+import type { AlertScheduler, PermissionStatus } from '../clients/alertScheduler';
+import { getNextTimestamp } from '../entities/wallClock';
+import { createAndroidNotification, createIosNotification } from './notifyKitNotification';
+
+const IOS_MAX_PENDING_COUNT = 64;
+/** Android throws at an app's 501st alarm. The remainder is for the alarms of libraries. */
+const ANDROID_MAX_PENDING_COUNT = 450;
+
+const getPermissionStatus = async (): Promise<PermissionStatus> => {
+  const { authorizationStatus, android } = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
+};
+
+/** Relies on the library's patch, with which a weekly trigger keeps the weekday and local time of its timestamp. */
+export const createNotifyKitScheduler = (): AlertScheduler => {
+  const isAndroid = Platform.OS === 'android';
+
+  return {
+    maxPendingCount: isAndroid ? ANDROID_MAX_PENDING_COUNT : IOS_MAX_PENDING_COUNT,
+    getPermissionStatus,
+
+    requestPermission: async () => {
+      await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
+    },
+
+    openSettings: (status) => {
+      if (!isAndroid) return Linking.openSettings();
+      return status === 'inexact' ? notifee.openAlarmPermissionSettings() : notifee.openNotificationSettings();
+    },
+
+    schedule: async (notification) =>
+      notifee.createTriggerNotification(
+        isAndroid ? await createAndroidNotification(notification) : createIosNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: getNextTimestamp(notification, Date.now(), getTimeZone()),
+          repeatFrequency: RepeatFrequency.WEEKLY,
+          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+        },
+      ),
+
+    cancel: (ids) => notifee.cancelTriggerNotifications(ids),
+    listPendingIds: () => notifee.getTriggerNotificationIds(),
+    pendingCount: async () => (await notifee.getTriggerNotificationIds()).length,
+
+    setPressListener: async (listener) => {
+      const handleEvent = ({ type, detail }: Event): void => {
+        if (type === EventType.PRESS && detail.notification?.id) listener(detail.notification.id);
+      };
+      // A press that brings the app to the foreground arrives as a background event.
+      notifee.onBackgroundEvent(async (event) => handleEvent(event));
+      notifee.onForegroundEvent(handleEvent);
+
+      // Android returns an old press again, without `pressAction`, when it restores the app from the recents screen.
+      const initialPress = await notifee.getInitialNotification();
+      if (initialPress?.pressAction) handleEvent({ type: EventType.PRESS, detail: initialPress });
+    },
+  };
+};

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AlertScheduler } from '../clients/alertScheduler';
+import { type Alert, type AlertSlot, replaceAlert } from '../entities/alert';
+import { type AlertSyncDependencies, type AlertSyncResult, createAlertSync } from './alertSync';
+import type { EditService } from './editService';
+import type { Result } from './result';
+
+export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSettings'> & {
+  /** The result of the last sync. */
+  store: StoreApi<AlertSyncResult>;
+  /**
+   * Resolves after a sync that started after this call. Syncs run one at a time, and the calls that arrive during one
+   * share the next. It does nothing until the stored data has loaded.
+   */
+  syncAlerts: () => Promise<void>;
+  /** Prompts only if the user has not answered before, then syncs. */
+  requestPermission: () => Promise<void>;
+  /** Turning alerts on requests permission. */
+  setAlertsEnabled: (timetableId: string, alertsEnabled: boolean) => Result;
+  /** Puts `alert` in `slot` of every event, or empties that slot if it is `null`, as one undo step. */
+  setAlertOfAllEvents: (timetableId: string, slot: AlertSlot, alert: Alert | null) => Result;
+};
+
+export const createAlertService = (
+  dependencies: AlertSyncDependencies & { editService: EditService },
+): AlertService => {
+  const { stores, editService, storageService, alertScheduler } = dependencies;
+  const store = createStore<AlertSyncResult>(() => ({ permission: null, pendingCount: 0, unscheduledAlerts: [] }));
+  const runSync = createAlertSync(dependencies);
+
+  let lastSync = Promise.resolve();
+  let isSyncQueued = false;
+
+  const runQueuedSync = async (): Promise<void> => {
+    isSyncQueued = false;
+    if (storageService.store.getState().loadStatus === 'loaded') store.setState(await runSync());
+  };
+
+  const syncAlerts = (): Promise<void> => {
+    if (!isSyncQueued) {
+      isSyncQueued = true;
+      lastSync = lastSync
+        .then(runQueuedSync)
+        .catch((error) => stores.diagnosticsService.recordError('alerts.plan', error));
+    }
+    return lastSync;
+  };
+
+  const requestPermission = async (): Promise<void> => {
+    try {
+      if ((await alertScheduler.getPermissionStatus()) === 'undetermined') await alertScheduler.requestPermission();
+    } catch (error) {
+      stores.diagnosticsService.recordError('alerts.requestPermission', error);
+    }
+    await syncAlerts();
+  };
+
+  const syncOnChange = <State>(source: StoreApi<State>, key: keyof State): void => {
+    source.subscribe((state, previous) => {
+      if (state[key] !== previous[key]) void syncAlerts();
+    });
+  };
+  syncOnChange(stores.timetableStore, 'timetables');
+  syncOnChange(stores.settingsService.store, 'hour24');
+  syncOnChange(storageService.store, 'loadStatus');
+  syncOnChange(storageService.store, 'unreadableRecords');
+
+  return {
+    store,
+    maxPendingCount: alertScheduler.maxPendingCount,
+    openSettings: alertScheduler.openSettings,
+    syncAlerts,
+    requestPermission,
+
+    setAlertsEnabled: (timetableId, alertsEnabled) => {
+      const result = editService.setOptions(timetableId, { alertsEnabled });
+      if (result.ok && alertsEnabled) void requestPermission();
+      return result;
+    },
+
+    setAlertOfAllEvents: (timetableId, slot, alert) =>
+      editService.applyEdit(timetableId, alert ? 'Set alerts' : 'Remove alerts', (timetable) => ({
+        ...timetable,
+        events: timetable.events.map((event) => ({ ...event, alerts: replaceAlert(event.alerts, slot, alert) })),
+      })),
+  };
+};
