@@ -48,6 +48,13 @@
         outline: 0;
         background: transparent;
       }
+      /* On a phone, a multiline input grows with its text and an icon keeps its size. */
+      textarea {
+        field-sizing: content;
+      }
+      svg {
+        flex-shrink: 0;
+      }
       select {
         margin: 0 12px;
       }
