@@ -16,13 +16,16 @@ const ALLOWED_IMPORTS_BY_LAYER = {
 /** Libraries without a browser implementation. Only `src/infrastructures` and the phone entry point import them. */
 const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
+  '@react-native-camera-roll/camera-roll',
   'react-native-fs',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-localize',
   'react-native-notify-kit',
+  'react-native-print',
   'react-native-share',
   'react-native-sound',
+  'react-native-view-shot',
 ];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedLayers]) => ({

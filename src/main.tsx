@@ -6,7 +6,10 @@ import { createAsyncStorageStore } from './infrastructures/createAsyncStorageSto
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
 import { createNativeFileSharer } from './infrastructures/createNativeFileSharer';
 import { createNativeHaptics } from './infrastructures/createNativeHaptics';
+import { createNativePhotoLibrary } from './infrastructures/createNativePhotoLibrary';
+import { createNativePrinter } from './infrastructures/createNativePrinter';
 import { createNativeSoundPlayer } from './infrastructures/createNativeSoundPlayer';
+import { createNativeViewCapturer } from './infrastructures/createNativeViewCapturer';
 import { createNotifyKitScheduler } from './infrastructures/createNotifyKitScheduler';
 import { createSystemClock } from './infrastructures/createSystemClock';
 import { createServices } from './usecases/createServices';
@@ -19,7 +22,10 @@ const services = createServices({
   fileSharer: createNativeFileSharer(),
   haptics: createNativeHaptics(),
   keyValueStore: createAsyncStorageStore(),
+  photoLibrary: createNativePhotoLibrary(),
+  printer: createNativePrinter(),
   soundPlayer: createNativeSoundPlayer(),
+  viewCapturer: createNativeViewCapturer(),
 });
 
 addUncaughtErrorListener(async (error) => {

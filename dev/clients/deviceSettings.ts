@@ -6,6 +6,7 @@ export const createBrowserDeviceSettings = (): DeviceSettings => {
   return {
     uses24HourClock: () => !hour12,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getRegionCode: () => new Intl.Locale(navigator.language).maximize().region ?? '',
     setColorScheme: (theme) => {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },

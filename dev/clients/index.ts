@@ -5,7 +5,10 @@ import { createBrowserDeviceSettings } from './deviceSettings';
 import { createBrowserFileSharer } from './fileSharer';
 import { createBrowserHaptics } from './haptics';
 import { createBrowserKeyValueStore } from './keyValueStore';
+import { createBrowserPhotoLibrary } from './photoLibrary';
+import { createBrowserPrinter } from './printer';
 import { createBrowserSoundPlayer } from './soundPlayer';
+import { createBrowserViewCapturer } from './viewCapturer';
 
 const isDenied = (query: URLSearchParams, permission: string): boolean =>
   (query.get('deny') ?? '').split(',').includes(permission);
@@ -17,5 +20,8 @@ export const createBrowserClients = (query: URLSearchParams): Clients => ({
   fileSharer: createBrowserFileSharer(),
   haptics: createBrowserHaptics(),
   keyValueStore: createBrowserKeyValueStore(),
+  photoLibrary: createBrowserPhotoLibrary(isDenied(query, 'photos')),
+  printer: createBrowserPrinter(),
   soundPlayer: createBrowserSoundPlayer(),
+  viewCapturer: createBrowserViewCapturer(),
 });

@@ -1,6 +1,8 @@
 export type TextFile = { fileName: string; mimeType: string; text: string };
+export type BinaryFile = { fileName: string; mimeType: string; base64: string };
 
+/** Both methods open the system share sheet, and resolve on cancellation too. */
 export type FileSharer = {
-  /** Opens the system share sheet. Resolves on cancellation too. */
   shareTextFile: (file: TextFile) => Promise<void>;
+  shareBinaryFile: (file: BinaryFile) => Promise<void>;
 };

@@ -4,7 +4,10 @@ import type { DeviceSettings } from './deviceSettings';
 import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
+import type { PhotoLibrary } from './photoLibrary';
+import type { Printer } from './printer';
 import type { SoundPlayer } from './soundPlayer';
+import type { ViewCapturer } from './viewCapturer';
 
 /** The device interfaces that an entry point implements and passes to `createServices`. */
 export type Clients = {
@@ -14,5 +17,8 @@ export type Clients = {
   fileSharer: FileSharer;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
+  photoLibrary: PhotoLibrary;
+  printer: Printer;
   soundPlayer: SoundPlayer;
+  viewCapturer: ViewCapturer;
 };

@@ -1,10 +1,11 @@
 import { Appearance } from 'react-native';
-import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 import type { DeviceSettings } from '../clients/deviceSettings';
 
 export const createNativeDeviceSettings = (): DeviceSettings => ({
   uses24HourClock,
   getTimeZone,
+  getRegionCode: getCountry,
   setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 });

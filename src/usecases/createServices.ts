@@ -5,6 +5,7 @@ import { type BackupService, createBackupService } from './backupService';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
+import { createPageService, type PageService } from './pageService';
 import type { PersistedStores } from './persistedStores';
 import { createPresetService } from './presetService';
 import { createSettingsService } from './settingsService';
@@ -19,6 +20,7 @@ export type Services = PersistedStores &
     backupService: BackupService;
     editService: EditService;
     eventService: EventService;
+    pageService: PageService;
     storageService: StorageService;
     timetableService: TimetableService;
   };
@@ -46,6 +48,7 @@ export const createServices = (clients: Clients): Services => {
     deviceSettings,
   });
   const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService });
+  const pageService = createPageService(clients);
 
   return {
     ...stores,
@@ -58,6 +61,7 @@ export const createServices = (clients: Clients): Services => {
     backupService,
     editService,
     eventService,
+    pageService,
     storageService,
     timetableService,
   };

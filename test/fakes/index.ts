@@ -2,6 +2,7 @@ import { buildStoredItems, type StoredData } from '../builders';
 import { createFakeAlertScheduler } from './fakeAlertScheduler';
 import { createFakeClock } from './fakeClock';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakeViewCapturer } from './fakeViewCapturer';
 
 export const createFakeClients = (storedData: StoredData = {}) => ({
   alertScheduler: createFakeAlertScheduler(),
@@ -9,12 +10,16 @@ export const createFakeClients = (storedData: StoredData = {}) => ({
   deviceSettings: {
     uses24HourClock: jest.fn(() => true),
     getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
+    getRegionCode: jest.fn(() => 'GB'),
     setColorScheme: jest.fn(),
   },
-  fileSharer: { shareTextFile: jest.fn(async () => {}) },
+  fileSharer: { shareTextFile: jest.fn(async () => {}), shareBinaryFile: jest.fn(async () => {}) },
   haptics: { playTick: jest.fn(), playImpact: jest.fn() },
   keyValueStore: createFakeKeyValueStore(buildStoredItems(storedData)),
+  photoLibrary: { saveImage: jest.fn(async () => 'saved'), openSettings: jest.fn(async () => {}) },
+  printer: { printPdf: jest.fn(async () => {}) },
   soundPlayer: { playSound: jest.fn(async () => {}), stopSound: jest.fn() },
+  viewCapturer: createFakeViewCapturer(),
 });
 
 export type FakeClients = ReturnType<typeof createFakeClients>;

@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactElement, useContext } 
 
 import { type ColorScheme, type Theme, themes } from '../styles/theme';
 
-const ThemeContext = createContext(themes.light);
+export const ThemeContext = createContext(themes.light);
 
 /** Can be nested to force one color scheme on a subtree. */
 export const ThemeProvider = ({

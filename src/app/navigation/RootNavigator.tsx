@@ -7,10 +7,12 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
 import { AboutScreen } from '../screens/AboutScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
+import { ImageScreen } from '../screens/ImageScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
 import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
 import { PresetsScreen } from '../screens/PresetsScreen';
+import { PrintScreen } from '../screens/PrintScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
@@ -47,6 +49,8 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
+            <Stack.Screen name="Print" component={PrintScreen} />
+            <Stack.Screen name="Image" component={ImageScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

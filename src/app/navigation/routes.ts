@@ -9,6 +9,8 @@ export type RootStackParamList = {
   PeriodBuilder: undefined;
   Presets: undefined;
   Share: undefined;
+  Print: undefined;
+  Image: undefined;
   Settings: undefined;
   Diagnostics: undefined;
   About: undefined;

@@ -63,6 +63,18 @@ export const themes: Record<ColorScheme, Theme> = {
   dark: { colorScheme: 'dark', colors: darkColors },
 };
 
+/** For the printed page and the image. A printer loses the screen's faint lines, so these are stronger. */
+export const pageThemes: Record<ColorScheme, Theme> = {
+  light: {
+    colorScheme: 'light',
+    colors: { ...lightColors, secondaryText: '#48484E', divider: '#C7C7CC', halfHourLine: '#E8E8EB' },
+  },
+  dark: {
+    colorScheme: 'dark',
+    colors: { ...darkColors, secondaryText: '#C7C7CC', divider: '#48484E', halfHourLine: '#2F2F33' },
+  },
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screenMargin: 20, xl: 24, xxl: 32 };
 
 export const radii = { block: 6, field: 10, button: 14, card: 20, pill: 999 };

@@ -14,9 +14,11 @@ import CopyIcon from './content_copy.svg';
 import ThemeIcon from './contrast.svg';
 import DeleteIcon from './delete.svg';
 import DocumentIcon from './description.svg';
+import DownloadIcon from './download.svg';
 import EditIcon from './edit.svg';
 import NumberedListIcon from './format_list_numbered.svg';
 import TimetablesIcon from './grid_view.svg';
+import ImageIcon from './image.svg';
 import InfoIcon from './info.svg';
 import ShareIcon from './ios_share.svg';
 import ChevronDownIcon from './keyboard_arrow_down.svg';
@@ -28,6 +30,7 @@ import MenuIcon from './menu.svg';
 import MoreIcon from './more_horiz.svg';
 import NotesIcon from './notes.svg';
 import PaletteIcon from './palette.svg';
+import PrintIcon from './print.svg';
 import RedoIcon from './redo.svg';
 import RemoveIcon from './remove.svg';
 import LunchIcon from './restaurant.svg';
@@ -56,8 +59,10 @@ export const ICONS = {
   delete: DeleteIcon,
   diagnostics: DiagnosticsIcon,
   document: DocumentIcon,
+  download: DownloadIcon,
   edit: EditIcon,
   hidden: HiddenIcon,
+  image: ImageIcon,
   info: InfoIcon,
   location: LocationIcon,
   lock: LockIcon,
@@ -71,6 +76,7 @@ export const ICONS = {
   numberedList: NumberedListIcon,
   palette: PaletteIcon,
   presets: PresetsIcon,
+  print: PrintIcon,
   redo: RedoIcon,
   remove: RemoveIcon,
   settings: SettingsIcon,

@@ -16,6 +16,8 @@ export type BlockOptions = {
   fontScale: number;
   isPeriodDisplay: boolean;
   periodPlan: PeriodPlan | null;
+  /** For a block that cannot be opened to read its end. */
+  hasEndTime?: boolean;
   /** Adds props, such as accessibility actions, to a block's view. */
   getViewProps?: (block: Block) => ViewProps;
 };
@@ -30,6 +32,7 @@ const EventBlockView = ({ block, options }: Props): ReactElement => {
     hour24: options.hour24,
     fontScale: options.fontScale,
     hasStartTime: !options.isPeriodDisplay || event.startPeriod === null || isFlagged,
+    hasEndTime: options.hasEndTime,
     isUnassigned: isFlagged,
   });
 

@@ -1,7 +1,7 @@
 import type { TimetableEvent } from '../../../entities/event';
 import type { Rectangle } from '../../../entities/worklets/gridGeometry';
-import { clamp, formatTime } from '../../../entities/worklets/time';
-import { estimateTextWidth, wrapText } from './textMetrics';
+import { clamp, formatTime, formatTimeRange } from '../../../entities/worklets/time';
+import { estimateMaxTextWidth, estimateTextWidth, wrapText } from './textMetrics';
 
 const SMALL_FONT_SIZE = 11;
 const LINE_HEIGHT_RATIO = 1.25;
@@ -15,6 +15,8 @@ export type BlockTextOptions = {
   fontScale: number;
   /** A block that fills its period rows needs no start time. */
   hasStartTime: boolean;
+  /** Adds the end to the start time where it fits. */
+  hasEndTime?: boolean;
   isUnassigned: boolean;
 };
 
@@ -37,17 +39,15 @@ const RIGHT_PADDING = 2;
 const hasOverflow = (lines: string[], fontSize: number, width: number): boolean =>
   estimateTextWidth(lines.at(-1) ?? '', fontSize) > width;
 
-/** Drops "AM" or "PM", and then the whole time, rather than cutting it. */
-const fitStartTime = (event: TimetableEvent, hour24: boolean, fontSize: number, width: number): string => {
-  const time = formatTime(event.startMin, hour24);
-  return [time, time.replace(/ .M$/, '')].find((text) => estimateTextWidth(text, fontSize) <= width) ?? '';
-};
+/** Drops "AM" and "PM", and then the whole time, rather than cutting it. */
+const fitTime = (time: string, fontSize: number, width: number): string =>
+  [time, time.replace(/ .M/g, '')].find((text) => estimateTextWidth(text, fontSize) <= width) ?? '';
 
 /** Title, location and start time, with lines dropped from the end as space shrinks. `null` if no text fits. */
 export const layoutBlockText = (
   event: TimetableEvent,
   size: Pick<Rectangle, 'width' | 'height'>,
-  { hour24, fontScale, hasStartTime, isUnassigned }: BlockTextOptions,
+  { hour24, fontScale, hasStartTime, hasEndTime, isUnassigned }: BlockTextOptions,
 ): BlockText | null => {
   const smallFontSize = SMALL_FONT_SIZE * fontScale;
   const paddingLeft = clamp(Math.floor(size.width / 12), 2, 7);
@@ -76,8 +76,27 @@ export const layoutBlockText = (
   };
   if (isUnassigned) addDetail('Unassigned period', wrapText('Unassigned period', detailFontSize, width).length);
   addDetail(event.location, 1);
-  if (hasStartTime) addDetail(fitStartTime(event, hour24, detailFontSize, width), 1);
+  if (hasStartTime) {
+    const timeRange = hasEndTime && fitTime(formatTimeRange(event, hour24), detailFontSize, width);
+    addDetail(timeRange || fitTime(formatTime(event.startMin, hour24), detailFontSize, width), 1);
+  }
 
   const paddingTop = clamp((size.height - (totalLineCount - freeLineCount) * lineHeight) / 2, 0, paddingLeft);
   return { title, details, titleFontSize, detailFontSize, lineHeight, paddingLeft, paddingTop, width };
+};
+
+/** Whether a block of `size` shows the whole title, even if its letters are wider than estimated. */
+export const hasCompleteTitle = (
+  event: TimetableEvent,
+  size: Pick<Rectangle, 'width' | 'height'>,
+  fontScale: number,
+): boolean => {
+  // The details take only the lines that the title leaves.
+  const text = layoutBlockText(event, size, { fontScale, hour24: true, hasStartTime: false, isUnassigned: false });
+  if (!text) return false;
+
+  const widthRatio = estimateMaxTextWidth(event.title, 1) / estimateTextWidth(event.title, 1);
+  const fontSize = text.titleFontSize * widthRatio;
+  const lines = wrapText(event.title, fontSize, text.width);
+  return lines.length <= text.title.lineCount && !hasOverflow(lines, fontSize, text.width);
 };

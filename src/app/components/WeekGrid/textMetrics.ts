@@ -9,26 +9,36 @@ const ASCII_WIDTHS = [
 ];
 const FIRST_ASCII_CODE_POINT = 0x20;
 const OTHER_LETTER_WIDTH = 62;
-const CJK_WIDTH = 95;
+const WIDE_OTHER_LETTER_WIDTH = 90;
+const HANGUL_WIDTH = 95;
+const CJK_WIDTH = 100;
 const EMOJI_WIDTH = 125;
 
 const CJK_RANGES = '\u2E80-\uD7A3\uF900-\uFAFF\uFF00-\uFF60';
 const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
+const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
+/** The blocks of the Basic Multilingual Plane that hold emoji, such as U+26BD SOCCER BALL. */
+const SYMBOL_PATTERN = /[\u2300-\u23FF\u2600-\u27BF\u2B00-\u2BFF]/;
 /** The units between which a line can break: a CJK character, or a word up to a hyphen, each with its spaces. */
 const WORD_PATTERN = new RegExp(`(?:[${CJK_RANGES}]|[^\\s${CJK_RANGES}-]+-?|-)\\s*`, 'g');
 
-const getCharacterWidth = (character: string): number => {
+const getCharacterWidth = (character: string, otherLetterWidth: number): number => {
   const asciiWidth = ASCII_WIDTHS[character.charCodeAt(0) - FIRST_ASCII_CODE_POINT];
   if (asciiWidth !== undefined) return asciiWidth;
-  if (character.length > 1) return EMOJI_WIDTH;
-  return CJK_PATTERN.test(character) ? CJK_WIDTH : OTHER_LETTER_WIDTH;
+  if (character.length > 1 || SYMBOL_PATTERN.test(character)) return EMOJI_WIDTH;
+  if (HANGUL_PATTERN.test(character)) return HANGUL_WIDTH;
+  return CJK_PATTERN.test(character) ? CJK_WIDTH : otherLetterWidth;
 };
 
-export const estimateTextWidth = (text: string, fontSize: number): number => {
+export const estimateTextWidth = (text: string, fontSize: number, otherLetterWidth = OTHER_LETTER_WIDTH): number => {
   let width = 0;
-  for (const character of text) width += getCharacterWidth(character);
+  for (const character of text) width += getCharacterWidth(character, otherLetterWidth);
   return (width * fontSize) / 100;
 };
+
+/** Takes every letter of unknown width, such as a Cyrillic one, to be wide. For text that must not be cut. */
+export const estimateMaxTextWidth = (text: string, fontSize: number): number =>
+  estimateTextWidth(text, fontSize, WIDE_OTHER_LETTER_WIDTH);
 
 /**
  * Wraps `text` between words. A word wider than `maxWidth` ends the wrapping: it shares the last line with the rest

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { BackupRow } from './BackupRow';
+import { OutputRow } from './OutputRow';
 
 export const ShareScreen = (): ReactElement | null => {
   const navigation = useNavigation();
@@ -27,6 +28,18 @@ export const ShareScreen = (): ReactElement | null => {
     >
       <ScrollContent>
         <ListSection>
+          <OutputRow
+            icon="print"
+            title="Print"
+            description="One page for the wall, on paper or as a PDF"
+            onPress={() => navigation.navigate('Print')}
+          />
+          <OutputRow
+            icon="image"
+            title="Image"
+            description="Save to your photos or send a picture"
+            onPress={() => navigation.navigate('Image')}
+          />
           <BackupRow timetable={timetable} />
         </ListSection>
       </ScrollContent>

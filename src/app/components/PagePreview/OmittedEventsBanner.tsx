@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatCount } from '../../../entities/timetableSummary';
+import { radii } from '../../styles/theme';
+import { Banner } from '../Banner';
+import type { PageLayout } from '../TimetablePage/pageLayout';
+
+/** Warns, before the output, that the page cannot name every event. */
+export const OmittedEventsBanner = ({ layout }: { layout: PageLayout }): ReactElement | null => {
+  const { omittedCount } = layout.list;
+  if (omittedCount === 0) return null;
+
+  const text = `At this size, there’s no room to name ${formatCount(omittedCount, 'event')} in the grid`;
+  return <Banner icon="warning" text={text} style={styles.banner} />;
+};
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radii.field },
+});

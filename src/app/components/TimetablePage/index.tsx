@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { ThemeContext } from '../../contexts/ThemeContext';
+import { type ColorScheme, pageThemes } from '../../styles/theme';
+import { Typography } from '../Typography';
+import { EventList } from './EventList';
+import { PageGrid } from './PageGrid';
+import { PAGE_MARGIN, type PageLayout } from './pageLayout';
+
+const NAME_LINE_HEIGHT_RATIO = 1.25;
+
+type Props = { layout: PageLayout; colorScheme: ColorScheme };
+
+/** The printed page and the image. It depends on neither the app's theme, the system's text size nor the date. */
+export const TimetablePage = memo(({ layout, colorScheme }: Props) => {
+  const { timetable, size, nameFontSize, nameHeight, list, fontScale } = layout;
+  const theme = pageThemes[colorScheme];
+
+  return (
+    <ThemeContext value={theme}>
+      <View testID="timetable-page" style={[size, { padding: PAGE_MARGIN, backgroundColor: theme.colors.background }]}>
+        <View style={{ height: nameHeight }}>
+          <Typography
+            allowFontScaling={false}
+            weight="semiBold"
+            numberOfLines={1}
+            style={{ fontSize: nameFontSize, lineHeight: nameFontSize * NAME_LINE_HEIGHT_RATIO }}
+          >
+            {timetable.name}
+          </Typography>
+        </View>
+        <PageGrid layout={layout} />
+        <EventList list={list} fontScale={fontScale} />
+      </View>
+    </ThemeContext>
+  );
+});

@@ -1,0 +1,68 @@
+import { getMinimumAxisHeight } from '../../../entities/axisLayout';
+import type { Size } from '../../../entities/paper';
+import type { Timetable } from '../../../entities/timetable';
+import { expandToAllEvents } from '../../../entities/visibleEvents';
+import { estimateMaxTextWidth } from '../WeekGrid/textMetrics';
+import type { PageFormat } from './eventListLayout';
+import { layoutPageBody, type PageBodyLayout } from './pageBodyLayout';
+
+/** 10 mm, which is more than printers leave blank. */
+export const PAGE_MARGIN = 48;
+const NAME_FONT_SIZE_SHARE = 0.045;
+const NAME_HEIGHT_IN_EM = 1.7;
+
+/** On paper, a title is 13.7 pt at the first of these. At a scale of 1, the smallest text is 6.6 pt. */
+const ENLARGED_FONT_SCALES = [1.75, 1.5, 1.25];
+/** The page's shorter side must be this long for each unit of font scale. */
+const MIN_SIDE_PER_FONT_SCALE = 550;
+/** Smaller text is preferred to listing more than this share of the events. */
+const MAX_TRUNCATED_SHARE = 0.15;
+
+export type PageLayout = PageBodyLayout & {
+  timetable: Timetable;
+  size: Size;
+  hour24: boolean;
+  nameFontSize: number;
+  nameHeight: number;
+};
+
+/** Every event in view, and zoomed hours only if they leave the other hours their minimum height. */
+const fitTimetable = (timetable: Timetable, height: number): Timetable => {
+  const expanded = expandToAllEvents(timetable);
+  return getMinimumAxisHeight(expanded) <= height ? expanded : { ...expanded, zoomRanges: [] };
+};
+
+const isLegible = (timetable: Timetable, { fontScale, week, truncatedEvents, list }: PageBodyLayout): boolean =>
+  week.geometry.axis.height >= getMinimumAxisHeight(timetable) * fontScale &&
+  truncatedEvents.length <= Math.ceil(timetable.events.length * MAX_TRUNCATED_SHARE) &&
+  list.omittedCount === 0;
+
+const layoutAtLargestScale = (
+  timetable: Timetable,
+  size: Size,
+  maxFontScale: number,
+  format: PageFormat,
+): PageBodyLayout => {
+  for (const fontScale of ENLARGED_FONT_SCALES.filter((scale) => scale <= maxFontScale)) {
+    const body = layoutPageBody(timetable, size, fontScale, format);
+    if (isLegible(timetable, body)) return body;
+  }
+  return layoutPageBody(timetable, size, 1, format);
+};
+
+/** Fits the name, the whole week and the list of truncated titles on one page of `size`. */
+export const layoutPage = (storedTimetable: Timetable, size: Size, format: PageFormat): PageLayout => {
+  const shorterSide = Math.min(size.width, size.height);
+  const contentWidth = size.width - 2 * PAGE_MARGIN;
+  const maxNameFontSize = shorterSide * NAME_FONT_SIZE_SHARE;
+  const nameFontSize = Math.min(
+    maxNameFontSize,
+    Math.floor(contentWidth / estimateMaxTextWidth(storedTimetable.name, 1)),
+  );
+  const nameHeight = Math.round(maxNameFontSize * NAME_HEIGHT_IN_EM);
+
+  const bodySize = { width: contentWidth, height: size.height - 2 * PAGE_MARGIN - nameHeight };
+  const timetable = fitTimetable(storedTimetable, bodySize.height);
+  const body = layoutAtLargestScale(timetable, bodySize, shorterSide / MIN_SIDE_PER_FONT_SCALE, format);
+  return { ...body, timetable, size, hour24: format.hour24, nameFontSize, nameHeight };
+};

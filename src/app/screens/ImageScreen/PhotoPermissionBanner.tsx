@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { useServices } from '../../contexts/ServiceContext';
+import { useOutputAction } from '../../hooks/useOutputAction';
+import { radii } from '../../styles/theme';
+
+export const PhotoPermissionBanner = (): ReactElement => {
+  const { pageService } = useServices();
+  const settingsAction = useOutputAction({
+    operation: 'image.openSettings',
+    failureText: 'Couldn’t open Settings',
+    run: pageService.openPhotoSettings,
+  });
+
+  return (
+    <Banner
+      icon="warning"
+      tone="danger"
+      text="Not saved. Allow access to your photos, then try again"
+      action={{ label: 'Open Settings', onPress: settingsAction.start }}
+      style={styles.banner}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radii.field },
+});
