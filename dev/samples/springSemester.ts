@@ -1,11 +1,14 @@
-import { buildTimetable } from '../../test/builders';
+import { buildAlert, buildTimetable } from '../../test/builders';
 import { buildSubject, buildWeeklyEvents } from './subject';
 
 export const springSemester = buildTimetable({
   name: 'Spring semester',
   events: [
     ...buildWeeklyEvents(buildSubject('Linear Algebra', 'Blue', 'B204'), [1, 3], '9:00-10:30'),
-    ...buildWeeklyEvents(buildSubject('Design Studio', 'Orange', 'Atelier'), [2, 4], '10:00-11:30'),
+    ...buildWeeklyEvents(buildSubject('Design Studio', 'Orange', 'Atelier'), [2, 4], '10:00-11:30').map((event) => ({
+      ...event,
+      alerts: [buildAlert()],
+    })),
     ...buildWeeklyEvents(buildSubject('Biology', 'Lime', 'Lab 3'), [1], '13:00-14:30'),
     ...buildWeeklyEvents(buildSubject('Biology', 'Lime', 'Lab 3'), [3], '13:00-15:00'),
     ...buildWeeklyEvents(buildSubject('World History', 'Yellow', 'A110'), [2], '14:00-15:30'),

@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   diagnostics: z.boolean(),
   lastOpenedTimetableId: z.string().nullable(),
   isHoldHintDismissed: z.boolean(),
+  /** The timetables whose grid no longer offers "Turn on alerts". */
+  dismissedAlertOfferIds: z.array(z.string()).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -22,4 +24,5 @@ export const DEFAULT_SETTINGS: Settings = {
   diagnostics: true,
   lastOpenedTimetableId: null,
   isHoldHintDismissed: false,
+  dismissedAlertOfferIds: [],
 };

@@ -4,7 +4,7 @@ import type { AlertScheduler } from '../clients/alertScheduler';
 import { type Alert, type AlertSlot, replaceAlert } from '../entities/alert';
 import { type AlertSyncDependencies, type AlertSyncResult, createAlertSync } from './alertSync';
 import type { EditService } from './editService';
-import type { Result } from './result';
+import { type Result, SUCCESS } from './result';
 
 export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSettings'> & {
   /** The result of the last sync. */
@@ -16,10 +16,19 @@ export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSetting
   syncAlerts: () => Promise<void>;
   /** Prompts only if the user has not answered before, then syncs. */
   requestPermission: () => Promise<void>;
-  /** Turning alerts on requests permission. */
+  /** Stops the grid from offering "Turn on alerts" for this timetable. */
+  dismissAlertOffer: (timetableId: string) => void;
+  /** Turning alerts on requests permission, and turning them off dismisses the offer. */
   setAlertsEnabled: (timetableId: string, alertsEnabled: boolean) => Result;
-  /** Puts `alert` in `slot` of every event, or empties that slot if it is `null`, as one undo step. */
-  setAlertOfAllEvents: (timetableId: string, slot: AlertSlot, alert: Alert | null) => Result;
+  /**
+   * Puts `alert` in `slot` of every event, or empties that slot if it is `null`, as one undo step. The returned
+   * `undoChange` undoes that step and never another.
+   */
+  setAlertOfAllEvents: (
+    timetableId: string,
+    slot: AlertSlot,
+    alert: Alert | null,
+  ) => Result<{ undoChange: () => Result<unknown> }>;
 };
 
 export const createAlertService = (
@@ -56,6 +65,14 @@ export const createAlertService = (
     await syncAlerts();
   };
 
+  const dismissAlertOffer = (timetableId: string): void => {
+    const dismissedIds = new Set([...stores.settingsService.store.getState().dismissedAlertOfferIds, timetableId]);
+    const existingIds = stores.timetableStore.getState().timetables.map(({ id }) => id);
+    stores.settingsService.updateSettings({ dismissedAlertOfferIds: existingIds.filter((id) => dismissedIds.has(id)) });
+  };
+
+  const getLastStep = () => stores.timetableStore.getState().history.undoStack.at(-1);
+
   const syncOnChange = <State>(source: StoreApi<State>, key: keyof State): void => {
     source.subscribe((state, previous) => {
       if (state[key] !== previous[key]) void syncAlerts();
@@ -73,16 +90,31 @@ export const createAlertService = (
     syncAlerts,
     requestPermission,
 
+    dismissAlertOffer,
+
     setAlertsEnabled: (timetableId, alertsEnabled) => {
       const result = editService.setOptions(timetableId, { alertsEnabled });
-      if (result.ok && alertsEnabled) void requestPermission();
+      if (!result.ok) return result;
+
+      if (alertsEnabled) void requestPermission();
+      else dismissAlertOffer(timetableId);
       return result;
     },
 
-    setAlertOfAllEvents: (timetableId, slot, alert) =>
-      editService.applyEdit(timetableId, alert ? 'Set alerts' : 'Remove alerts', (timetable) => ({
+    setAlertOfAllEvents: (timetableId, slot, alert) => {
+      const previousStep = getLastStep();
+      const result = editService.applyEdit(timetableId, alert ? 'Set alerts' : 'Remove alerts', (timetable) => ({
         ...timetable,
         events: timetable.events.map((event) => ({ ...event, alerts: replaceAlert(event.alerts, slot, alert) })),
-      })),
+      }));
+      if (!result.ok) return result;
+
+      const step = getLastStep();
+      const undoChange = (): Result<unknown> => {
+        if (step === previousStep) return SUCCESS;
+        return step === getLastStep() ? editService.undo() : { ok: false, message: 'Use Undo in the toolbar instead' };
+      };
+      return { ok: true, value: { undoChange } };
+    },
   };
 };

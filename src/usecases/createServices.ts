@@ -3,6 +3,7 @@ import { type AlertPressService, createAlertPressService } from './alertPressSer
 import { type AlertService, createAlertService } from './alertService';
 import { type BackupService, createBackupService } from './backupService';
 import { createDiagnosticsService } from './diagnosticsService';
+import { createDraftRegistry, type DraftRegistry } from './draftRegistry';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
 import { createPageService, type PageService } from './pageService';
@@ -18,6 +19,7 @@ export type Services = PersistedStores &
     alertPressService: AlertPressService;
     alertService: AlertService;
     backupService: BackupService;
+    draftRegistry: DraftRegistry;
     editService: EditService;
     eventService: EventService;
     pageService: PageService;
@@ -47,7 +49,7 @@ export const createServices = (clients: Clients): Services => {
     clock,
     deviceSettings,
   });
-  const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService });
+  const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService, timetableService });
   const pageService = createPageService(clients);
 
   return {
@@ -59,6 +61,7 @@ export const createServices = (clients: Clients): Services => {
     alertPressService,
     alertService,
     backupService,
+    draftRegistry: createDraftRegistry(),
     editService,
     eventService,
     pageService,

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDraftRegistration } from '../hooks/useDraftRegistration';
 import { AppBar } from './AppBar';
 import { BackButton } from './BackButton';
 import { Button } from './Button';
@@ -19,6 +20,7 @@ type Props = PropsWithChildren<{
 export const FormScreen = ({ title, confirm, hasChanges, isSaved, children }: Props): ReactElement => {
   const navigation = useNavigation();
   const { requestExit, discardDialog } = useDiscardGuard(hasChanges);
+  useDraftRegistration(hasChanges && !isSaved);
 
   usePreventRemove(hasChanges && !isSaved, ({ data }) => requestExit(() => navigation.dispatch(data.action)));
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDraftRegistration } from '../hooks/useDraftRegistration';
 import { Sheet } from './Sheet';
 import { SheetHeader } from './SheetHeader';
 
@@ -15,6 +16,7 @@ type Props = PropsWithChildren<{
 
 export const FormSheet = ({ isOpen, title, confirm, hasChanges, onClose, children }: Props): ReactElement => {
   const { requestExit, discardDialog } = useDiscardGuard(hasChanges);
+  useDraftRegistration(isOpen && hasChanges);
   const requestClose = () => requestExit(onClose);
 
   return (

@@ -1,11 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { ModalStackProvider } from '../contexts/ModalStackContext';
+import { useServices } from '../contexts/ServiceContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
 import { AboutScreen } from '../screens/AboutScreen';
+import { AlertsScreen } from '../screens/AlertsScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { ImageScreen } from '../screens/ImageScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
@@ -18,6 +21,7 @@ import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
+import { AlertPressHandler } from './AlertPressHandler';
 import { GridDrawer } from './GridDrawer';
 import type { RootStackParamList } from './routes';
 
@@ -31,9 +35,10 @@ export const RootNavigator = (): ReactElement => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasOpenTimetable = useTimetableStore((state) => state.openTimetableId !== null);
+  const navigationKey = useStore(useServices().alertPressService.store, (state) => state.navigationKey);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={navigationKey} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <ModalStackProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {hasOpenTimetable ? (
@@ -47,6 +52,7 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="NewTimetablePeriods" component={NewTimetablePeriodsScreen} />
             <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Print" component={PrintScreen} />
@@ -62,6 +68,7 @@ export const RootNavigator = (): ReactElement => {
             />
           </Stack.Group>
         </Stack.Navigator>
+        <AlertPressHandler />
       </ModalStackProvider>
     </NavigationContainer>
   );

@@ -7,6 +7,7 @@ export type RootStackParamList = {
   NewTimetablePeriods: { details: TimetableDetails };
   TimetableSettings: undefined;
   PeriodBuilder: undefined;
+  Alerts: undefined;
   Presets: undefined;
   Share: undefined;
   Print: undefined;

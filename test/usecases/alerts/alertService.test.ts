@@ -88,6 +88,15 @@ describe('setAlertOfAllEvents', () => {
     expect(getOpenTimetable().events).toEqual(events);
   });
 
+  test('undoChange does not undo a later edit', async () => {
+    const { alertService, editService, getOpenTimetable } = await loadAndSync({ timetables: [timetable] });
+    const result = alertService.setAlertOfAllEvents(timetable.id, 1, buildAlert());
+    editService.applyEdit(timetable.id, 'Rename', (current) => ({ ...current, name: 'Autumn' }));
+
+    expect(result.ok && result.value.undoChange()).toEqual({ ok: false, message: 'Use Undo in the toolbar instead' });
+    expect(getOpenTimetable().name).toBe('Autumn');
+  });
+
   test('a locked timetable refuses it', async () => {
     const { alertService } = await loadAndSync({ timetables: [{ ...timetable, locked: true }] });
 

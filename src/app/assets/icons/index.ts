@@ -29,6 +29,8 @@ import LockFilledIcon from './lock-fill.svg';
 import MenuIcon from './menu.svg';
 import MoreIcon from './more_horiz.svg';
 import NotesIcon from './notes.svg';
+import AlertIcon from './notifications.svg';
+import AlertOffIcon from './notifications_off.svg';
 import PaletteIcon from './palette.svg';
 import PrintIcon from './print.svg';
 import RedoIcon from './redo.svg';
@@ -40,12 +42,15 @@ import TouchIcon from './touch_app.svg';
 import TuneIcon from './tune.svg';
 import UndoIcon from './undo.svg';
 import HiddenIcon from './visibility_off.svg';
+import SoundIcon from './volume_up.svg';
 import WarningIcon from './warning.svg';
 import ZoomIcon from './zoom_in.svg';
 
 /** Material Symbols Rounded, weight 400. The files keep their upstream names. */
 export const ICONS = {
   add: AddIcon,
+  alert: AlertIcon,
+  alertOff: AlertOffIcon,
   arrowForward: ArrowForwardIcon,
   back: BackIcon,
   calendar: CalendarIcon,
@@ -81,6 +86,7 @@ export const ICONS = {
   remove: RemoveIcon,
   settings: SettingsIcon,
   share: ShareIcon,
+  sound: SoundIcon,
   theme: ThemeIcon,
   timetable: TimetableIcon,
   timetables: TimetablesIcon,

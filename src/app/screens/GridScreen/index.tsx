@@ -9,15 +9,18 @@ import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
+import { AlertBanner } from './AlertBanner';
 import { EventEditor } from './EventEditor';
 import { useEditorController } from './EventEditor/useEditorController';
 import { GridAppBar } from './GridAppBar';
 import { GridToolbar } from './GridToolbar';
 import { GridViewport } from './GridViewport';
+import { usePressedEvent } from './usePressedEvent';
 
 const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { clock } = useServices();
   const editor = useEditorController();
+  usePressedEvent(editor.requestOpen);
   const addEvent = () =>
     editor.requestOpen({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
 
@@ -25,6 +28,7 @@ const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement =>
     <View style={styles.row}>
       <Screen appBar={<GridAppBar timetable={timetable} requestLeave={editor.requestClose} />}>
         <LockedBanner timetable={timetable} />
+        <AlertBanner timetable={timetable} />
         <GridViewport timetable={timetable} editorTarget={editor.target} onOpenEditor={editor.requestOpen} />
         <GridToolbar timetable={timetable} onAdd={addEvent} />
       </Screen>

@@ -14,6 +14,7 @@ import { NameField } from '../../components/TimetableFields/NameField';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { spacing } from '../../styles/theme';
+import { AlertsSection } from './AlertsSection';
 import { HiddenEventsNotice } from './HiddenEventsNotice';
 import { PeriodsSection } from './PeriodsSection';
 
@@ -53,6 +54,7 @@ export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): 
           footer={isPeriodDisplay(timetable) ? 'These hours apply when you switch to Clock.' : undefined}
         />
         <PeriodsSection plan={timetable.periodPlan} />
+        <AlertsSection timetable={timetable} />
       </ScrollContent>
       <HiddenEventsNotice timetable={{ ...timetable, ...watch() }} />
     </FormScreen>

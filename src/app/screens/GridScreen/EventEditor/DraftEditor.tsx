@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
@@ -6,6 +7,7 @@ import { toDraft } from '../../../../entities/eventDraft';
 import { createTitleIndex } from '../../../../entities/suggestions';
 import type { Timetable } from '../../../../entities/timetable';
 import { SheetHeader } from '../../../components/SheetHeader';
+import { useDraftRegistration } from '../../../hooks/useDraftRegistration';
 import { DraftFields } from './DraftFields';
 import { EditorFrame } from './EditorFrame';
 import { EditorNotice } from './EditorNotice';
@@ -42,6 +44,7 @@ export const DraftEditor = ({ timetable, session, controller }: Props): ReactEle
   const isReadOnly = !!event && timetable.locked && !isDirty;
   const title = isReadOnly ? 'Event' : getFormTitle(event, isCopy);
 
+  useDraftRegistration(isOpen && isDirty, useIsFocused() ? event?.id : null);
   useEffect(() => setHasChanges(isDirty), [isDirty, setHasChanges]);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import type { Timetable } from '../../../../entities/timetable';
 import { ColorPicker } from '../../../components/ColorPicker';
 import { ListSection } from '../../../components/ListSection';
 import { spacing } from '../../../styles/theme';
+import { AlertFields } from './AlertFields';
 import { DaysField } from './DaysField';
 import { LocationField } from './LocationField';
 import { NotesField } from './NotesField';
@@ -34,6 +35,7 @@ export const DraftFields = ({ timetable, event, titleIndex, prefill }: Props): R
       <ListSection>
         <TimingField periodPlan={timetable.periodPlan} />
         <LocationField onEdit={() => prefill.markAsSet('location')} />
+        <AlertFields timetable={timetable} eventId={event?.id} />
         <NotesField />
       </ListSection>
     </View>

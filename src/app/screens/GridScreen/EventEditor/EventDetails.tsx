@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeAlert } from '../../../../entities/alert';
 import { formatDay } from '../../../../entities/day';
 import type { TimetableEvent } from '../../../../entities/event';
 import { isUnassigned } from '../../../../entities/periodBinding';
@@ -43,6 +44,9 @@ export const EventDetails = ({ event, periodPlan }: Props): ReactElement => {
         <ListRow icon="calendar" label={formatDay(event.day, 'long')} />
         <ListRow icon="clock" label={formatTimeRange(event, hour24)} value={periodsText} />
         {!!event.location && <ListRow icon="location" label={event.location} />}
+        {event.alerts.map((alert) => (
+          <ListRow key={alert.slot} icon="alert" label={describeAlert(alert)} />
+        ))}
         {!!event.notes && <ListRow icon="notes" label={event.notes} />}
       </ListSection>
     </View>

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatCount } from '../../../entities/timetableSummary';
+import { Banner } from '../../components/Banner';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { useServices } from '../../contexts/ServiceContext';
+import { radii, spacing } from '../../styles/theme';
+
+/** Covers all timetables, because they share the device's cap. */
+export const ScheduleSummary = (): ReactElement => {
+  const { alertService } = useServices();
+  const { maxPendingCount } = alertService;
+  const { pendingCount, unscheduledAlerts } = useStore(alertService.store);
+  const failedCount = unscheduledAlerts.filter(({ reason }) => reason === 'failed').length;
+  const overCapCount = unscheduledAlerts.length - failedCount;
+
+  return (
+    <View style={styles.summary}>
+      <ListSection title="All timetables">
+        <ListRow icon="clock" label="Scheduled" value={`${pendingCount} of ${maxPendingCount} possible`} />
+      </ListSection>
+      {failedCount > 0 && (
+        <Banner
+          icon="warning"
+          tone="danger"
+          text={`${formatCount(failedCount, 'alert')} couldn’t be scheduled`}
+          action={{ label: 'Retry', onPress: alertService.syncAlerts }}
+          style={styles.banner}
+        />
+      )}
+      {overCapCount > 0 && (
+        <Banner
+          icon="warning"
+          tone="danger"
+          text={`This device holds ${maxPendingCount} alerts, so Sketchweek picks the soonest each time you open it. Remove ${overCapCount} to be sure of every one.`}
+          style={styles.banner}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  banner: { borderRadius: radii.field },
+});
