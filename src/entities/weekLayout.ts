@@ -14,7 +14,7 @@ export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; co
 const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean =>
   JSON.stringify([first.rows, first.periods]) === JSON.stringify([second.rows, second.periods]);
 
-const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
+export const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
   first.length === second.length && first.every((item, index) => item === second[index]);
 
 /**

@@ -1,0 +1,34 @@
+import { getWallClockTime, toWallClockTime } from '../../../src/entities/wallClock';
+import { findWidgetState } from '../../../src/formats/widgetSnapshot/widgetState';
+import { parseTime } from '../../builders';
+import lookupCases from '../../fixtures/widgets/lookupCases.json';
+import snapshot from '../../fixtures/widgets/snapshot.json';
+
+const summarizeRow = ({ event, detail, timeLabel }) => ({ title: event.title, detail, timeLabel });
+
+const summarizeState = (state) => ({
+  dayName: state.dayName,
+  weekColumns: state.weekColumns.map(({ day }) => day.shortName),
+  todayColumn: state.weekColumns.find(({ isToday }) => isToday)?.day.shortName ?? null,
+  todayMessage: state.todayMessage,
+  todayRows: state.todayRows.map(summarizeRow),
+  nextEvent: state.nextEvent && summarizeRow(state.nextEvent),
+});
+
+test.each(lookupCases)('$name', ({ timetableId, timestamp, timeZone, expected }) => {
+  const state = findWidgetState(snapshot, timetableId, getWallClockTime(Date.parse(timestamp), timeZone));
+
+  // Only the native widgets schedule their refresh, so only their tests read `nextChangeMin`.
+  expect(state && summarizeState(state)).toEqual(expected && { ...expected, nextChangeMin: undefined });
+});
+
+test('the timestamp of each case is its local date and time in its time zone', () => {
+  const localTimes = lookupCases.map(({ localDateTime }) => {
+    const [date, time] = localDateTime.split('T');
+    return toWallClockTime(date, parseTime(time));
+  });
+
+  expect(lookupCases.map(({ timestamp, timeZone }) => getWallClockTime(Date.parse(timestamp), timeZone))).toEqual(
+    localTimes,
+  );
+});
