@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -9,6 +10,14 @@ import { createFakeClients, type FakeClients } from './fakes';
 import { layoutGrid } from './gridDriver';
 
 setUpTests();
+
+// TanStack Query's five-minute garbage collection timers would keep the Jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (intervalId) => clearInterval(intervalId),
+});
 
 /** Starts the app on `clients` and waits for the first screen. Use it to prepare a fake before the launch. */
 export const launchApp = async (clients: FakeClients) => {

@@ -29,13 +29,11 @@ export const AboutScreen = (): ReactElement => {
           <Typography color="secondaryText" isTabular selectable>
             Version {version}
           </Typography>
+          <Typography style={styles.privacy}>
+            No account, no tracking. Your timetables stay on this device and in its backups.
+          </Typography>
         </View>
         <ListSection isCard>
-          <ListRow
-            icon="lock"
-            label="Private by design"
-            description="No account and no tracking. Your timetables stay on this device and in its backups."
-          />
           <ListRow icon="document" label="Licenses" hasChevron onPress={() => navigation.navigate('Licenses')} />
         </ListSection>
       </ScrollContent>
@@ -45,5 +43,6 @@ export const AboutScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xxl },
+  privacy: { maxWidth: 320, marginTop: spacing.lg, textAlign: 'center' },
   name: { marginTop: spacing.md },
 });

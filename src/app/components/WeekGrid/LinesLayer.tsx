@@ -11,6 +11,8 @@ type Props = Pick<GridGeometry, 'axis' | 'columns'> & { hour24: boolean };
 
 /** A row this thin is covered by the line of the next row. */
 const MIN_OUTLINED_ROW_HEIGHT = 4;
+/** A thinner lunch band would cut its label. */
+const MIN_LABELED_BAND_HEIGHT = 12;
 
 const isWholeHour = (row: AxisRow): boolean => row.kind === 'clock' && row.endMin - row.startMin === MINUTES_PER_HOUR;
 
@@ -24,7 +26,9 @@ export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
     if (kind === 'lunch') {
       return (
         <View key={startMin} style={[styles.lunchBand, { top, height, backgroundColor: colors.field }]}>
-          <GridText variant="micro" isTabular>{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
+          {height >= MIN_LABELED_BAND_HEIGHT && (
+            <GridText variant="micro" isTabular>{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
+          )}
         </View>
       );
     }

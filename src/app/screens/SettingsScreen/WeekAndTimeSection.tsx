@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ALL_DAYS, formatDay } from '../../../entities/day';
 import { formatTime, MINUTES_PER_HOUR } from '../../../entities/worklets/time';
@@ -8,6 +9,7 @@ import { Select } from '../../components/Select';
 import { useServices } from '../../contexts/ServiceContext';
 import { useHour24 } from '../../hooks/useHour24';
 import { useSettings } from '../../hooks/useSettings';
+import { spacing } from '../../styles/theme';
 import { ChoiceRow } from './ChoiceRow';
 
 const DAY_OPTIONS = ALL_DAYS.map((day) => ({ value: day, label: formatDay(day, 'long') }));
@@ -28,14 +30,16 @@ export const WeekAndTimeSection = (): ReactElement => {
 
   return (
     <ListSection title="Week and time" isCard>
-      <PickerRow label="First day of week" text={formatDay(settings.weekStart, 'long')}>
-        <Select
-          label="First day of week"
-          options={DAY_OPTIONS}
-          value={settings.weekStart}
-          onChange={(weekStart) => settingsService.updateSettings({ weekStart })}
-        />
-      </PickerRow>
+      <View style={styles.firstDay}>
+        <PickerRow label="First day of week" text={formatDay(settings.weekStart, 'long')}>
+          <Select
+            label="First day of week"
+            options={DAY_OPTIONS}
+            value={settings.weekStart}
+            onChange={(weekStart) => settingsService.updateSettings({ weekStart })}
+          />
+        </PickerRow>
+      </View>
       <ChoiceRow
         label="Time format"
         example={exampleTime}
@@ -46,3 +50,7 @@ export const WeekAndTimeSection = (): ReactElement => {
     </ListSection>
   );
 };
+
+const styles = StyleSheet.create({
+  firstDay: { paddingVertical: spacing.xs },
+});

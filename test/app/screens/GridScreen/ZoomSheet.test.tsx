@@ -93,7 +93,7 @@ describe('editing', () => {
   it('marks a range that lies outside the visible hours', async () => {
     await openWithRanges('20:00-22:00');
 
-    expect(screen.getByText('Outside this view')).toBeOnTheScreen();
+    expect(screen.getByText('These hours are outside this view')).toBeOnTheScreen();
   });
 
   it('updates the preview before saving', async () => {

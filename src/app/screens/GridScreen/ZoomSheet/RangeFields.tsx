@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { RangeRow } from '../../../components/RangeRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Select } from '../../../components/Select';
+import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useHour24 } from '../../../hooks/useHour24';
 import { spacing } from '../../../styles/theme';
@@ -61,11 +62,15 @@ export const RangeFields = ({
       <RangeRow
         icon="clock"
         label="Hours"
-        description={isDisplayed || errorMessage ? undefined : 'Outside this view'}
         start={createEdge('startMin', `${label} start`)}
         end={createEdge('endMin', `${label} end`)}
       />
       <FieldError message={errorMessage} />
+      {!isDisplayed && !errorMessage && (
+        <Typography variant="label" color="secondaryText" style={styles.note}>
+          These hours are outside this view
+        </Typography>
+      )}
       <View style={styles.scaleRow}>
         <View style={styles.scale}>
           <SegmentedControl
@@ -83,6 +88,7 @@ export const RangeFields = ({
 
 const styles = StyleSheet.create({
   fields: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  note: { paddingVertical: spacing.xs },
   scaleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
   scale: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export const RangeList = ({ timetable, errorMessages, onChange }: Props): ReactE
 
   return (
     <>
-      <ListSection footer={isPeriodDisplay(timetable) ? 'A period grows if its middle is in these hours.' : undefined}>
+      <ListSection footer={isPeriodDisplay(timetable) ? 'Periods that lie mostly in these hours grow.' : undefined}>
         {zoomRanges.map((range, index) => (
           <RangeFields
             key={index}

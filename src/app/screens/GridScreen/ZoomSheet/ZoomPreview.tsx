@@ -7,7 +7,7 @@ import { listEventsOnDay } from '../../../../entities/event';
 import { layoutBlocks, layoutColumns } from '../../../../entities/gridLayout';
 import type { Timetable } from '../../../../entities/timetable';
 import { clamp } from '../../../../entities/worklets/time';
-import type { AxisRow } from '../../../../entities/worklets/timeAxis';
+import type { AxisRow, TimeAxis } from '../../../../entities/worklets/timeAxis';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
 import { GridFrame } from '../../../components/WeekGrid/GridFrame';
@@ -24,12 +24,13 @@ const WINDOW_HEIGHT_SHARE = 0.36;
 const MIN_HEIGHT = 160;
 const MAX_HEIGHT = 320;
 
-/** The preview's rows can be shorter than a label, so this skips each row whose label would overlap the previous one. */
-const listLabeledRows = (rows: AxisRow[], labelHeight: number): AxisRow[] => {
+/** A row of the preview can be shorter than its label. It then extends over the next rows, which get no label. */
+const listLabeledRows = ({ rows, height }: TimeAxis, labelHeight: number): AxisRow[] => {
   const labeledRows: AxisRow[] = [];
   for (const row of rows.filter(({ kind }) => kind === 'clock' || kind === 'period')) {
     const previous = labeledRows.at(-1);
-    if (!previous || row.top - previous.top >= labelHeight) labeledRows.push(row);
+    const hasSpace = (!previous || row.top >= previous.top + labelHeight) && row.top + labelHeight <= height;
+    if (hasSpace) labeledRows.push({ ...row, height: Math.max(row.height, labelHeight) });
   }
   return labeledRows;
 };
@@ -45,7 +46,7 @@ export const ZoomPreview = ({ timetable }: { timetable: Timetable }): ReactEleme
   const fontScale = Math.min(dimensions.fontScale, MAX_GRID_FONT_SCALE);
   const axis = createTimeAxis(timetable, clamp(dimensions.height * WINDOW_HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT));
   const { isPeriodDisplay } = axis;
-  const gutterAxis = { ...axis, rows: listLabeledRows(axis.rows, typography.caption.lineHeight * fontScale) };
+  const gutterAxis = { ...axis, rows: listLabeledRows(axis, typography.caption.lineHeight * fontScale) };
   const gutterWidth = getGutterWidth(isPeriodDisplay, hour24, fontScale);
   const columns = layoutColumns(sortDays(timetable.days, weekStart), gutterWidth, width);
 
