@@ -78,6 +78,6 @@ export const listWeightedRows = (timetable: Timetable): WeightedRow[] => {
       : listClockRows(timetable);
   return rows.map((row) => ({
     ...row,
-    weight: row.weight * getZoomScale(zoomRanges, (row.startMin + row.endMin) / 2),
+    weight: row.weight * getZoomScale(zoomRanges, row),
   }));
 };

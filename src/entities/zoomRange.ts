@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { minuteSchema } from './minute';
-import { hasOverlap } from './worklets/time';
+import { hasOverlap, type TimeRange } from './worklets/time';
 
 const zoomRangeSchema = z
   .object({ startMin: minuteSchema, endMin: minuteSchema, scale: z.number().min(1).max(3) })
@@ -19,5 +19,8 @@ export const zoomRangesSchema = z.array(zoomRangeSchema).superRefine((ranges, co
 
 export const zoomFormSchema = z.object({ zoomRanges: zoomRangesSchema });
 
-export const getZoomScale = (zoomRanges: ZoomRange[], minute: number): number =>
-  zoomRanges.find((range) => range.startMin <= minute && minute < range.endMin)?.scale ?? 1;
+/** A row is scaled as a whole, by the range that contains its midpoint. */
+export const getZoomScale = (zoomRanges: ZoomRange[], row: TimeRange): number => {
+  const midpoint = (row.startMin + row.endMin) / 2;
+  return zoomRanges.find((range) => range.startMin <= midpoint && midpoint < range.endMin)?.scale ?? 1;
+};

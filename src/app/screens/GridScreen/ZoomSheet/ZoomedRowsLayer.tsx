@@ -10,7 +10,7 @@ type Props = { axis: TimeAxis; zoomRanges: ZoomRange[] };
 /** Tints the enlarged rows and marks their left edge. */
 export const ZoomedRowsLayer = ({ axis, zoomRanges }: Props): ReactElement => {
   const { colors } = useTheme();
-  const zoomedRows = axis.rows.filter((row) => getZoomScale(zoomRanges, (row.startMin + row.endMin) / 2) > 1);
+  const zoomedRows = axis.rows.filter((row) => getZoomScale(zoomRanges, row) > 1);
 
   return (
     <>
