@@ -49,19 +49,33 @@ export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): 
             {explainRecord(record)}
           </Typography>
         </View>
-        {reason === 'readFailed' && (
-          <Button label="Try again" isBusy={retryMutation.isPending} onPress={retryMutation.mutate} />
-        )}
-        {rawText !== null && (
+        <View style={styles.actions}>
+          {reason === 'readFailed' && (
+            <Button
+              label="Try again"
+              isBusy={retryMutation.isPending}
+              onPress={retryMutation.mutate}
+              style={styles.action}
+            />
+          )}
+          {rawText !== null && (
+            <Button
+              variant="tonal"
+              icon="share"
+              label="Share raw data"
+              isBusy={shareMutation.isPending}
+              onPress={() => shareMutation.mutate(rawText)}
+              style={styles.action}
+            />
+          )}
           <Button
-            variant="tonal"
-            icon="share"
-            label="Share raw data"
-            isBusy={shareMutation.isPending}
-            onPress={() => shareMutation.mutate(rawText)}
+            variant="danger"
+            icon="delete"
+            label="Delete"
+            onPress={() => setIsConfirmingDelete(true)}
+            style={styles.action}
           />
-        )}
-        <Button variant="danger" icon="delete" label="Delete" onPress={() => setIsConfirmingDelete(true)} />
+        </View>
       </ScrollView>
       <ConfirmDialog
         isOpen={isConfirmingDelete}
@@ -85,5 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: 180 },
   text: { maxWidth: 320, textAlign: 'center' },
 });
