@@ -17,6 +17,8 @@ const ALLOWED_IMPORTS_BY_LAYER = {
 const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
   '@react-native-camera-roll/camera-roll',
+  '@react-native-documents/picker',
+  'react-native-calendar-events',
   'react-native-fs',
   'react-native-get-random-values',
   'react-native-haptic-feedback',

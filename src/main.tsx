@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { App } from './app/App';
 import { addUncaughtErrorListener } from './infrastructures/addUncaughtErrorListener';
 import { createAsyncStorageStore } from './infrastructures/createAsyncStorageStore';
+import { createNativeDeviceCalendar } from './infrastructures/createNativeDeviceCalendar';
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
 import { createNativeFileSharer } from './infrastructures/createNativeFileSharer';
+import { createNativeFileSource } from './infrastructures/createNativeFileSource';
 import { createNativeHaptics } from './infrastructures/createNativeHaptics';
 import { createNativePhotoLibrary } from './infrastructures/createNativePhotoLibrary';
 import { createNativePrinter } from './infrastructures/createNativePrinter';
@@ -18,8 +20,10 @@ import { createServices } from './usecases/createServices';
 const services = createServices({
   alertScheduler: createNotifyKitScheduler(),
   clock: createSystemClock(),
+  deviceCalendar: createNativeDeviceCalendar(),
   deviceSettings: createNativeDeviceSettings(),
   fileSharer: createNativeFileSharer(),
+  fileSource: createNativeFileSource(),
   haptics: createNativeHaptics(),
   keyValueStore: createAsyncStorageStore(),
   photoLibrary: createNativePhotoLibrary(),

@@ -1,8 +1,10 @@
 import type { Clients } from '../../src/clients';
 import { createBrowserAlertScheduler } from './alertScheduler';
 import { createBrowserClock } from './clock';
+import { createBrowserDeviceCalendar } from './deviceCalendar';
 import { createBrowserDeviceSettings } from './deviceSettings';
 import { createBrowserFileSharer } from './fileSharer';
+import { createBrowserFileSource } from './fileSource';
 import { createBrowserHaptics } from './haptics';
 import { createBrowserKeyValueStore } from './keyValueStore';
 import { createBrowserPhotoLibrary } from './photoLibrary';
@@ -16,8 +18,10 @@ const isDenied = (query: URLSearchParams, permission: string): boolean =>
 export const createBrowserClients = (query: URLSearchParams): Clients => ({
   alertScheduler: createBrowserAlertScheduler(isDenied(query, 'notifications')),
   clock: createBrowserClock(query.get('now')),
+  deviceCalendar: createBrowserDeviceCalendar(isDenied(query, 'calendar')),
   deviceSettings: createBrowserDeviceSettings(),
   fileSharer: createBrowserFileSharer(),
+  fileSource: createBrowserFileSource(),
   haptics: createBrowserHaptics(),
   keyValueStore: createBrowserKeyValueStore(),
   photoLibrary: createBrowserPhotoLibrary(isDenied(query, 'photos')),

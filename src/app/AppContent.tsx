@@ -11,13 +11,16 @@ import { LoadingScreen } from './screens/LoadingScreen';
 
 /** Loads the stored data, then shows the screens. */
 export const AppContent = (): ReactElement => {
-  const { diagnosticsService, storageService, timetableService } = useServices();
+  const { diagnosticsService, importService, storageService, timetableService } = useServices();
   const loadStatus = useStore(storageService.store, (state) => state.loadStatus);
 
   useForegroundAlertSync();
   useEffect(() => {
     void storageService.loadAll();
   }, [storageService]);
+
+  // Outside the error boundary, whose reset would otherwise report the file that launched the app again.
+  useEffect(() => importService.watchOpenedFiles(), [importService]);
 
   if (loadStatus === 'failed') return <LoadFailureScreen onRetry={storageService.loadAll} />;
   if (loadStatus !== 'loaded') return <LoadingScreen />;

@@ -1,7 +1,9 @@
 import type { AlertScheduler } from './alertScheduler';
 import type { Clock } from './clock';
+import type { DeviceCalendar } from './deviceCalendar';
 import type { DeviceSettings } from './deviceSettings';
 import type { FileSharer } from './fileSharer';
+import type { FileSource } from './fileSource';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
 import type { PhotoLibrary } from './photoLibrary';
@@ -13,8 +15,10 @@ import type { ViewCapturer } from './viewCapturer';
 export type Clients = {
   alertScheduler: AlertScheduler;
   clock: Clock;
+  deviceCalendar: DeviceCalendar;
   deviceSettings: DeviceSettings;
   fileSharer: FileSharer;
+  fileSource: FileSource;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   photoLibrary: PhotoLibrary;

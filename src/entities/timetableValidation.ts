@@ -1,7 +1,8 @@
 import { hasUniqueIds, type TimetableEvent } from './event';
 import { type Timetable, timetableSchema } from './timetable';
 
-const MAX_EVENT_COUNT = 1000;
+export const MAX_EVENT_COUNT = 1000;
+export const EVENT_COUNT_MESSAGE = 'A timetable can hold up to 1,000 events';
 /** Android's storage cannot read back a row above about 2 MB. */
 const MAX_BYTE_COUNT = 1_500_000;
 
@@ -16,10 +17,13 @@ const countEventBytes = (event: TimetableEvent): number => {
   return byteCount;
 };
 
+/** These are measured at a fixed size, so that the copy of a timetable at the limit is within the limit too. */
+const FIELDS_CHANGED_BY_COPYING = { name: '', locked: false, alertsEnabled: false, sortIndex: 0 };
+
 const countTimetableBytes = (timetable: Timetable): number =>
   timetable.events.reduce(
     (total, event) => total + countEventBytes(event) + ','.length,
-    countJsonBytes({ ...timetable, events: [] }),
+    countJsonBytes({ ...timetable, ...FIELDS_CHANGED_BY_COPYING, events: [] }),
   );
 
 /**
@@ -28,7 +32,7 @@ const countTimetableBytes = (timetable: Timetable): number =>
  */
 export const findTimetableError = (timetable: Timetable, validEvents: TimetableEvent[] = []): string | null => {
   const { events } = timetable;
-  if (events.length > MAX_EVENT_COUNT) return 'A timetable can hold up to 1,000 events';
+  if (events.length > MAX_EVENT_COUNT) return EVENT_COUNT_MESSAGE;
   if (!hasUniqueIds(events)) return 'Two events share an id';
 
   const validEventSet = new Set(validEvents);

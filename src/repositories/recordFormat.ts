@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parseJson } from '../formats/json';
+
 const RECORD_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
@@ -7,14 +9,6 @@ const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().opt
 export type DecodeResult<Value> = { status: 'valid'; value: Value } | { status: 'corrupt' | 'newerVersion' };
 
 export const encodeRecord = (data: unknown): string => JSON.stringify({ version: RECORD_VERSION, data });
-
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
 
 export const decodeRecord = <Value>(text: string, schema: z.ZodType<Value>): DecodeResult<Value> => {
   const envelope = envelopeSchema.safeParse(parseJson(text));

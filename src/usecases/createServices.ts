@@ -2,11 +2,13 @@ import type { Clients } from '../clients';
 import { type AlertPressService, createAlertPressService } from './alertPressService';
 import { type AlertService, createAlertService } from './alertService';
 import { type BackupService, createBackupService } from './backupService';
+import { type CalendarService, createCalendarService } from './calendarService';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createDraftRegistry, type DraftRegistry } from './draftRegistry';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
 import { createPageService, type PageService } from './pageService';
+import { createImportService, type ImportService } from './importService';
 import type { PersistedStores } from './persistedStores';
 import { createPresetService } from './presetService';
 import { createSettingsService } from './settingsService';
@@ -19,16 +21,28 @@ export type Services = PersistedStores &
     alertPressService: AlertPressService;
     alertService: AlertService;
     backupService: BackupService;
+    calendarService: CalendarService;
     draftRegistry: DraftRegistry;
     editService: EditService;
     eventService: EventService;
+    importService: ImportService;
     pageService: PageService;
     storageService: StorageService;
     timetableService: TimetableService;
   };
 
 export const createServices = (clients: Clients): Services => {
-  const { alertScheduler, clock, deviceSettings, fileSharer, haptics, keyValueStore, soundPlayer } = clients;
+  const {
+    alertScheduler,
+    clock,
+    deviceCalendar,
+    deviceSettings,
+    fileSharer,
+    fileSource,
+    haptics,
+    keyValueStore,
+    soundPlayer,
+  } = clients;
 
   const timetableStore = createTimetableStore();
   const settingsService = createSettingsService();
@@ -41,6 +55,8 @@ export const createServices = (clients: Clients): Services => {
   const storageService = createStorageService({ stores, keyValueStore, fileSharer });
   const timetableService = createTimetableService({ timetableStore, settingsService, clock });
   const backupService = createBackupService(fileSharer);
+  const calendarService = createCalendarService({ deviceCalendar, fileSharer, diagnosticsService, clock });
+  const importService = createImportService({ fileSource, timetableService, diagnosticsService });
   const alertService = createAlertService({
     stores,
     editService,
@@ -61,9 +77,11 @@ export const createServices = (clients: Clients): Services => {
     alertPressService,
     alertService,
     backupService,
+    calendarService,
     draftRegistry: createDraftRegistry(),
     editService,
     eventService,
+    importService,
     pageService,
     storageService,
     timetableService,

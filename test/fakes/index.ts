@@ -1,12 +1,15 @@
 import { buildStoredItems, type StoredData } from '../builders';
 import { createFakeAlertScheduler } from './fakeAlertScheduler';
 import { createFakeClock } from './fakeClock';
+import { createFakeDeviceCalendar } from './fakeDeviceCalendar';
+import { createFakeFileSource } from './fakeFileSource';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeViewCapturer } from './fakeViewCapturer';
 
 export const createFakeClients = (storedData: StoredData = {}) => ({
   alertScheduler: createFakeAlertScheduler(),
   clock: createFakeClock(),
+  deviceCalendar: createFakeDeviceCalendar(),
   deviceSettings: {
     uses24HourClock: jest.fn(() => true),
     getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
@@ -14,6 +17,7 @@ export const createFakeClients = (storedData: StoredData = {}) => ({
     setColorScheme: jest.fn(),
   },
   fileSharer: { shareTextFile: jest.fn(async () => {}), shareBinaryFile: jest.fn(async () => {}) },
+  fileSource: createFakeFileSource(),
   haptics: { playTick: jest.fn(), playImpact: jest.fn() },
   keyValueStore: createFakeKeyValueStore(buildStoredItems(storedData)),
   photoLibrary: { saveImage: jest.fn(async () => 'saved'), openSettings: jest.fn(async () => {}) },

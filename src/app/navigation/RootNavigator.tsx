@@ -9,6 +9,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
+import { CalendarExportScreen } from '../screens/CalendarExportScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { ImageScreen } from '../screens/ImageScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
@@ -23,6 +24,7 @@ import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
 import { AlertPressHandler } from './AlertPressHandler';
 import { GridDrawer } from './GridDrawer';
+import { OpenedFileImporter } from './OpenedFileImporter';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,20 +36,20 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export const RootNavigator = (): ReactElement => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const hasOpenTimetable = useTimetableStore((state) => state.openTimetableId !== null);
   const navigationKey = useStore(useServices().alertPressService.store, (state) => state.navigationKey);
+  const openTimetableId = useTimetableStore((state) => state.openTimetableId);
 
   return (
     <NavigationContainer key={navigationKey} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <ModalStackProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {hasOpenTimetable ? (
+          {openTimetableId !== null ? (
             <Stack.Screen name="Grid" component={GridDrawer} options={{ gestureEnabled: false }} />
           ) : (
             <Stack.Screen name="Switcher" component={SwitcherScreen} options={{ animationTypeForReplace: 'pop' }} />
           )}
-          {/* A change of `navigationKey` removes the screens of this group, together with the screen below them. */}
-          <Stack.Group navigationKey={hasOpenTimetable ? 'grid' : 'switcher'}>
+          {/* A change of `navigationKey` removes the screens of this group, which belong to the timetable that was open. */}
+          <Stack.Group navigationKey={openTimetableId ?? 'switcher'}>
             <Stack.Screen name="NewTimetable" component={NewTimetableScreen} />
             <Stack.Screen name="NewTimetablePeriods" component={NewTimetablePeriodsScreen} />
             <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
@@ -66,9 +68,11 @@ export const RootNavigator = (): ReactElement => {
               name="LicenseText"
               getComponent={() => require('../screens/LicensesScreen/LicenseTextScreen').LicenseTextScreen}
             />
+            <Stack.Screen name="CalendarExport" component={CalendarExportScreen} />
           </Stack.Group>
         </Stack.Navigator>
         <AlertPressHandler />
+        <OpenedFileImporter />
       </ModalStackProvider>
     </NavigationContainer>
   );

@@ -12,6 +12,7 @@ export type RootStackParamList = {
   Share: undefined;
   Print: undefined;
   Image: undefined;
+  CalendarExport: undefined;
   Settings: undefined;
   Diagnostics: undefined;
   About: undefined;

@@ -40,6 +40,12 @@ export const ShareScreen = (): ReactElement | null => {
             description="Save to your photos or send a picture"
             onPress={() => navigation.navigate('Image')}
           />
+          <OutputRow
+            icon="calendar"
+            title="Calendar export"
+            description="Add weekly events to your calendar"
+            onPress={() => navigation.navigate('CalendarExport')}
+          />
           <BackupRow timetable={timetable} />
         </ListSection>
       </ScrollContent>

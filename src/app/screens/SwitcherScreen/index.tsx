@@ -14,6 +14,7 @@ import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { spacing } from '../../styles/theme';
 import { Carousel } from './Carousel';
 import { FirstTimetableCard } from './FirstTimetableCard';
+import { ImportButton } from './ImportButton';
 import { TimetableCard } from './TimetableCard';
 import { TimetableMenu } from './TimetableMenu';
 import { UnreadableRecordCard } from './UnreadableRecordCard';
@@ -61,6 +62,7 @@ export const SwitcherScreen = (): ReactElement => {
         )}
       >
         <Button icon="add" label="New timetable" onPress={openWizard} style={styles.newButton} />
+        <ImportButton />
       </Carousel>
       {menuTimetable && (
         <TimetableMenu

@@ -1,0 +1,85 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+
+import { containsDate } from '../../../entities/calendarRange';
+import { toIsoDate } from '../../../entities/occurrences';
+import { useServices } from '../../contexts/ServiceContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii, sizes } from '../../styles/theme';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+import { useDatePickerProps } from './DatePickerContext';
+
+const MARK_SIZE = 38;
+/** Two digits of a larger size would not fit the mark. */
+const MAX_DAY_FONT_SCALE = 1.5;
+
+export const DayCell = ({ date }: { date?: DateData }): ReactElement | null => {
+  const { value, onChange, selectableRange, highlightedRange } = useDatePickerProps();
+  const { clock } = useServices();
+  const { colors } = useTheme();
+  if (!date) return null;
+
+  const { dateString, day } = date;
+  const isSelected = dateString === value;
+  const isToday = dateString === toIsoDate(clock.getNow());
+  const isFirst = dateString === highlightedRange.firstDate;
+  const isLast = dateString === highlightedRange.lastDate;
+  const unselectedColor = isToday ? 'accentOnField' : 'text';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={format(parseISO(dateString), 'EEEE, MMMM d, yyyy')}
+      aria-checked={isSelected}
+      disabled={!containsDate(selectableRange, dateString)}
+      onPress={() => onChange(dateString)}
+      style={styles.cell}
+    >
+      {containsDate(highlightedRange, dateString) && (
+        <View
+          style={[
+            styles.band,
+            isFirst && styles.bandStart,
+            isLast && styles.bandEnd,
+            { backgroundColor: colors.field },
+          ]}
+        />
+      )}
+      <View
+        style={[
+          styles.mark,
+          (isFirst || isLast) && [styles.outlined, { borderColor: colors.accent }],
+          (isFirst || isLast) && { backgroundColor: isSelected ? colors.accent : colors.background },
+        ]}
+      >
+        <Typography
+          color={isSelected ? 'onAccent' : unselectedColor}
+          weight={isSelected || isToday ? 'bold' : 'regular'}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          isTabular
+        >
+          {day}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
+  band: { position: 'absolute', top: (sizes.touchTarget - MARK_SIZE) / 2, left: 0, right: 0, height: MARK_SIZE },
+  bandStart: { left: '50%' },
+  bandEnd: { right: '50%' },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: radii.pill,
+  },
+  outlined: { borderWidth: 1.5 },
+});

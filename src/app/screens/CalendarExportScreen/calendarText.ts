@@ -1,0 +1,52 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { WritableCalendar } from '../../../clients/deviceCalendar';
+import { formatDay } from '../../../entities/day';
+import type { TimetableEvent } from '../../../entities/event';
+import type { ExportedSeries } from '../../../entities/exportedSeries';
+import { formatCount } from '../../../entities/timetableSummary';
+import type { ExportReport } from '../../../usecases/calendarService';
+
+const MAX_LISTED_EVENT_COUNT = 3;
+
+/** "Wed, Mar 10, 2027". */
+export const formatDate = (date: string): string => format(parseISO(date), 'EEE, MMM d, yyyy');
+
+export const describeExportedCount = (exportedCount: number, eventCount: number): string => {
+  if (eventCount === 0) return 'This timetable has no events to export yet.';
+  if (exportedCount === 0) return 'No events fall on these dates. Choose a longer range.';
+  if (exportedCount < eventCount) return `These dates include ${exportedCount} of your ${eventCount} events.`;
+  return `${formatCount(eventCount, 'event')} will repeat every week between these dates.`;
+};
+
+/** "3 events in “Personal” and “Family”". */
+export const describeSeries = (exportedSeries: ExportedSeries[], calendars: WritableCalendar[]): string => {
+  const titles = calendars
+    .filter(({ id }) => exportedSeries.some(({ calendarId }) => calendarId === id))
+    .map(({ title }) => `“${title}”`);
+  return `${formatCount(exportedSeries.length, 'event')} in ${titles.join(' and ')}`;
+};
+
+const describeEvents = (events: TimetableEvent[]): string => {
+  const names = events
+    .slice(0, MAX_LISTED_EVENT_COUNT)
+    .map(({ title, day }) => `${title} (${formatDay(day, 'short')})`);
+  return names.join(', ') + (events.length > names.length ? ` and ${events.length - names.length} more` : '');
+};
+
+/** What an export that did not complete left in the calendar. */
+export const describeFailedExport = (report: ExportReport, calendarTitle: string): string => {
+  const { addedCount, failedEvents, unreplacedCount } = report;
+  const eventCountText = formatCount(addedCount + failedEvents.length, 'event');
+  return [
+    addedCount === 0
+      ? `Nothing could be added to “${calendarTitle}”.`
+      : `Added ${addedCount} of ${eventCountText} to “${calendarTitle}”.`,
+    addedCount > 0 && failedEvents.length > 0 && `Not added: ${describeEvents(failedEvents)}.`,
+    unreplacedCount > 0 && `The calendar still has ${formatCount(unreplacedCount, 'event')} from your earlier export.`,
+    addedCount === 0 ? 'Try another calendar, or share the calendar file.' : 'Add again to put this right.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+};

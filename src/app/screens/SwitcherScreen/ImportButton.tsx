@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useFileImport } from '../../hooks/useFileImport';
+
+export const ImportButton = (): ReactElement => {
+  const { startImport, isImporting, dialogs } = useFileImport();
+
+  return (
+    <>
+      <Button variant="card" label="Import file" isBusy={isImporting} onPress={startImport} style={styles.button} />
+      {dialogs}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

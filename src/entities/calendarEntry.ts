@@ -1,0 +1,73 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { TimetableEvent } from './event';
+import { getMinuteOfDay } from './minute';
+import { type DateRange, listOccurrences } from './occurrences';
+import type { Timetable } from './timetable';
+import type { TimeRange } from './worklets/time';
+
+/** What a calendar shows for an event, in local wall-clock time. `alertOffsets` are minutes before the start. */
+export type CalendarEntry = TimeRange & { title: string; location: string; notes: string; alertOffsets: number[] };
+
+/** `entry` on `firstDate` and in each following week, `weekCount` times in all. */
+export type WeeklySeries = { entry: CalendarEntry; firstDate: string; weekCount: number };
+
+export type CalendarExportOptions = DateRange & { includeAlerts: boolean };
+
+/** `dates` are ascending. */
+export type ExportedEvent = { event: TimetableEvent; entry: CalendarEntry; dates: [string, ...string[]] };
+
+const MARKER_PATTERN = /\[Sketchweek ([^\]]+)\]/g;
+
+/** The id of the timetable that exported `entry`. Only the last marker counts: the event's notes can quote another. */
+export const findMarkedTimetableId = (entry: CalendarEntry): string | undefined =>
+  [...entry.notes.matchAll(MARKER_PATTERN)].at(-1)?.[1];
+
+const toCalendarEntry = (event: TimetableEvent, timetableId: string, includeAlerts: boolean): CalendarEntry => ({
+  title: event.title,
+  location: event.location,
+  // The notes are the only free-form field that both platforms have and that every calendar server keeps.
+  notes: [event.notes, `[Sketchweek ${timetableId}]`].filter(Boolean).join('\n\n'),
+  startMin: event.startMin,
+  endMin: event.endMin,
+  alertOffsets: includeAlerts ? [...new Set(event.alerts.map((alert) => alert.offsetMin))] : [],
+});
+
+/** The events that take place within the dates of `options`, in the order of their first occurrence. */
+export const listExportedEvents = (timetable: Timetable, options: CalendarExportOptions): ExportedEvent[] => {
+  const exportedEvents = new Map<string, ExportedEvent>();
+  for (const { date, event } of listOccurrences(timetable, options)) {
+    const exported = exportedEvents.get(event.id);
+    if (exported) {
+      exported.dates.push(date);
+    } else {
+      const entry = toCalendarEntry(event, timetable.id, options.includeAlerts);
+      exportedEvents.set(event.id, { event, entry, dates: [date] });
+    }
+  }
+  return [...exportedEvents.values()];
+};
+
+/** The instant at which local clocks show `minute` on `date`. A time that daylight saving skips moves forward. */
+export const toLocalInstant = (date: string, minute: number): Date => {
+  const instant = parseISO(date);
+  instant.setHours(0, minute);
+  return instant;
+};
+
+/** Covers the ascending `dates` with as few series as possible. */
+export const toWeeklySeries = (entry: CalendarEntry, dates: string[]): WeeklySeries[] => {
+  // A device calendar repeats the local time of the first occurrence, so a skipped time cannot begin a longer series.
+  const canExtend = ({ firstDate, weekCount }: WeeklySeries, date: string): boolean =>
+    differenceInCalendarDays(parseISO(date), parseISO(firstDate)) === weekCount * 7 &&
+    getMinuteOfDay(toLocalInstant(firstDate, entry.startMin)) === entry.startMin;
+
+  const seriesList: WeeklySeries[] = [];
+  for (const date of dates) {
+    const lastSeries = seriesList.at(-1);
+    if (lastSeries && canExtend(lastSeries, date)) lastSeries.weekCount++;
+    else seriesList.push({ entry, firstDate: date, weekCount: 1 });
+  }
+  return seriesList;
+};

@@ -1,0 +1,64 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+
+import { type CalendarExportOptions, type ExportedEvent, listExportedEvents } from '../entities/calendarEntry';
+import { toIsoDate } from '../entities/occurrences';
+import type { Timetable } from '../entities/timetable';
+import { formatTime, MINUTES_PER_DAY } from '../entities/worklets/time';
+
+/** The JSON form of iCalendar (RFC 7265), which ical.js serializes. */
+type Property = [name: string, parameters: object, type: string, value: unknown];
+type Component = [name: string, properties: Property[], components: Component[]];
+
+/** A line may have 75 octets, and ical.js does not count the space that begins a continuation line. */
+const FOLD_LENGTH = 74;
+const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
+
+/** ical.js escapes "\n", but passes on "\r" and the other control characters, which the format forbids. */
+const createText = (name: string, text: string): Property => [
+  name,
+  {},
+  'text',
+  text.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, ''),
+];
+
+/** A time without a zone, so 9:00 is 9:00 on both sides of a daylight saving change. */
+const createLocalTime = (name: string, date: string, minute: number): Property => {
+  const day = minute === MINUTES_PER_DAY ? toIsoDate(addDays(parseISO(date), 1)) : date;
+  return [name, {}, 'date-time', `${day}T${formatTime(minute % MINUTES_PER_DAY, true).padStart(5, '0')}:00`];
+};
+
+const createAlarm = (title: string, offsetMin: number): Component => [
+  'valarm',
+  [createText('action', 'DISPLAY'), createText('description', title), ['trigger', {}, 'duration', `-PT${offsetMin}M`]],
+  [],
+];
+
+const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Component => [
+  'vevent',
+  [
+    createText('uid', `${event.id}@sketchweek`),
+    ['dtstamp', {}, 'date-time', now.toISOString().replace(/\.\d+/, '')],
+    createLocalTime('dtstart', dates[0], entry.startMin),
+    createLocalTime('dtend', dates[0], entry.endMin),
+    ['rrule', {}, 'recur', { freq: 'WEEKLY', count: dates.length }],
+    createText('summary', entry.title),
+    ...(entry.location ? [createText('location', entry.location)] : []),
+    createText('description', entry.notes),
+  ],
+  entry.alertOffsets.map((offsetMin) => createAlarm(entry.title, offsetMin)),
+];
+
+/** The text of an iCalendar file with one weekly event for each event that takes place within the dates. */
+export const writeCalendarFile = (timetable: Timetable, options: CalendarExportOptions, now: Date): string => {
+  // Required here so that the library is not evaluated at start-up.
+  const ICAL: typeof import('ical.js').default = require('ical.js');
+  ICAL.foldLength = FOLD_LENGTH;
+
+  const calendar: Component = [
+    'vcalendar',
+    [createText('version', '2.0'), createText('prodid', '-//Sketchweek//Sketchweek//EN')],
+    listExportedEvents(timetable, options).map((exportedEvent) => createEvent(exportedEvent, now)),
+  ];
+  return ICAL.stringify(calendar);
+};

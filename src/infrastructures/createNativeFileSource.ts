@@ -1,0 +1,56 @@
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { Linking, Platform } from 'react-native';
+import { CachesDirectoryPath, copyFile, exists, readFile, stat, unlink } from 'react-native-fs';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileSource, IncomingFile } from '../clients/fileSource';
+
+/** iOS hands over a copy inside the app's container. Android hands over access to the other app's original. */
+const getFileScheme = (): string => (Platform.OS === 'ios' ? 'file://' : 'content://');
+
+const createIncomingFile = (uri: string, reportedByteCount: number | null): IncomingFile => {
+  const isCopy = Platform.OS === 'ios';
+  const copyPath = isCopy ? decodeURIComponent(uri.slice('file://'.length)) : `${CachesDirectoryPath}/${createUuid()}`;
+
+  // `stat` does not work on a content URI, so the size of such a file is that of its copy.
+  let copyPromise = isCopy ? Promise.resolve() : undefined;
+  const getCopyPath = async (): Promise<string> => {
+    await (copyPromise ??= copyFile(uri, copyPath));
+    return copyPath;
+  };
+
+  return {
+    getByteCount: async () => reportedByteCount ?? (await stat(await getCopyPath())).size,
+    readText: async () =>
+      readFile(await getCopyPath(), 'utf8').catch((error: unknown) => {
+        // A native error has a code. The library's UTF-8 decoder, which is JavaScript, throws one without.
+        if (isErrorWithCode(error)) throw error;
+        return null;
+      }),
+    deleteCopy: async () => {
+      if (await exists(copyPath)) await unlink(copyPath);
+    },
+  };
+};
+
+export const createNativeFileSource = (): FileSource => ({
+  pickFile: async () => {
+    try {
+      // The picker filters by type, which a file can lose on its way, so it offers all files.
+      const [{ uri, size }] = await pick({ mode: 'import' });
+      return createIncomingFile(uri, size);
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+
+  subscribeToOpenedFiles: (listener) => {
+    const reportUrl = (url: string | null): void => {
+      if (url?.startsWith(getFileScheme())) listener(createIncomingFile(url, null));
+    };
+    void Linking.getInitialURL().then(reportUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => reportUrl(url));
+    return () => subscription.remove();
+  },
+});

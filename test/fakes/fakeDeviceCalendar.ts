@@ -1,0 +1,54 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { WritableCalendar } from '../../src/clients/deviceCalendar';
+import type { WeeklySeries } from '../../src/entities/calendarEntry';
+import { containsDate } from '../../src/entities/calendarRange';
+import { type DateRange, toIsoDate } from '../../src/entities/occurrences';
+
+/** In-memory calendars. Change `state` to deny the permission, to remove the calendars or to make writes reject. */
+export const createFakeDeviceCalendar = () => {
+  const seriesById = new Map<string, WeeklySeries & { calendarId: string }>();
+  const state = {
+    isDenied: false,
+    calendars: [
+      { id: 'family', title: 'Family', accountName: 'Shared', color: '#F9A254', isDefault: false },
+      { id: 'personal', title: 'Personal', accountName: 'On this device', color: '#1B74CF', isDefault: true },
+    ] as WritableCalendar[],
+    failingTitles: [] as string[],
+    isRemovalFailing: false,
+  };
+  let nextId = 1;
+
+  const listAllOccurrences = () =>
+    [...seriesById].flatMap(([seriesId, { calendarId, entry, firstDate, weekCount }]) =>
+      Array.from({ length: weekCount }, (_, week) => {
+        return { seriesId, calendarId, entry, date: toIsoDate(addWeeks(parseISO(firstDate), week)) };
+      }),
+    );
+
+  return {
+    state,
+    seriesById,
+    listAllOccurrences,
+    requestPermission: async () => !state.isDenied,
+    openSettings: async () => {
+      state.isDenied = false;
+    },
+    listWritableCalendars: async () => state.calendars,
+    listOccurrences: async (calendarIds: string[], range: DateRange) =>
+      listAllOccurrences().filter(
+        ({ calendarId, date }) => calendarIds.includes(calendarId) && containsDate(range, date),
+      ),
+    addSeries: async (calendarId: string, series: WeeklySeries) => {
+      if (state.failingTitles.includes(series.entry.title)) throw new Error('addSeries failed');
+      const seriesId = `series-${nextId++}`;
+      seriesById.set(seriesId, { ...series, calendarId });
+      return seriesId;
+    },
+    removeSeries: async (seriesId: string) => {
+      if (state.isRemovalFailing) throw new Error('removeSeries failed');
+      seriesById.delete(seriesId);
+    },
+  };
+};
