@@ -55,7 +55,7 @@ export const GridBody = (props: Props): ReactElement => {
 
   const session = useDragSession(geometry, handleDrop);
   const scroll = useGridScroll(axis.height, height, session);
-  const gesture = useGridGesture({ geometry, selectedFrame, isLocked, session, scroll, onTap: handleTap });
+  const gesture = useGridGesture({ selectedFrame, isLocked, session, scroll, onTap: handleTap });
   const blockOptions = useBlockOptions(timetable, { hour24, fontScale, onOpen: openEvent, onAdjust: adjustEvent });
   const { activeTarget, outcome } = session;
 

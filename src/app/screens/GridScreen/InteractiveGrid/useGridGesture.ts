@@ -1,27 +1,20 @@
+import { useMemo } from 'react';
 import {
   type ComposedGesture,
-  GestureStateManager,
-  type GestureTouchEvent,
   useCompetingGestures,
   usePanGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { type Drag, DRAG_SLOP } from '../../../../entities/worklets/drag';
-import type { BlockFrame, GridGeometry, Point } from '../../../../entities/worklets/gridGeometry';
-import { findTouchTarget } from '../../../../entities/worklets/hitTest';
+import type { BlockFrame, Point } from '../../../../entities/worklets/gridGeometry';
+import { createGestureConfigs, type TouchDown } from './gestureConfigs';
 import type { DragSession } from './useDragSession';
 import type { GridScroll } from './useGridScroll';
-
-const HOLD_DURATION_MS = 200;
-/** A finger that travels farther before the hold has elapsed is swiping. */
-const SWIPE_DISTANCE = 10;
+import { useUiValue } from './useUiValue';
 
 type Options = {
-  geometry: GridGeometry;
   selectedFrame: BlockFrame | null;
   isLocked: boolean;
   session: DragSession;
@@ -31,101 +24,38 @@ type Options = {
 };
 
 /** The gestures of the whole grid. They attach to the viewport and find their block by hit test. */
-export const useGridGesture = ({
-  geometry,
-  selectedFrame,
-  isLocked,
-  session,
-  scroll,
-  onTap,
-}: Options): ComposedGesture => {
-  const { startDrag, moveDrag, endDrag } = session;
-  const { finger, isScrollable, toContentPoint } = scroll;
-  const touchDown = useSharedValue<{ viewportPoint: Point; drag: Drag } | null>(null);
+export const useGridGesture = (options: Options): ComposedGesture => {
+  const { isLocked, onTap } = options;
+  const { geometry, worklets } = options.session;
+  const { finger, isScrollable, toContentPoint } = options.scroll;
+  const selectedFrame = useUiValue(options.selectedFrame);
+  const touchDown = useSharedValue<TouchDown | null>(null);
   const isMultiTouch = useSharedValue(false);
 
-  const handleBegin = ({ x, y }: Point): void => {
-    'worklet';
-    const origin = toContentPoint({ x, y });
-    touchDown.set({
-      viewportPoint: { x, y },
-      drag: { origin, target: findTouchTarget(geometry, selectedFrame, origin) },
-    });
-  };
+  // A new config is sent to the native handler, so an edit must not create one.
+  const configs = useMemo(
+    () =>
+      createGestureConfigs({
+        worklets,
+        geometry,
+        selectedFrame,
+        touchDown,
+        isMultiTouch,
+        finger,
+        isScrollable,
+        toContentPoint,
+        isLocked,
+        onTap,
+      }),
+    [worklets, geometry, selectedFrame, touchDown, isMultiTouch, finger, isScrollable, toContentPoint, isLocked, onTap],
+  );
 
-  const handleUpdate = ({ x, y }: Point): void => {
-    'worklet';
-    if (isMultiTouch.get()) return;
-    finger.set({ x, y, originY: touchDown.get()?.viewportPoint.y ?? y });
-    moveDrag(toContentPoint({ x, y }));
-  };
-
-  const handleActivate = (point: Point): void => {
-    'worklet';
-    const drag = touchDown.get()?.drag;
-    if (!drag || isMultiTouch.get()) return;
-    startDrag(drag);
-    handleUpdate(point);
-  };
-
-  const handleDeactivate = ({ canceled }: { canceled: boolean }): void => {
-    'worklet';
-    finger.set(null);
-    endDrag(canceled);
-  };
-
-  // No hold is needed on the selected block and its handles, or on empty space that cannot scroll.
-  const activateIfDraggable = ({ handlerTag, allTouches: [touch] }: GestureTouchEvent): void => {
-    'worklet';
-    const down = touchDown.get();
-    if (!down || !touch || finger.get()) return;
-    const { target } = down.drag;
-    const deltaY = touch.y - down.viewportPoint.y;
-    const distance = target.kind === 'empty' ? Math.abs(deltaY) : Math.hypot(touch.x - down.viewportPoint.x, deltaY);
-    const isDraggable = target.kind === 'empty' ? !isScrollable : target.frame.eventId === selectedFrame?.eventId;
-    if (isDraggable && distance >= DRAG_SLOP) GestureStateManager.activate(handlerTag);
-  };
-
-  const immediateDrag = usePanGesture({
-    testID: 'immediate-drag',
-    enabled: !isLocked,
-    manualActivation: true,
-    onBegin: handleBegin,
-    onTouchesMove: activateIfDraggable,
-    onActivate: handleActivate,
-    onUpdate: handleUpdate,
-    onDeactivate: handleDeactivate,
-  });
-
-  const holdDrag = usePanGesture({
-    testID: 'hold-drag',
-    enabled: !isLocked,
-    activateAfterLongPress: HOLD_DURATION_MS,
-    failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
-    onBegin: handleBegin,
-    onActivate: handleActivate,
-    onUpdate: handleUpdate,
-    onDeactivate: handleDeactivate,
-  });
-
-  const tap = useTapGesture({
-    testID: 'tap',
-    maxDistance: SWIPE_DISTANCE,
-    onActivate: ({ x, y }) => {
-      'worklet';
-      if (!isMultiTouch.get()) scheduleOnRN(onTap, toContentPoint({ x, y }));
-    },
-  });
-
-  // Never activates. It sees every finger, whereas a gesture that has lost takes a second finger for a first one.
-  const touchObserver = usePanGesture({
-    manualActivation: true,
-    onTouchesDown: ({ numberOfTouches }) => {
-      'worklet';
-      isMultiTouch.set(numberOfTouches > 1);
-      if (numberOfTouches > 1) handleDeactivate({ canceled: true });
-    },
-  });
-
-  return useSimultaneousGestures(touchObserver, useCompetingGestures(immediateDrag, holdDrag, tap));
+  return useSimultaneousGestures(
+    usePanGesture(configs.touchObserver),
+    useCompetingGestures(
+      usePanGesture(configs.immediateDrag),
+      usePanGesture(configs.holdDrag),
+      useTapGesture(configs.tap),
+    ),
+  );
 };

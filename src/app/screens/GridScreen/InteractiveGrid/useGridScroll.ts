@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import Animated, {
   type AnimatedRef,
+  type FrameInfo,
   scrollTo,
   type SharedValue,
   useAnimatedRef,
@@ -30,7 +31,7 @@ export type GridScroll = {
 export const useGridScroll = (
   contentHeight: number,
   viewportHeight: number,
-  { activeTarget, moveDrag }: DragSession,
+  { activeTarget, worklets: { moveDrag } }: DragSession,
 ): GridScroll => {
   const maxOffset = Math.max(0, contentHeight - viewportHeight);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
@@ -42,21 +43,29 @@ export const useGridScroll = (
     if (!finger.get()) scrollOffset.set(event.contentOffset.y);
   });
 
-  const toContentPoint = ({ x, y }: Point): Point => {
-    'worklet';
-    return { x, y: y + clamp(scrollOffset.get(), 0, maxOffset) };
-  };
+  const toContentPoint = useCallback(
+    ({ x, y }: Point): Point => {
+      'worklet';
+      return { x, y: y + clamp(scrollOffset.get(), 0, maxOffset) };
+    },
+    [scrollOffset, maxOffset],
+  );
 
-  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const position = finger.get();
-    if (!position) return;
-    const velocity = getAutoScrollVelocity(position.y, position.originY, viewportHeight);
-    const offset = clamp(scrollOffset.get() + (velocity * (timeSincePreviousFrame ?? 0)) / 1000, 0, maxOffset);
-    if (offset === scrollOffset.get()) return;
-    scrollOffset.set(offset);
-    scrollTo(scrollViewRef, 0, offset, false);
-    moveDrag(toContentPoint(position));
-  }, false);
+  const scrollNearEdge = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo): void => {
+      'worklet';
+      const position = finger.get();
+      if (!position) return;
+      const velocity = getAutoScrollVelocity(position.y, position.originY, viewportHeight);
+      const offset = clamp(scrollOffset.get() + (velocity * (timeSincePreviousFrame ?? 0)) / 1000, 0, maxOffset);
+      if (offset === scrollOffset.get()) return;
+      scrollOffset.set(offset);
+      scrollTo(scrollViewRef, 0, offset, false);
+      moveDrag(toContentPoint(position));
+    },
+    [finger, viewportHeight, scrollOffset, maxOffset, scrollViewRef, moveDrag, toContentPoint],
+  );
+  const autoScroll = useFrameCallback(scrollNearEdge, false);
 
   const isScrollable = maxOffset > 0;
   const isAutoScrollEnabled = isScrollable && activeTarget !== null;
