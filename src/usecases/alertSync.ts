@@ -9,7 +9,7 @@ import type { PersistedStores } from './persistedStores';
 import type { StorageService } from './storageService';
 import { selectTimetable } from './timetableStore';
 
-export type UnscheduledAlert = PlannedAlert & { reason: 'failed' | 'overCap' };
+type UnscheduledAlert = PlannedAlert & { reason: 'failed' | 'overCap' };
 
 export type AlertSyncResult = {
   /** `null` until it has been read. */
