@@ -1,5 +1,4 @@
 import { Linking, Platform } from 'react-native';
-import { getTimeZone } from 'react-native-localize';
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
@@ -12,6 +11,7 @@ import notifee, {
 
 import type { AlertScheduler, PermissionStatus } from '../clients/alertScheduler';
 import { getNextTimestamp } from '../entities/wallClock';
+import { getDeviceTimeZone } from './getDeviceTimeZone';
 import { createAndroidNotification, createIosNotification } from './notifyKitNotification';
 
 const IOS_MAX_PENDING_COUNT = 64;
@@ -47,7 +47,7 @@ export const createNotifyKitScheduler = (): AlertScheduler => {
         isAndroid ? await createAndroidNotification(notification) : createIosNotification(notification),
         {
           type: TriggerType.TIMESTAMP,
-          timestamp: getNextTimestamp(notification, Date.now(), getTimeZone()),
+          timestamp: getNextTimestamp(notification, Date.now(), getDeviceTimeZone()),
           repeatFrequency: RepeatFrequency.WEEKLY,
           alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
         },

@@ -3,7 +3,7 @@ import { uses24HourClock } from 'react-native-localize';
 
 import { createNativeDeviceSettings } from '../../src/infrastructures/createNativeDeviceSettings';
 
-jest.mock('react-native-localize', () => ({ getTimeZone: () => 'Asia/Seoul', uses24HourClock: jest.fn() }));
+jest.mock('react-native-localize', () => ({ uses24HourClock: jest.fn() }));
 
 const deviceSettings = createNativeDeviceSettings();
 
@@ -13,8 +13,11 @@ test.each([true, false])('uses24HourClock returns %s when the device does', (is2
   expect(deviceSettings.uses24HourClock()).toBe(is24Hour);
 });
 
-test('getTimeZone returns the time zone of the device', () => {
-  expect(deviceSettings.getTimeZone()).toBe('Asia/Seoul');
+test('getTimeZone returns the time zone that Intl resolves', () => {
+  const options = { ...new Intl.DateTimeFormat().resolvedOptions(), timeZone: 'US/Pacific' };
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce(options);
+
+  expect(deviceSettings.getTimeZone()).toBe('US/Pacific');
 });
 
 test.each([

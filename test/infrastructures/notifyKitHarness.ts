@@ -12,14 +12,14 @@ export const NOTIFICATION: AlertNotification = {
 };
 
 /**
- * Loads the adapter and the library's real JavaScript, validators included, for `platform`. Only the library's native
- * module is replaced. The device is in Berlin, on Friday 2027-03-26, two days before daylight saving starts.
+ * Loads the adapter and the library's real JavaScript, validators included, for `platform`. Of the library, only the
+ * native module is replaced. The device is in Berlin, on Friday 2027-03-26, two days before daylight saving starts.
  */
 export const loadScheduler = (platform: 'ios' | 'android') => {
   jest.resetModules();
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-26T12:00Z'));
   const getTimeZone = jest.fn(() => 'Europe/Berlin');
-  jest.doMock('react-native-localize', () => ({ getTimeZone }));
+  jest.doMock('../../src/infrastructures/getDeviceTimeZone', () => ({ getDeviceTimeZone: getTimeZone }));
 
   const reactNative = require('react-native');
   const createMethod = () => jest.fn().mockResolvedValue(null);
