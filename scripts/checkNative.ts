@@ -1,6 +1,7 @@
 import { checkAndroidClasses } from './checks/androidClasses';
 import { checkAndroidPermissions } from './checks/androidPermissions';
 import { checkAndroidResources } from './checks/androidResources';
+import { checkAppGroup } from './checks/appGroup';
 import { checkAppIdentity } from './checks/appIdentity';
 import { checkAssetCatalogs } from './checks/assetCatalogs';
 import { checkAutolinking } from './checks/autolinking';
@@ -10,6 +11,8 @@ import { checkFonts } from './checks/fonts';
 import { checkLicenses } from './checks/licenses';
 import { checkSounds } from './checks/sounds';
 import { checkSwiftSyntax } from './checks/swiftSyntax';
+import { checkUsageDescriptions } from './checks/usageDescriptions';
+import { checkWidgetExtension } from './checks/widgetExtension';
 import { checkXcodeProject } from './checks/xcodeProject';
 
 /** Returns one message per defect. Paths are relative to the repository root, which is the working directory. */
@@ -21,6 +24,9 @@ const CHECKS: Record<string, Check> = {
   licenses: checkLicenses,
   sounds: checkSounds,
   'xcode-project': checkXcodeProject,
+  'widget-extension': checkWidgetExtension,
+  'app-group': checkAppGroup,
+  'usage-descriptions': checkUsageDescriptions,
   'asset-catalogs': checkAssetCatalogs,
   'swift-syntax': checkSwiftSyntax,
   'android-classes': checkAndroidClasses,

@@ -1,6 +1,6 @@
 import { ANDROID_BUILD_FILE, ANDROID_RESOURCE_DIRECTORY, ANDROID_SOURCE_DIRECTORY } from '../androidProject';
 import { readJson, readText } from '../files';
-import { getAppTarget, openXcodeProject } from '../iosProject';
+import { getAppTarget, listConfigurations, openXcodeProject } from '../iosProject';
 
 type Comparison = [label: string, actual: unknown, expected: unknown];
 
@@ -13,7 +13,7 @@ export const checkAppIdentity = (): string[] => {
   const { version } = readJson<{ version: string }>('package.json');
   const { name, displayName } = readJson<{ name: string; displayName: string }>('app.json');
   const buildNumber = findValue(ANDROID_BUILD_FILE, /versionCode (\d+)/);
-  const { buildConfigurations } = getAppTarget(openXcodeProject()).props.buildConfigurationList.props;
+  const buildConfigurations = listConfigurations(getAppTarget(openXcodeProject()));
 
   const iosComparisons = buildConfigurations.flatMap((configuration): Comparison[] => {
     const { name: configurationName, buildSettings } = configuration.props;
