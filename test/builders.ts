@@ -1,4 +1,5 @@
 import type { Alert } from '../src/entities/alert';
+import { ALL_DAYS } from '../src/entities/day';
 import type { TimetableEvent } from '../src/entities/event';
 import { type EventDraft, toDraft } from '../src/entities/eventDraft';
 import type { EventTiming } from '../src/entities/eventTiming';
@@ -135,3 +136,10 @@ export const buildTiming = (range: string, overrides: Partial<EventTiming> = {})
 });
 
 export const buildZoomRange = (range: string, scale = 2): ZoomRange => ({ ...parseRange(range), scale });
+
+/** Events of 15 minutes with distinct titles, spread over the whole week. */
+export const buildManyEvents = (count: number) =>
+  Array.from({ length: count }, (_, index) => {
+    const startMin = (index * 25) % 1400;
+    return buildEvent({ title: `Appointment ${index}`, day: ALL_DAYS[index % 7], startMin, endMin: startMin + 15 });
+  });

@@ -1,9 +1,9 @@
 import { Appearance } from 'react-native';
-import { uses24HourClock } from 'react-native-localize';
+import { getCountry, uses24HourClock } from 'react-native-localize';
 
 import { createNativeDeviceSettings } from '../../src/infrastructures/createNativeDeviceSettings';
 
-jest.mock('react-native-localize', () => ({ uses24HourClock: jest.fn() }));
+jest.mock('react-native-localize', () => ({ getCountry: jest.fn(), uses24HourClock: jest.fn() }));
 
 const deviceSettings = createNativeDeviceSettings();
 
@@ -30,4 +30,10 @@ test.each([
   deviceSettings.setColorScheme(theme);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
+});
+
+test('getRegionCode returns the country of the device', () => {
+  jest.mocked(getCountry).mockReturnValue('US');
+
+  expect(deviceSettings.getRegionCode()).toBe('US');
 });

@@ -33,3 +33,14 @@ test('shareTextFile rejects without opening the share sheet when the write fails
   await expect(fileSharer.shareTextFile(file)).rejects.toThrow('Disk full');
   expect(Share.open).not.toHaveBeenCalled();
 });
+
+test('shareBinaryFile decodes the Base64 content into the file that it shares', async () => {
+  await fileSharer.shareBinaryFile({ fileName: 'Year 9.pdf', mimeType: 'application/pdf', base64: 'JVBERg==' });
+
+  expect(writeFile).toHaveBeenCalledWith('/caches/Year 9.pdf', 'JVBERg==', 'base64');
+  expect(Share.open).toHaveBeenCalledWith({
+    url: 'file:///caches/Year%209.pdf',
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
+});

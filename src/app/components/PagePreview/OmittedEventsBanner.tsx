@@ -11,7 +11,7 @@ export const OmittedEventsBanner = ({ layout }: { layout: PageLayout }): ReactEl
   const { omittedCount } = layout.list;
   if (omittedCount === 0) return null;
 
-  const text = `At this size, there’s no room to name ${formatCount(omittedCount, 'event')} in the grid`;
+  const text = `This page is too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
   return <Banner icon="warning" text={text} style={styles.banner} />;
 };
 

@@ -33,13 +33,16 @@ export const EventList = ({ list, fontScale }: Props): ReactElement => {
             numberOfLines={lineCount}
             style={[textStyle, { marginLeft: LIST_METRICS.markerWidth * fontScale }]}
           >
-            {timeText} <Text style={[styles.title, { color: colors.text }]}>{titleText}</Text>
+            {timeText}{' '}
+            <Text allowFontScaling={false} style={[styles.title, { color: colors.text }]}>
+              {titleText}
+            </Text>
           </Typography>
         </View>
       ))}
       {list.omittedCount > 0 && (
         <Typography allowFontScaling={false} weight="bold" style={[styles.notice, textStyle]}>
-          {`This page has no room to name ${formatCount(list.omittedCount, 'more event')} in the grid.`}
+          {`This page has no room to list ${formatCount(list.omittedCount, 'more event')}.`}
         </Typography>
       )}
     </View>

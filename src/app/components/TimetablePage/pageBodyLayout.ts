@@ -1,6 +1,5 @@
 import { getMinimumAxisHeight } from '../../../entities/axisLayout';
 import { sortDays } from '../../../entities/day';
-import type { TimetableEvent } from '../../../entities/event';
 import { layoutColumns } from '../../../entities/gridLayout';
 import type { Size } from '../../../entities/paper';
 import { isPeriodDisplay, type Timetable } from '../../../entities/timetable';
@@ -23,7 +22,6 @@ export type PageBodyLayout = {
   dayHeaderHeight: number;
   week: WeekLayout;
   /** The events whose blocks do not show their whole title. */
-  truncatedEvents: TimetableEvent[];
   list: EventListLayout;
 };
 
@@ -54,9 +52,7 @@ export const layoutPageBody = (
       .filter(({ event, frame }) => !hasCompleteTitle(event, frame, fontScale))
       .map(({ event }) => event);
     const list = layoutEventList(truncatedEvents, { width: size.width, height: maxListHeight }, fontScale, format);
-    return list.height > listHeight
-      ? layoutAboveList(list.height)
-      : { fontScale, dayHeaderHeight, week, truncatedEvents, list };
+    return list.height > listHeight ? layoutAboveList(list.height) : { fontScale, dayHeaderHeight, week, list };
   };
   return layoutAboveList(0);
 };

@@ -15,8 +15,10 @@ const NAME_HEIGHT_IN_EM = 1.7;
 const ENLARGED_FONT_SCALES = [1.75, 1.5, 1.25];
 /** The page's shorter side must be this long for each unit of font scale. */
 const MIN_SIDE_PER_FONT_SCALE = 550;
-/** Smaller text is preferred to listing more than this share of the events. */
-const MAX_TRUNCATED_SHARE = 0.15;
+/** Relative to the minimum for drawing. It leaves a block of one hour a line beneath its title. */
+const ENLARGED_AXIS_HEIGHT_RATIO = 1.25;
+/** Larger text may add this many entries to the list. */
+const MAX_ADDED_ENTRY_COUNT = 2;
 
 export type PageLayout = PageBodyLayout & {
   timetable: Timetable;
@@ -32,22 +34,26 @@ const fitTimetable = (timetable: Timetable, height: number): Timetable => {
   return getMinimumAxisHeight(expanded) <= height ? expanded : { ...expanded, zoomRanges: [] };
 };
 
-const isLegible = (timetable: Timetable, { fontScale, week, truncatedEvents, list }: PageBodyLayout): boolean =>
-  week.geometry.axis.height >= getMinimumAxisHeight(timetable) * fontScale &&
-  truncatedEvents.length <= Math.ceil(timetable.events.length * MAX_TRUNCATED_SHARE) &&
-  list.omittedCount === 0;
-
 const layoutAtLargestScale = (
   timetable: Timetable,
   size: Size,
   maxFontScale: number,
   format: PageFormat,
 ): PageBodyLayout => {
+  const smallestBody = layoutPageBody(timetable, size, 1, format);
+  const maxEntryCount = smallestBody.list.entries.length + MAX_ADDED_ENTRY_COUNT;
+  const minAxisHeight = getMinimumAxisHeight(timetable) * ENLARGED_AXIS_HEIGHT_RATIO;
+
+  const hasEnoughSpace = ({ fontScale, week, list }: PageBodyLayout): boolean =>
+    week.geometry.axis.height >= minAxisHeight * fontScale &&
+    list.entries.length <= maxEntryCount &&
+    list.omittedCount === 0;
+
   for (const fontScale of ENLARGED_FONT_SCALES.filter((scale) => scale <= maxFontScale)) {
     const body = layoutPageBody(timetable, size, fontScale, format);
-    if (isLegible(timetable, body)) return body;
+    if (hasEnoughSpace(body)) return body;
   }
-  return layoutPageBody(timetable, size, 1, format);
+  return smallestBody;
 };
 
 /** Fits the name, the whole week and the list of truncated titles on one page of `size`. */

@@ -19,6 +19,8 @@ const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
 const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
 /** The blocks of the Basic Multilingual Plane that hold emoji, such as U+26BD SOCCER BALL. */
 const SYMBOL_PATTERN = /[\u2300-\u23FF\u2600-\u27BF\u2B00-\u2BFF]/;
+/** Punctuation, and the accented Latin and Cyrillic small letters, that are no wider than `OTHER_LETTER_WIDTH`. */
+const REGULAR_LETTER_PATTERN = /[·–’à-åç-ÿа-геёз-лн-ух-чьэя]/;
 /** The units between which a line can break: a CJK character, or a word up to a hyphen, each with its spaces. */
 const WORD_PATTERN = new RegExp(`(?:[${CJK_RANGES}]|[^\\s${CJK_RANGES}-]+-?|-)\\s*`, 'g');
 
@@ -26,6 +28,7 @@ const getCharacterWidth = (character: string, otherLetterWidth: number): number 
   const asciiWidth = ASCII_WIDTHS[character.charCodeAt(0) - FIRST_ASCII_CODE_POINT];
   if (asciiWidth !== undefined) return asciiWidth;
   if (character.length > 1 || SYMBOL_PATTERN.test(character)) return EMOJI_WIDTH;
+  if (REGULAR_LETTER_PATTERN.test(character)) return OTHER_LETTER_WIDTH;
   if (HANGUL_PATTERN.test(character)) return HANGUL_WIDTH;
   return CJK_PATTERN.test(character) ? CJK_WIDTH : otherLetterWidth;
 };
@@ -36,7 +39,7 @@ export const estimateTextWidth = (text: string, fontSize: number, otherLetterWid
   return (width * fontSize) / 100;
 };
 
-/** Takes every letter of unknown width, such as a Cyrillic one, to be wide. For text that must not be cut. */
+/** Takes every letter of unknown width to be wide. For text that must not be cut. */
 export const estimateMaxTextWidth = (text: string, fontSize: number): number =>
   estimateTextWidth(text, fontSize, WIDE_OTHER_LETTER_WIDTH);
 

@@ -18,7 +18,7 @@ export const PhotoPermissionBanner = (): ReactElement => {
     <Banner
       icon="warning"
       tone="danger"
-      text="Not saved. Allow access to your photos, then try again"
+      text="Allow access to your photos to save the image"
       action={{ label: 'Open Settings', onPress: settingsAction.start }}
       style={styles.banner}
     />

@@ -1,4 +1,4 @@
-import { layoutBlockText } from '../../../../src/app/components/WeekGrid/blockText';
+import { hasCompleteTitle, layoutBlockText } from '../../../../src/app/components/WeekGrid/blockText';
 import { buildEvent, parseRange } from '../../../builders';
 
 const event = buildEvent({ location: 'B204', ...parseRange('10:30-12:00') });
@@ -32,4 +32,22 @@ it('drops lines for larger text', () => {
 
 it('flags an unassigned event right after its title', () => {
   expect(listLines(140, 40, { isUnassigned: true })).toEqual(['Math', 'Unassigned period']);
+});
+
+it.each([
+  [140, '10:30 AM–12:00 PM'],
+  [90, '10:30–12:00'],
+  [65, '10:30 AM'],
+])('with the end time, a width of %i shows %s', (width, expectedTime) => {
+  expect(listLines(width, 60, { hour24: false, hasEndTime: true }).at(-1)).toBe(expectedTime);
+});
+
+it.each([
+  ['fits on its lines', 'Linear Algebra', 40, true],
+  ['needs more lines', 'Linear Algebra', 20, false],
+  ['has a word wider than the block', 'Thermodynamics', 40, false],
+  ['has no line at all', 'Art', 10, false],
+  ['fits only if its letters are of average width', 'ШЖШЖШЖШ', 20, false],
+])('tells whether a title is complete when it %s', (_condition, title, height, expected) => {
+  expect(hasCompleteTitle(buildEvent({ title }), { width: 70, height }, 1)).toBe(expected);
 });
