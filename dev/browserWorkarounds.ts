@@ -29,19 +29,20 @@ const isOnSelectedBlock = ({ clientX, clientY }: Touch): boolean => {
 
 /** On a phone, a drag after a hold or on the selected block cancels scrolling. A browser scrolls regardless. */
 const preventScrollDuringDrag = (): void => {
-  let touchStart = { timeStamp: 0, x: 0, y: 0, needsHold: true };
+  let touchStart = { timeStamp: 0, y: 0, needsHold: true };
   let isSwipe = false;
 
   document.addEventListener('touchstart', ({ timeStamp, touches }) => {
-    touchStart = { timeStamp, x: touches[0].clientX, y: touches[0].clientY, needsHold: !isOnSelectedBlock(touches[0]) };
+    touchStart = { timeStamp, y: touches[0].clientY, needsHold: !isOnSelectedBlock(touches[0]) };
     isSwipe = false;
   });
   document.addEventListener(
     'touchmove',
     (event) => {
+      if (!(event.target as Element).closest('[data-testid="grid-viewport"]')) return;
+
       if (touchStart.needsHold && event.timeStamp - touchStart.timeStamp < HOLD_DURATION_MS) {
-        const { clientX, clientY } = event.touches[0];
-        isSwipe ||= Math.hypot(clientX - touchStart.x, clientY - touchStart.y) > HOLD_TOLERANCE_PX;
+        isSwipe ||= Math.abs(event.touches[0].clientY - touchStart.y) > HOLD_TOLERANCE_PX;
       } else if (!isSwipe && event.cancelable) {
         event.preventDefault();
       }
