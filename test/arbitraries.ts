@@ -19,6 +19,26 @@ export const eventArbitrary = fc
   .tuple(dayArbitrary, timeRangeArbitrary, fc.constantFrom('Math', 'Art', 'Gym'), fc.constantFrom(...PALETTE))
   .map(([day, times, title, { color }]) => buildEvent({ day, title, color, ...times }));
 
+/** Some of the 15 periods, back to back or with a gap, on some days. */
+const dayScheduleArbitrary = fc
+  .record({
+    days: fc.uniqueArray(dayArbitrary, { minLength: 1, maxLength: 3 }),
+    indices: fc.subarray(
+      Array.from({ length: 15 }, (_, index) => index + 1),
+      { minLength: 1 },
+    ),
+    firstStartMin: fc.integer({ min: 0, max: 500 }),
+    duration: fc.integer({ min: 5, max: 50 }),
+    gap: fc.nat(10),
+  })
+  .map(({ days, indices, firstStartMin, duration, gap }) => ({
+    days,
+    periods: indices.map((index, position) => {
+      const startMin = firstStartMin + position * (duration + gap);
+      return { index, startMin, endMin: startMin + duration };
+    }),
+  }));
+
 export const periodPlanArbitrary = fc
   .record({
     firstStartMin: fc.integer({ min: 0, max: 700 }),
@@ -27,6 +47,7 @@ export const periodPlanArbitrary = fc
     count: fc.integer({ min: 1, max: 15 }),
     lunchAfter: fc.option(fc.integer({ min: 1, max: 15 })),
     lunchLen: fc.integer({ min: 0, max: 90 }),
+    daySchedules: fc.array(dayScheduleArbitrary, { maxLength: 1 }),
     overrides: fc.array(
       fc.tuple(fc.integer({ min: 1, max: 15 }), timeRangeArbitrary).map(([index, times]) => ({ index, ...times })),
       { maxLength: 1 },

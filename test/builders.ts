@@ -4,8 +4,10 @@ import type { TimetableEvent } from '../src/entities/event';
 import { type EventDraft, toDraft } from '../src/entities/eventDraft';
 import type { EventTiming } from '../src/entities/eventTiming';
 import { findBoundTimes } from '../src/entities/periodBinding';
-import { listPeriods, type PeriodPlan } from '../src/entities/periodPlan';
+import { listPeriodsOnDay, type PeriodPlan } from '../src/entities/periodPlan';
 import type { Preset } from '../src/entities/preset';
+import { EVERY_WEEK } from '../src/entities/recurrence';
+import { NO_SCHOOL_YEAR } from '../src/entities/schoolYear';
 import { DEFAULT_SETTINGS, type Settings } from '../src/entities/settings';
 import type { Timetable } from '../src/entities/timetable';
 import type { ZoomRange } from '../src/entities/zoomRange';
@@ -39,6 +41,7 @@ export const buildEvent = (overrides: Partial<TimetableEvent> = {}): TimetableEv
   location: '',
   notes: '',
   alerts: [],
+  ...EVERY_WEEK,
   createdAt: CREATED_AT,
   ...overrides,
 });
@@ -62,6 +65,7 @@ export const buildPeriodPlan = (overrides: Partial<PeriodPlan> = {}): PeriodPlan
   overrides: [],
   firstNumber: 1,
   labels: [],
+  daySchedules: [],
   ...overrides,
 });
 
@@ -75,7 +79,7 @@ export const buildLesson = (
   buildEvent({
     startPeriod,
     endPeriod,
-    ...findBoundTimes({ startPeriod, endPeriod }, listPeriods(plan)),
+    ...findBoundTimes({ startPeriod, endPeriod }, listPeriodsOnDay(plan, overrides.day ?? 1)),
     ...overrides,
   });
 
@@ -88,6 +92,7 @@ export const buildTimetable = (overrides: Partial<Timetable> = {}): Timetable =>
   rangeEndMin: parseTime('18:00'),
   periodPlan: null,
   events: [],
+  ...NO_SCHOOL_YEAR,
   zoomRanges: [],
   showPeriods: false,
   locked: false,

@@ -1,6 +1,6 @@
 import type { WeeklySeries } from '../entities/calendarEntry';
 import type { CalendarOccurrence } from '../entities/exportedSeries';
-import type { DateRange } from '../entities/occurrences';
+import type { DateRange } from '../entities/isoDate';
 
 export type WritableCalendar = { id: string; title: string; accountName: string; color: string; isDefault: boolean };
 

@@ -1,7 +1,7 @@
 import type { Placement } from './event';
 import { findBoundTimes } from './periodBinding';
 import { getColumnIndex, type GridGeometry } from './worklets/gridGeometry';
-import { placeOnDay, placeOnTimes } from './worklets/placement';
+import { moveToDay, placeOnTimes } from './worklets/placement';
 import { MINUTES_PER_DAY, STEP_MINUTES } from './worklets/time';
 
 const ADJUSTMENT_MINUTES = 15;
@@ -27,7 +27,7 @@ export const adjustPlacement = (
   const steps = ADJUSTMENT_STEPS[adjustment];
   const day = columns[getColumnIndex(columns, placement.day) + steps.day]?.day;
   if (day === undefined) return null;
-  if (steps.day !== 0) return placeOnDay(day, placement);
+  if (steps.day !== 0) return moveToDay(axis, placement, day);
 
   const periods = axis.periodsByDay[day];
   const { startPeriod, endPeriod } = placement;

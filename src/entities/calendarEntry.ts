@@ -2,8 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { TimetableEvent } from './event';
+import { type DateRange } from './isoDate';
 import { getMinuteOfDay } from './minute';
-import { type DateRange, listOccurrences } from './occurrences';
+import { listOccurrences } from './occurrences';
 import type { Timetable } from './timetable';
 import type { TimeRange } from './worklets/time';
 

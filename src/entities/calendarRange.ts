@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { CalendarExportOptions } from './calendarEntry';
-import { type DateRange, toIsoDate } from './occurrences';
+import { type DateRange, toIsoDate } from './isoDate';
 
 const DEFAULT_WEEK_COUNT = 16;
 
@@ -43,6 +43,3 @@ export const getDefaultExportOptions = (now: Date): CalendarExportOptions => ({
   lastDate: toIsoDate(add(now, { weeks: DEFAULT_WEEK_COUNT, days: -1 })),
   includeAlerts: false,
 });
-
-export const containsDate = ({ firstDate, lastDate }: DateRange, date: string): boolean =>
-  firstDate <= date && date <= lastDate;

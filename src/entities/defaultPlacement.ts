@@ -1,6 +1,6 @@
 import { type Day, sortDays } from './day';
 import type { Placement } from './event';
-import { listPeriods } from './periodPlan';
+import { listPeriodsOnDay } from './periodPlan';
 import { getVisibleRange, isPeriodDisplay, type Timetable } from './timetable';
 import { placeOnTimes } from './worklets/placement';
 import { hasOverlap, MINUTES_PER_HOUR, type TimeRange } from './worklets/time';
@@ -14,7 +14,7 @@ const listVisibleHours = ({ rangeStartMin, rangeEndMin }: Timetable): TimeRange[
 /** Where "Add" puts a new event: the first free hour or period of today, or of the next visible day. */
 export const getDefaultPlacement = (timetable: Timetable, today: Day): Placement => {
   const day = sortDays(timetable.days, today)[0] ?? today;
-  const periods = timetable.periodPlan ? listPeriods(timetable.periodPlan) : [];
+  const periods = timetable.periodPlan ? listPeriodsOnDay(timetable.periodPlan, day) : [];
   const slots = isPeriodDisplay(timetable) ? periods : listVisibleHours(timetable);
   const freeSlot = slots.find(
     (slot) => !timetable.events.some((event) => event.day === day && hasOverlap(event, slot)),

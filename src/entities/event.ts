@@ -5,6 +5,8 @@ import { colorSchema } from './color';
 import { type Day, daySchema } from './day';
 import { minuteSchema } from './minute';
 import { periodIndexSchema } from './periodPlan';
+import { recurrenceSchema } from './recurrence';
+import { DATE_ORDER_MESSAGE } from './schoolYear';
 import { STEP_MINUTES } from './worklets/time';
 
 export const SHORT_EVENT_MESSAGE = 'End at least 5 minutes after the start';
@@ -25,6 +27,7 @@ export const eventSchema = z
     location: z.string().trim().max(60, 'Use at most 60 characters'),
     notes: z.string().max(1000, 'Use at most 1,000 characters'),
     alerts: alertsSchema,
+    ...recurrenceSchema.shape,
     createdAt: z.iso.datetime(),
   })
   .refine((event) => event.endMin - event.startMin >= STEP_MINUTES, {
@@ -35,7 +38,11 @@ export const eventSchema = z
     ({ startPeriod, endPeriod }) =>
       startPeriod === null || endPeriod === null ? startPeriod === endPeriod : startPeriod <= endPeriod,
     { path: ['endPeriod'], error: 'End in the start period or a later one' },
-  );
+  )
+  .refine(({ firstDate, lastDate }) => !firstDate || !lastDate || firstDate <= lastDate, {
+    path: ['lastDate'],
+    error: DATE_ORDER_MESSAGE,
+  });
 
 export type TimetableEvent = z.infer<typeof eventSchema>;
 

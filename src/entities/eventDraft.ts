@@ -4,6 +4,7 @@ import { findLeastUsedColor } from './color';
 import { type Day, daySchema, getNextDay } from './day';
 import { eventSchema, type Placement, type TimetableEvent } from './event';
 import { eventTimingSchema, splitAtMidnight } from './eventTiming';
+import type { Recurrence } from './recurrence';
 
 const { shape } = eventSchema;
 
@@ -19,7 +20,7 @@ export const eventDraftSchema = z.object({
 });
 
 export type EventDraft = z.infer<typeof eventDraftSchema>;
-export type EventContent = Omit<TimetableEvent, 'id' | 'createdAt'>;
+export type EventContent = Omit<TimetableEvent, 'id' | 'createdAt' | keyof Recurrence>;
 
 export const toDraft = (content: EventContent): EventDraft => {
   const { title, color, day, startMin, endMin, startPeriod, endPeriod, location, notes, alerts } = content;

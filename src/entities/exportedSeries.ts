@@ -1,6 +1,5 @@
 import { type CalendarEntry, findMarkedTimetableId, toWeeklySeries, type WeeklySeries } from './calendarEntry';
-import { containsDate } from './calendarRange';
-import type { DateRange } from './occurrences';
+import { containsDate, type DateRange } from './isoDate';
 
 /** One date of a series in a device calendar. The user may have edited it apart from the other dates. */
 export type CalendarOccurrence = { seriesId: string; calendarId: string; date: string; entry: CalendarEntry };

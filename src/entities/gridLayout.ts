@@ -3,7 +3,7 @@ import type { TimetableEvent } from './event';
 import { assignLanes } from './overlapLayout';
 import type { BlockFrame, Column } from './worklets/gridGeometry';
 import { hasOverlap } from './worklets/time';
-import { getAxisRange, getOffset, type TimeAxis } from './worklets/timeAxis';
+import { getAxisRange, getEndOffset, getOffset, type TimeAxis } from './worklets/timeAxis';
 
 /** The share of the grid's width that a widened column takes. */
 const WIDENED_COLUMN_SHARE = 0.6;
@@ -39,7 +39,7 @@ export const layoutBlocks = (dayEvents: TimetableEvent[], column: Column, axis: 
       const laneWidth = column.width / laneCount;
       const width = laneWidth * laneSpan;
       const top = getOffset(axis, day, startMin);
-      const height = getOffset(axis, day, endMin) - top;
+      const height = getEndOffset(axis, day, endMin) - top;
       const insetX = Math.min(BLOCK_INSET, width * MAX_INSET_SHARE);
       const insetY = Math.min(BLOCK_INSET, height * MAX_INSET_SHARE);
 

@@ -1,26 +1,43 @@
-import { addDays } from 'date-fns/addDays';
-
 import { formatDay } from './day';
+import { countDaysBetween, formatShortDate, shiftDate, toIsoDate } from './isoDate';
 import { getMinuteOfDay } from './minute';
-import { listOccurrences, toIsoDate } from './occurrences';
+import { listOccurrences, type Occurrence } from './occurrences';
+import { describeTermNotice } from './termNotice';
 import type { Timetable } from './timetable';
 import { formatTime } from './worklets/time';
 
-/** "Now: Math · until 10:30" or "Next: Math · tomorrow 9:00", or `null` for a timetable without events. */
+/** Most timetables have a next event within a week, which spares them the search through a year. */
+const SEARCH_DAY_COUNTS = [7, 366];
+
+const findCurrentOrNext = (timetable: Timetable, today: string, minute: number): Occurrence | undefined => {
+  for (const dayCount of SEARCH_DAY_COUNTS) {
+    const occurrence = listOccurrences(timetable, { firstDate: today, lastDate: shiftDate(today, dayCount) }).find(
+      ({ date, event }) => date > today || event.endMin > minute,
+    );
+    if (occurrence) return occurrence;
+  }
+  return undefined;
+};
+
+const formatLaterDate = ({ date, event }: Occurrence, today: string): string => {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 1) return 'tomorrow';
+  return dayCount <= 7 ? formatDay(event.day, 'short') : formatShortDate(date);
+};
+
+/** "Now: Math · until 10:30", "Next: Math · tomorrow 9:00" or a term notice. `null` if nothing lies ahead. */
 export const describeNowOrNext = (timetable: Timetable, now: Date, hour24: boolean): string | null => {
   const today = toIsoDate(now);
+  const notice = describeTermNotice(timetable, today);
+  if (notice) return notice;
+
   const minute = getMinuteOfDay(now);
-  const occurrence = listOccurrences(timetable, { firstDate: today, lastDate: toIsoDate(addDays(now, 7)) }).find(
-    ({ date, event }) => date > today || event.endMin > minute,
-  );
+  const occurrence = findCurrentOrNext(timetable, today, minute);
   if (!occurrence) return null;
 
   const { date, event } = occurrence;
   const startTime = formatTime(event.startMin, hour24);
-  if (date > today) {
-    const dayName = date === toIsoDate(addDays(now, 1)) ? 'tomorrow' : formatDay(event.day, 'short');
-    return `Next: ${event.title} · ${dayName} ${startTime}`;
-  }
+  if (date > today) return `Next: ${event.title} · ${formatLaterDate(occurrence, today)} ${startTime}`;
   return event.startMin <= minute
     ? `Now: ${event.title} · until ${formatTime(event.endMin, hour24)}`
     : `Next: ${event.title} · ${startTime}`;

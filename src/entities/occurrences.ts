@@ -1,24 +1,27 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-
 import { ALL_DAYS } from './day';
 import { listEventsOnDay, type TimetableEvent } from './event';
+import { type DateRange, getDayOfDate, listDates } from './isoDate';
+import { allowsDate, runsInRotationWeek } from './recurrence';
+import { createRotationLookup } from './rotation';
+import { isSchoolDate } from './schoolYear';
 import type { Timetable } from './timetable';
-
-/** Local calendar dates as `yyyy-MM-dd`, both inclusive. Unlike a `Date`, they keep their meaning in any time zone. */
-export type DateRange = { firstDate: string; lastDate: string };
 
 export type Occurrence = { date: string; event: TimetableEvent };
 
-export const toIsoDate = (date: Date): string => formatISO(date, { representation: 'date' });
-
-/** What happens on each date of `dateRange`, by date and then by start time. */
-export const listOccurrences = (timetable: Timetable, { firstDate, lastDate }: DateRange): Occurrence[] => {
-  if (lastDate < firstDate) return [];
+/**
+ * What happens on each date of `dateRange`, by date and then by start time. It applies every date rule: the term, days
+ * off, the rotation, and each event's own dates.
+ */
+export const listOccurrences = (timetable: Timetable, dateRange: DateRange): Occurrence[] => {
   const eventsByDay = ALL_DAYS.map((day) => listEventsOnDay(timetable.events, day));
-  return eachDayOfInterval({ start: parseISO(firstDate), end: parseISO(lastDate) }).flatMap((midnight) => {
-    const date = toIsoDate(midnight);
-    return (eventsByDay[midnight.getDay()] ?? []).map((event) => ({ date, event }));
-  });
+  const getRotationWeek = createRotationLookup(timetable);
+
+  return listDates(dateRange)
+    .filter((date) => isSchoolDate(timetable, date))
+    .flatMap((date) => {
+      const weekIndex = getRotationWeek(date);
+      return (eventsByDay[getDayOfDate(date)] ?? [])
+        .filter((event) => runsInRotationWeek(event, weekIndex) && allowsDate(event, date))
+        .map((event) => ({ date, event }));
+    });
 };

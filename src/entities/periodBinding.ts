@@ -1,6 +1,7 @@
+import { ALL_DAYS, type Day } from './day';
 import type { Placement, TimetableEvent } from './event';
 import { getEnclosingHours } from './minute';
-import { listPeriods, type Period, type PeriodPlan } from './periodPlan';
+import { findDaySchedule, listPeriodsOnDay, type Period, type PeriodPlan } from './periodPlan';
 import { getVisibleRange, type Timetable } from './timetable';
 import type { TimeRange } from './worklets/time';
 
@@ -13,9 +14,17 @@ export const findBoundTimes = ({ startPeriod, endPeriod }: PeriodRange, periods:
   return first && last ? { startMin: first.startMin, endMin: last.endMin } : null;
 };
 
-/** Whether the event is bound to a period that no longer exists. It binds again if that period returns. */
-export const isUnassigned = ({ endPeriod }: PeriodRange, plan: PeriodPlan | null): boolean =>
-  endPeriod !== null && endPeriod > (plan?.count ?? 0);
+const runsOnDay = (plan: PeriodPlan | null, day: Day, periodIndex: number): boolean =>
+  plan !== null &&
+  periodIndex <= plan.count &&
+  (findDaySchedule(plan, day)?.periods.some(({ index }) => index === periodIndex) ?? true);
+
+/** Whether the event is bound to a period that does not run on its day. It binds again if that period returns. */
+export const isUnassigned = (
+  { day, startPeriod, endPeriod }: PeriodRange & { day: Day },
+  plan: PeriodPlan | null,
+): boolean =>
+  [startPeriod, endPeriod].some((periodIndex) => periodIndex !== null && !runsOnDay(plan, day, periodIndex));
 
 const updateBoundTimes = (event: TimetableEvent, periods: Period[]): TimetableEvent => {
   const times = findBoundTimes(event, periods);
@@ -25,13 +34,13 @@ const updateBoundTimes = (event: TimetableEvent, periods: Period[]): TimetableEv
 
 /** Replaces the plan, moves bound events to its times and extends the visible hours to cover it. */
 export const applyPeriodPlan = (timetable: Timetable, periodPlan: PeriodPlan): Timetable => {
-  const periods = listPeriods(periodPlan);
-  const hours = getEnclosingHours([getVisibleRange(timetable), ...periods]);
+  const periodsByDay = ALL_DAYS.map((day) => listPeriodsOnDay(periodPlan, day));
+  const hours = getEnclosingHours([getVisibleRange(timetable), ...periodsByDay.flat()]);
   return {
     ...timetable,
     periodPlan,
     rangeStartMin: hours.startMin,
     rangeEndMin: hours.endMin,
-    events: timetable.events.map((event) => updateBoundTimes(event, periods)),
+    events: timetable.events.map((event) => updateBoundTimes(event, periodsByDay[event.day] ?? [])),
   };
 };

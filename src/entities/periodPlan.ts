@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type Day, daySchema, formatDays } from './day';
 import { minuteSchema } from './minute';
 import { MINUTES_PER_DAY, STEP_MINUTES, type TimeRange } from './worklets/time';
 
@@ -10,6 +11,16 @@ export const periodIndexSchema = z.int().min(1).max(MAX_PERIOD_COUNT);
 
 export const periodLabelSchema = z.string().trim().max(6, 'Use at most 6 characters');
 
+const periodTimesSchema = z.object({ index: periodIndexSchema, startMin: minuteSchema, endMin: minuteSchema });
+
+/** Replaces the period times on `days`. A period that it does not list does not run on them. */
+const dayScheduleSchema = z.object({
+  days: z.array(daySchema).min(1, 'Choose at least one day'),
+  periods: z.array(periodTimesSchema).min(1, 'Keep at least one period').max(MAX_PERIOD_COUNT),
+});
+
+export type DaySchedule = z.infer<typeof dayScheduleSchema>;
+
 const planFieldsSchema = z.object({
   firstStartMin: minuteSchema,
   classLen: minuteSchema.min(STEP_MINUTES, 'Enter at least 5 minutes'),
@@ -17,10 +28,11 @@ const planFieldsSchema = z.object({
   count: z.int().min(1, 'Enter at least 1 period').max(MAX_PERIOD_COUNT, `Enter at most ${MAX_PERIOD_COUNT} periods`),
   lunchAfter: periodIndexSchema.nullable(),
   lunchLen: minuteSchema,
-  overrides: z.array(z.object({ index: periodIndexSchema, startMin: minuteSchema, endMin: minuteSchema })),
+  overrides: z.array(periodTimesSchema),
   /** The number shown for the first period. */
   firstNumber: z.literal([0, 1]),
   labels: z.array(z.object({ index: periodIndexSchema, label: periodLabelSchema.min(1) })),
+  daySchedules: z.array(dayScheduleSchema).max(7),
 });
 
 export type PeriodPlan = z.infer<typeof planFieldsSchema>;
@@ -30,6 +42,7 @@ export type Period = TimeRange & { index: number; label: string };
 
 export const getPeriodNumber = (plan: PeriodPlan, index: number): number => index - 1 + plan.firstNumber;
 
+/** The periods of the regular day. */
 export const listPeriods = (plan: PeriodPlan): Period[] => {
   const periods: Period[] = [];
   let nextStartMin = plan.firstStartMin;
@@ -43,6 +56,21 @@ export const listPeriods = (plan: PeriodPlan): Period[] => {
   return periods;
 };
 
+export const findDaySchedule = (plan: PeriodPlan, day: Day): DaySchedule | undefined =>
+  plan.daySchedules.find((schedule) => schedule.days.includes(day));
+
+const listScheduledPeriods = (plan: PeriodPlan, schedule: DaySchedule): Period[] =>
+  listPeriods(plan).flatMap((period) => {
+    const times = schedule.periods.find(({ index }) => index === period.index);
+    return times ? { ...period, ...times } : [];
+  });
+
+/** The periods that run on `day`, with that day's times. */
+export const listPeriodsOnDay = (plan: PeriodPlan, day: Day): Period[] => {
+  const schedule = findDaySchedule(plan, day);
+  return schedule ? listScheduledPeriods(plan, schedule) : listPeriods(plan);
+};
+
 /** Lunch lies between two periods. An override that starts the following period early shortens it. */
 export const findLunch = (plan: PeriodPlan): TimeRange | null => {
   if (plan.lunchAfter === null) return null;
@@ -52,10 +80,11 @@ export const findLunch = (plan: PeriodPlan): TimeRange | null => {
   return endMin > periodBefore.endMin ? { startMin: periodBefore.endMin, endMin } : null;
 };
 
-/** The first period that makes `plan` invalid, with the reason in the user's words. */
-export const findPlanError = (plan: PeriodPlan): { index: number; message: string } | null => {
+type PeriodError = { index: number; message: string };
+
+const findPeriodError = (periods: Period[]): PeriodError | null => {
   let previous: Period | undefined;
-  for (const period of listPeriods(plan)) {
+  for (const period of periods) {
     const { index, label, startMin, endMin } = period;
     if (endMin > MINUTES_PER_DAY) return { index, message: `Period ${label} would end after midnight` };
     if (endMin - startMin < STEP_MINUTES) return { index, message: `Period ${label} must last at least 5 minutes` };
@@ -67,7 +96,19 @@ export const findPlanError = (plan: PeriodPlan): { index: number; message: strin
   return null;
 };
 
+/** The first period that makes the regular day invalid, with the reason in the user's words. */
+export const findPlanError = (plan: PeriodPlan): PeriodError | null => findPeriodError(listPeriods(plan));
+
 export const periodPlanSchema = planFieldsSchema.superRefine((plan, context) => {
   const error = findPlanError(plan);
   if (error) context.addIssue({ code: 'custom', message: error.message });
+
+  plan.daySchedules.forEach((schedule, index) => {
+    const isRepeated = schedule.days.some((day) => findDaySchedule(plan, day) !== schedule);
+    const reason = isRepeated
+      ? 'A day can have only one set of times'
+      : findPeriodError(listScheduledPeriods(plan, schedule))?.message;
+    const path = ['daySchedules', index];
+    if (reason) context.addIssue({ code: 'custom', path, message: `${formatDays(schedule.days, 1)}: ${reason}` });
+  });
 });

@@ -14,6 +14,7 @@ export const DEFAULT_PERIOD_PLAN: PeriodPlan = {
   overrides: [],
   firstNumber: 1,
   labels: [],
+  daySchedules: [],
 };
 
 /** An empty `label` shows the period's number. */

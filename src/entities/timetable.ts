@@ -4,6 +4,7 @@ import { daySchema } from './day';
 import { eventSchema, hasUniqueIds } from './event';
 import { minuteSchema } from './minute';
 import { periodPlanSchema } from './periodPlan';
+import { DATE_ORDER_MESSAGE, schoolYearSchema } from './schoolYear';
 import { STEP_MINUTES, type TimeRange } from './worklets/time';
 import { zoomRangesSchema } from './zoomRange';
 
@@ -33,6 +34,7 @@ export const timetableSchema = timetableDetailsSchema
     id: z.string().min(1),
     periodPlan: periodPlanSchema.nullable(),
     events: z.array(eventSchema),
+    ...schoolYearSchema.shape,
     zoomRanges: zoomRangesSchema,
     showPeriods: z.boolean(),
     locked: z.boolean(),
@@ -41,7 +43,22 @@ export const timetableSchema = timetableDetailsSchema
     createdAt: z.iso.datetime(),
     updatedAt: z.iso.datetime(),
   })
-  .refine(({ events }) => hasUniqueIds(events), { path: ['events'], error: 'Two events share an id' });
+  .refine(({ events }) => hasUniqueIds(events), { path: ['events'], error: 'Two events share an id' })
+  .refine(({ rotationWeekCount, rotationStartDate }) => rotationWeekCount === 1 || rotationStartDate !== null, {
+    path: ['rotationStartDate'],
+    error: 'A rotation needs a start date',
+  })
+  .refine(
+    ({ events, rotationWeekCount }) => events.every(({ weeks }) => !weeks?.some((week) => week >= rotationWeekCount)),
+    {
+      path: ['events'],
+      error: 'An event runs in a week that the rotation doesn’t have',
+    },
+  )
+  .refine(({ termStartDate, termEndDate }) => !termStartDate || !termEndDate || termStartDate <= termEndDate, {
+    path: ['termEndDate'],
+    error: DATE_ORDER_MESSAGE,
+  });
 
 export type TimetableDetails = z.infer<typeof timetableDetailsSchema>;
 export type Timetable = z.infer<typeof timetableSchema>;

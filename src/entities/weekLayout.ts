@@ -11,8 +11,7 @@ type ColumnLayout = { column: Column; events: TimetableEvent[]; blocks: Block[];
 
 export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; columnLayouts: ColumnLayout[] };
 
-const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean =>
-  JSON.stringify([first.rows, first.periods]) === JSON.stringify([second.rows, second.periods]);
+const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean => JSON.stringify(first) === JSON.stringify(second);
 
 export const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
   first.length === second.length && first.every((item, index) => item === second[index]);

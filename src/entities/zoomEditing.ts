@@ -1,4 +1,4 @@
-import { listWeightedRows } from './axisRows';
+import { listAxisRows } from './axisRows';
 import { getEnclosingHours } from './minute';
 import type { Timetable } from './timetable';
 import { hasOverlap, MINUTES_PER_HOUR, type TimeRange } from './worklets/time';
@@ -8,7 +8,7 @@ const SUGGESTED_SCALE = 2;
 
 /** The whole hours that the timetable's current display covers, in order. */
 export const listDisplayedHours = (timetable: Timetable): TimeRange[] => {
-  const { startMin, endMin } = getEnclosingHours(listWeightedRows(timetable));
+  const { startMin, endMin } = getEnclosingHours(listAxisRows(timetable).regularRows);
   return Array.from({ length: (endMin - startMin) / MINUTES_PER_HOUR }, (_, index) => ({
     startMin: startMin + index * MINUTES_PER_HOUR,
     endMin: startMin + (index + 1) * MINUTES_PER_HOUR,

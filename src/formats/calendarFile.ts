@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarExportOptions, type ExportedEvent, listExportedEvents } from '../entities/calendarEntry';
-import { toIsoDate } from '../entities/occurrences';
+import { toIsoDate } from '../entities/isoDate';
 import type { Timetable } from '../entities/timetable';
 import { formatTime, MINUTES_PER_DAY } from '../entities/worklets/time';
 

@@ -31,7 +31,11 @@ const shareFileSchema = z
       updatedAt: timestampSchema,
     }),
     periodPlan: z
-      .looseObject({ firstNumber: z.number().default(1), labels: z.array(z.unknown()).default([]) })
+      .looseObject({
+        firstNumber: z.number().default(1),
+        labels: z.array(z.unknown()).default([]),
+        daySchedules: z.array(z.unknown()).default([]),
+      })
       .nullish(),
     events: z
       .array(

@@ -5,8 +5,8 @@ import type { CalendarEventReadable, CalendarEventWritable } from 'react-native-
 
 import { toLocalInstant, type WeeklySeries } from '../entities/calendarEntry';
 import type { CalendarOccurrence } from '../entities/exportedSeries';
+import { toIsoDate } from '../entities/isoDate';
 import { getMinuteOfDay } from '../entities/minute';
-import { toIsoDate } from '../entities/occurrences';
 
 export const toLibraryEvent = (calendarId: string, series: WeeklySeries): CalendarEventWritable => {
   const { location, notes, startMin, endMin, alertOffsets } = series.entry;

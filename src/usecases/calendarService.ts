@@ -15,7 +15,7 @@ import {
   listExportedSeries,
   listSeriesOutside,
 } from '../entities/exportedSeries';
-import type { DateRange } from '../entities/occurrences';
+import type { DateRange } from '../entities/isoDate';
 import type { Timetable } from '../entities/timetable';
 import { writeCalendarFile } from '../formats/calendarFile';
 import { getSafeFileName } from '../formats/fileName';

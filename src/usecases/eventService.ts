@@ -6,6 +6,7 @@ import { type EventContent, type EventDraft, eventDraftSchema, listEventContents
 import { addEvents, removeEvent, updateEvent } from '../entities/eventEdits';
 import { updatePeriodTimes } from '../entities/eventTiming';
 import { applyGroupChange } from '../entities/group';
+import { EVERY_WEEK } from '../entities/recurrence';
 import type { Timetable } from '../entities/timetable';
 import type { EditService } from './editService';
 import type { PresetService } from './presetService';
@@ -41,6 +42,7 @@ export const createEventService = ({
 }: Dependencies): EventService => {
   const createEvent = (content: EventContent, id: string): TimetableEvent => ({
     id,
+    ...EVERY_WEEK,
     ...content,
     createdAt: clock.getNow().toISOString(),
   });

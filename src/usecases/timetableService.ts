@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Clock } from '../clients/clock';
 import { EMPTY_HISTORY } from '../entities/history';
 import type { PeriodPlan } from '../entities/periodPlan';
+import { NO_SCHOOL_YEAR } from '../entities/schoolYear';
 import { getCopyName, type Timetable, type TimetableDetails } from '../entities/timetable';
 import { findTimetableError } from '../entities/timetableValidation';
 import { LOCKED_REFUSAL, MISSING_REFUSAL, type Result, SUCCESS } from './result';
@@ -42,6 +43,7 @@ export const createTimetableService = ({ timetableStore, settingsService, clock 
     createTimetable: (details, periodPlan) =>
       addTimetable({
         ...details,
+        ...NO_SCHOOL_YEAR,
         periodPlan,
         events: [],
         zoomRanges: [],

@@ -27,3 +27,22 @@ it('orders the events of a date by start time', () => {
 
   expect(occurrences.map(({ event }) => event.title)).toEqual(['Math', 'Art']);
 });
+
+it.each([
+  ['its rotation week', { rotationWeekCount: 2, rotationStartDate: '2027-03-01' }, { weeks: [1] }, ['08', '22']],
+  ['the term', { termStartDate: '2027-03-08', termEndDate: '2027-03-15' }, {}, ['08', '15']],
+  [
+    'a day off',
+    { daysOff: [{ name: 'Off', firstDate: '2027-03-08', lastDate: '2027-03-08' }] },
+    {},
+    ['01', '15', '22'],
+  ],
+  ['its own first and last date', {}, { firstDate: '2027-03-02', lastDate: '2027-03-15' }, ['08', '15']],
+  ['a skipped date', {}, { skippedDates: ['2027-03-15'] }, ['01', '08', '22']],
+])('limits a Monday event by %s', (_rule, timetableFields, eventFields, expectedDaysOfMonth) => {
+  const timetable = buildTimetable({ ...timetableFields, events: [buildEvent(eventFields)] });
+
+  const occurrences = listOccurrences(timetable, { firstDate: '2027-03-01', lastDate: '2027-03-28' });
+
+  expect(occurrences.map(({ date }) => date.slice(-2))).toEqual(expectedDaysOfMonth);
+});

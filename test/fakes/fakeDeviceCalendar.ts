@@ -3,8 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { WritableCalendar } from '../../src/clients/deviceCalendar';
 import type { WeeklySeries } from '../../src/entities/calendarEntry';
-import { containsDate } from '../../src/entities/calendarRange';
-import { type DateRange, toIsoDate } from '../../src/entities/occurrences';
+import { containsDate, type DateRange, toIsoDate } from '../../src/entities/isoDate';
 
 /** In-memory calendars. Change `state` to deny the permission, to remove the calendars or to make writes reject. */
 export const createFakeDeviceCalendar = () => {

@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { BlockFrame, GridGeometry } from './gridGeometry';
-import { type DragOutcome, hasSameTimes, placeOnDay, placeOnTimes } from './placement';
+import { type DragOutcome, hasSameTimes, moveToDay, placeOnTimes } from './placement';
 import { findSnap, SNAP_MINUTES } from './snapping';
 import { clamp, roundToStep, STEP_MINUTES, type TimeRange } from './time';
 import { getAxisRange, getMinute, getOffset } from './timeAxis';
@@ -40,7 +40,7 @@ const isBelowOneStep = (deltaMinutes: number): boolean => {
   return Math.abs(deltaMinutes) < STEP_MINUTES - EPSILON_MINUTES;
 };
 
-/** An event whose times stay the same keeps its binding, even an unassigned one. */
+/** An event whose times stay the same keeps its binding, even an unassigned one, and follows its periods to `day`. */
 const createOutcome = (
   geometry: GridGeometry,
   day: Day,
@@ -49,11 +49,9 @@ const createOutcome = (
   guideMin: number | null,
 ): DragOutcome => {
   'worklet';
-  const periods = geometry.axis.periodsByDay[day];
-  return {
-    placement: hasSameTimes(times, frame) ? placeOnDay(day, frame) : placeOnTimes(day, times, periods),
-    guideMin,
-  };
+  const { axis } = geometry;
+  const unchanged = hasSameTimes(times, frame) ? moveToDay(axis, frame, day) : null;
+  return { placement: unchanged ?? placeOnTimes(day, times, axis.periodsByDay[day]), guideMin };
 };
 
 /** Does not snap, so that a 5-minute gap can be drawn. Gives `null` until the finger has covered a step. */

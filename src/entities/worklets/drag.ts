@@ -13,13 +13,15 @@ export const DRAG_SLOP = 6;
 /** Where the finger came down, and on what. Empty space is drawn on, a block is moved, and a handle resizes. */
 export type Drag = { origin: Point; target: TouchTarget };
 
-/** What a tap on empty space adds: one period, or one hour from the full hour or from the end of the event above. */
-export const getTapPlacement = (geometry: GridGeometry, point: Point): Placement => {
+/**
+ * What a tap on empty space adds: one period, or one hour from the full hour or from the end of the event above.
+ * `null` on a period that does not run.
+ */
+export const getTapPlacement = (geometry: GridGeometry, point: Point): Placement | null => {
   'worklet';
   const { axis } = geometry;
   const day = getDayAt(geometry.columns, point.x);
-  const period = axis.isPeriodDisplay && drawOnPeriods(axis, day, point.y, point.y);
-  if (period) return period;
+  if (axis.isPeriodDisplay) return drawOnPeriods(axis, day, point.y, point.y);
 
   const range = getAxisRange(axis, day);
   const tapMin = getMinute(axis, day, point.y);
@@ -32,7 +34,12 @@ export const getTapPlacement = (geometry: GridGeometry, point: Point): Placement
   return placeOnTimes(day, { startMin, endMin: startMin + duration }, axis.periodsByDay[day]);
 };
 
-/** The result of releasing `drag` at `point`, or `null` while nothing is drawn. */
+const withoutGuide = (placement: Placement | null): DragOutcome | null => {
+  'worklet';
+  return placement && { placement, guideMin: null };
+};
+
+/** The result of releasing `drag` at `point`. `null` while nothing is drawn, and over a period that does not run. */
 export const resolveDrag = (geometry: GridGeometry, { origin, target }: Drag, point: Point): DragOutcome | null => {
   'worklet';
   const { axis, columns } = geometry;
@@ -41,27 +48,26 @@ export const resolveDrag = (geometry: GridGeometry, { origin, target }: Drag, po
   if (target.kind === 'empty') {
     const day = getDayAt(columns, origin.x);
     if (!axis.isPeriodDisplay) return drawOnClock(geometry, day, origin.y, point.y);
-    const placement = drawOnPeriods(axis, day, origin.y, point.y);
-    return placement && { placement, guideMin: null };
+    return withoutGuide(drawOnPeriods(axis, day, origin.y, point.y));
   }
 
   if (target.kind === 'block') {
     const day = getDayAt(columns, point.x);
     if (!axis.isPeriodDisplay) return moveOnClock(geometry, target.frame, day, origin.y, point.y);
-    return { placement: moveOnPeriods(axis, target.frame, day, deltaY), guideMin: null };
+    return withoutGuide(moveOnPeriods(axis, target.frame, day, deltaY));
   }
 
   const edge = target.kind === 'startHandle' ? 'startMin' : 'endMin';
   if (!axis.isPeriodDisplay) return resizeOnClock(geometry, target.frame, edge, deltaY);
-  return { placement: resizeOnPeriods(axis, target.frame, edge, deltaY), guideMin: null };
+  return withoutGuide(resizeOnPeriods(axis, target.frame, edge, deltaY));
 };
 
 /** The result of releasing `drag` before the finger has moved: what a tap would add, or the block as it is. */
-export const resolveHold = (geometry: GridGeometry, { origin, target }: Drag): DragOutcome => {
+export const resolveHold = (geometry: GridGeometry, { origin, target }: Drag): DragOutcome | null => {
   'worklet';
   const placement =
     target.kind === 'empty' ? getTapPlacement(geometry, origin) : placeOnDay(target.frame.day, target.frame);
-  return { placement, guideMin: null };
+  return withoutGuide(placement);
 };
 
 /** How a change of outcome is felt: an impact when an edge snaps, and a tick for any other step. */

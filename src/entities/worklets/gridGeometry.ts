@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { Placement } from '../event';
-import { getOffset, type TimeAxis } from './timeAxis';
+import { getEndOffset, getOffset, type TimeAxis } from './timeAxis';
 
 /** Relative to the top left corner of the scrolled grid content, gutter included. */
 export type Point = { x: number; y: number };
@@ -57,5 +57,5 @@ export const getPlacementRectangle = (axis: TimeAxis, columns: Column[], placeme
   const { day, startMin, endMin } = placement;
   const { left, width } = columns[getColumnIndex(columns, day)] ?? { left: 0, width: 0 };
   const top = getOffset(axis, day, startMin);
-  return { left, top, width, height: getOffset(axis, day, endMin) - top };
+  return { left, top, width, height: getEndOffset(axis, day, endMin) - top };
 };

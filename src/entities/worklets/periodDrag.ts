@@ -1,63 +1,77 @@
 import type { Day } from '../day';
 import type { Placement } from '../event';
-import type { Period } from '../periodPlan';
-import { findNearest } from './gridGeometry';
-import { placeOnDay, placeOnPeriods } from './placement';
-import { hasOverlap, type TimeRange } from './time';
-import { getOffset, type TimeAxis } from './timeAxis';
+import { findNearest, type Rectangle } from './gridGeometry';
+import { moveToDay, placeOnDay, placeOnPeriods } from './placement';
+import type { TimeRange } from './time';
+import { type AxisRow, getEndOffset, getOffset, type TimeAxis } from './timeAxis';
 
-/** The period whose row contains `y`, or the one nearest to it. */
-const findPeriodAt = (axis: TimeAxis, day: Day, y: number): Period | undefined => {
+// A drag chooses among the period rows, which all days share. It gives `null` if the chosen period does not run.
+
+type Span = Pick<Rectangle, 'top' | 'height'>;
+
+/** The row at position 0 is that of the period with index 1. */
+const listPeriodRows = (axis: TimeAxis): AxisRow[] => {
   'worklet';
-  return findNearest(axis.periodsByDay[day], (period) =>
-    Math.max(getOffset(axis, day, period.startMin) - y, y - getOffset(axis, day, period.endMin)),
-  );
+  return axis.rows.filter((row) => row.kind === 'period');
 };
 
-const findPeriodByEdge = (
-  axis: TimeAxis,
-  day: Day,
-  periods: Period[],
-  edge: keyof TimeRange,
-  y: number,
-): Period | undefined => {
+const findNearestIndex = (rows: AxisRow[], getDistance: (row: AxisRow) => number): number => {
   'worklet';
-  return findNearest(periods, (period) => Math.abs(getOffset(axis, day, period[edge]) - y));
+  const nearest = findNearest(rows, getDistance);
+  return nearest ? rows.indexOf(nearest) + 1 : 1;
 };
 
-/** The periods that `placement` overlaps, or the nearest one if it overlaps none. */
-const listCoveredPeriods = (axis: TimeAxis, placement: Placement): Period[] => {
+/** The index of the period whose row contains `y`, or is nearest to it. */
+const findIndexAt = (rows: AxisRow[], y: number): number => {
   'worklet';
-  const { day } = placement;
-  const overlapped = axis.periodsByDay[day].filter((period) => hasOverlap(period, placement));
-  const nearest = findPeriodAt(axis, day, getOffset(axis, day, placement.startMin));
-  return overlapped.length === 0 && nearest ? [nearest] : overlapped;
+  return findNearestIndex(rows, (row) => Math.max(row.top - y, y - row.top - row.height));
+};
+
+const placeOnIndices = (axis: TimeAxis, day: Day, firstIndex: number, lastIndex: number): Placement | null => {
+  'worklet';
+  const first = axis.periodsByDay[day].find((period) => period.index === firstIndex);
+  const last = axis.periodsByDay[day].find((period) => period.index === lastIndex);
+  return first && last ? placeOnPeriods(day, first, last) : null;
+};
+
+const getSpan = (axis: TimeAxis, { day, startMin, endMin }: Placement): Span => {
+  'worklet';
+  const top = getOffset(axis, day, startMin);
+  return { top, height: getEndOffset(axis, day, endMin) - top };
+};
+
+/** The first and the last period that `span` reaches into, or the nearest one twice if it lies between periods. */
+const findCoveredIndices = (rows: AxisRow[], { top, height }: Span): [number, number] => {
+  'worklet';
+  // The margin keeps an edge that lies on a row boundary out of the neighboring row.
+  const covered = rows.filter((row) => row.top < top + height - 0.01 && top + 0.01 < row.top + row.height);
+  const firstIndex = covered[0] ? rows.indexOf(covered[0]) + 1 : findIndexAt(rows, top);
+  return [firstIndex, firstIndex + Math.max(0, covered.length - 1)];
 };
 
 /** Half the height of the smallest period: the movement after which an event binds to the nearest periods. */
-const isBelowOneStep = (axis: TimeAxis, deltaY: number): boolean => {
+const isBelowOneStep = (rows: AxisRow[], deltaY: number): boolean => {
   'worklet';
-  return axis.rows.every((row) => row.kind !== 'period' || Math.abs(deltaY) < row.height / 2);
+  return rows.every((row) => Math.abs(deltaY) < row.height / 2);
 };
 
 export const drawOnPeriods = (axis: TimeAxis, day: Day, fromY: number, toY: number): Placement | null => {
   'worklet';
-  const first = findPeriodAt(axis, day, Math.min(fromY, toY));
-  const last = findPeriodAt(axis, day, Math.max(fromY, toY));
-  return first && last ? placeOnPeriods(day, first, last) : null;
+  const rows = listPeriodRows(axis);
+  return placeOnIndices(axis, day, findIndexAt(rows, Math.min(fromY, toY)), findIndexAt(rows, Math.max(fromY, toY)));
 };
 
-export const moveOnPeriods = (axis: TimeAxis, original: Placement, day: Day, deltaY: number): Placement => {
+export const moveOnPeriods = (axis: TimeAxis, original: Placement, day: Day, deltaY: number): Placement | null => {
   'worklet';
-  if (isBelowOneStep(axis, deltaY)) return placeOnDay(day, original);
+  const rows = listPeriodRows(axis);
+  if (isBelowOneStep(rows, deltaY)) return moveToDay(axis, original, day);
 
-  const periods = axis.periodsByDay[day];
-  const periodCount = listCoveredPeriods(axis, original).length;
-  const candidates = periods.slice(0, periods.length - periodCount + 1);
-  const top = getOffset(axis, original.day, original.startMin) + deltaY;
-  const first = findPeriodByEdge(axis, day, candidates, 'startMin', top);
-  const last = first && periods[periods.indexOf(first) + periodCount - 1];
-  return first && last ? placeOnPeriods(day, first, last) : placeOnDay(day, original);
+  const span = getSpan(axis, original);
+  const [firstIndex, lastIndex] = findCoveredIndices(rows, span);
+  const extraCount = lastIndex - firstIndex;
+  const candidates = rows.slice(0, rows.length - extraCount);
+  const movedIndex = findNearestIndex(candidates, (row) => Math.abs(row.top - span.top - deltaY));
+  return placeOnIndices(axis, day, movedIndex, movedIndex + extraCount);
 };
 
 export const resizeOnPeriods = (
@@ -65,17 +79,18 @@ export const resizeOnPeriods = (
   original: Placement,
   edge: keyof TimeRange,
   deltaY: number,
-): Placement => {
+): Placement | null => {
   'worklet';
   const { day } = original;
-  const covered = listCoveredPeriods(axis, original);
-  const isStart = edge === 'startMin';
-  const fixed = isStart ? covered.at(-1) : covered[0];
-  if (!fixed || isBelowOneStep(axis, deltaY)) return placeOnDay(day, original);
+  const rows = listPeriodRows(axis);
+  if (isBelowOneStep(rows, deltaY)) return placeOnDay(day, original);
 
-  const candidates = axis.periodsByDay[day].filter((period) =>
-    isStart ? period.index <= fixed.index : period.index >= fixed.index,
-  );
-  const moved = findPeriodByEdge(axis, day, candidates, edge, getOffset(axis, day, original[edge]) + deltaY) ?? fixed;
-  return isStart ? placeOnPeriods(day, moved, fixed) : placeOnPeriods(day, fixed, moved);
+  const span = getSpan(axis, original);
+  const [firstIndex, lastIndex] = findCoveredIndices(rows, span);
+  if (edge === 'startMin') {
+    const startIndex = findNearestIndex(rows, (row) => Math.abs(row.top - span.top - deltaY));
+    return placeOnIndices(axis, day, Math.min(startIndex, lastIndex), lastIndex);
+  }
+  const endIndex = findNearestIndex(rows, (row) => Math.abs(row.top + row.height - span.top - span.height - deltaY));
+  return placeOnIndices(axis, day, firstIndex, Math.max(endIndex, firstIndex));
 };

@@ -2,6 +2,7 @@ import type { Day } from '../day';
 import type { Placement } from '../event';
 import type { Period } from '../periodPlan';
 import type { TimeRange } from './time';
+import type { TimeAxis } from './timeAxis';
 
 /** What releasing the finger would produce. */
 export type DragOutcome = {
@@ -34,4 +35,20 @@ export const hasSameTimes = (first: TimeRange, second: TimeRange): boolean => {
 export const placeOnDay = (day: Day, { startMin, endMin, startPeriod, endPeriod }: Placement): Placement => {
   'worklet';
   return { day, startMin, endMin, startPeriod, endPeriod };
+};
+
+/**
+ * A bound event takes the times of its periods on `day`, or gives `null` if they do not run then. Any other event
+ * keeps its times.
+ */
+export const moveToDay = (axis: TimeAxis, placement: Placement, day: Day): Placement | null => {
+  'worklet';
+  const findPeriods = (periods: Period[]): [Period, Period] | null => {
+    const first = periods.find((period) => period.index === placement.startPeriod);
+    const last = periods.find((period) => period.index === placement.endPeriod);
+    return first && last ? [first, last] : null;
+  };
+  const periodsOnDay = findPeriods(axis.periodsByDay[day]);
+  if (periodsOnDay) return placeOnPeriods(day, periodsOnDay[0], periodsOnDay[1]);
+  return findPeriods(axis.periodsByDay[placement.day]) ? null : placeOnDay(day, placement);
 };

@@ -2,9 +2,10 @@ import type { Day } from '../day';
 import type { Period } from '../periodPlan';
 import { clamp, type TimeRange } from './time';
 
-/** A horizontal strip of the grid, in which time runs at a constant rate. */
+/** A horizontal strip of the grid, in which time runs at a constant rate. On some days no time passes in it. */
 export type AxisRow = TimeRange & {
-  kind: 'clock' | 'period' | 'break' | 'lunch' | 'extra';
+  /** An `idlePeriod` is the row of a period that does not run on that day. */
+  kind: 'clock' | 'period' | 'idlePeriod' | 'break' | 'lunch' | 'extra';
   top: number;
   height: number;
 };
@@ -29,12 +30,23 @@ export const getAxisRange = (axis: TimeAxis, day: Day): TimeRange => {
   return { startMin: rows[0]?.startMin ?? 0, endMin: rows.at(-1)?.endMin ?? 0 };
 };
 
-/** A minute outside the axis gives the offset of the nearest end. */
+const interpolateOffset = (row: AxisRow, minute: number): number => {
+  'worklet';
+  return row.top + row.height * clamp((minute - row.startMin) / (row.endMin - row.startMin), 0, 1);
+};
+
+/** Where something that starts at `minute` begins. A minute outside the axis gives the offset of the nearest end. */
 export const getOffset = (axis: TimeAxis, day: Day, minute: number): number => {
   'worklet';
-  const row = axis.rowsByDay[day].find((candidate) => minute < candidate.endMin);
-  if (!row) return axis.height;
-  return row.top + row.height * clamp((minute - row.startMin) / (row.endMin - row.startMin), 0, 1);
+  const row = axis.rowsByDay[day].find(({ startMin, endMin }) => minute < endMin && startMin < endMin);
+  return row ? interpolateOffset(row, minute) : axis.height;
+};
+
+/** Where something that ends at `minute` stops: above any row in which no time passes, unlike `getOffset`. */
+export const getEndOffset = (axis: TimeAxis, day: Day, minute: number): number => {
+  'worklet';
+  const row = axis.rowsByDay[day].find(({ startMin, endMin }) => minute <= endMin && startMin < endMin);
+  return row ? interpolateOffset(row, minute) : axis.height;
 };
 
 /** The unrounded minute at `offset`. An offset outside the axis gives the minute of the nearest end. */

@@ -26,6 +26,7 @@ it('turns any gesture into a valid event on a visible day, or into none', () => 
   fc.assert(
     fc.property(dragArbitrary, pointArbitrary, ({ timetable, geometry, drag }, point) => {
       const placement = resolveDrag(geometry, drag, point)?.placement ?? getTapPlacement(geometry, point);
+      fc.pre(placement !== null);
 
       expect(eventSchema.safeParse(buildEvent(placement)).error).toBeUndefined();
       expect(timetable.days).toContain(placement.day);
@@ -34,10 +35,10 @@ it('turns any gesture into a valid event on a visible day, or into none', () => 
   );
 });
 
-it('keeps the duration of any event that is moved in clock display', () => {
+it('keeps the duration of any unbound event that is moved in clock display', () => {
   fc.assert(
     fc.property(dragArbitrary, pointArbitrary, ({ geometry, drag }, point) => {
-      fc.pre(drag.target.kind === 'block' && !geometry.axis.isPeriodDisplay);
+      fc.pre(drag.target.kind === 'block' && drag.target.frame.startPeriod === null && !geometry.axis.isPeriodDisplay);
       const { frame } = drag.target;
 
       const { placement } = resolveDrag(geometry, drag, point);

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { DateRange } from '../../../entities/occurrences';
+import type { DateRange } from '../../../entities/isoDate';
 
 /** Dates are `yyyy-MM-dd`. */
 export type DatePickerProps = {

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
-import { containsDate } from '../../../entities/calendarRange';
-import { toIsoDate } from '../../../entities/occurrences';
+import { containsDate, toIsoDate } from '../../../entities/isoDate';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes } from '../../styles/theme';

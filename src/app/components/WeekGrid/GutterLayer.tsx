@@ -44,13 +44,13 @@ export const GutterLayer = memo(({ axis, columns, hour24, fontScale }: Props) =>
   const renderLabel = (row: AxisRow): ReactElement | false => {
     const period = row.kind === 'period' && axis.periods.find((candidate) => candidate.startMin === row.startMin);
     if (period) {
-      return <PeriodLabel key={row.startMin} row={row} label={period.label} hour24={hour24} fontScale={fontScale} />;
+      return <PeriodLabel key={row.top} row={row} label={period.label} hour24={hour24} fontScale={fontScale} />;
     }
     const isHourStart = row.kind === 'clock' && row.startMin % MINUTES_PER_HOUR === 0;
     return (
-      (isHourStart || row.kind === 'extra') && (
+      (isHourStart || (row.kind === 'extra' && row.endMin > row.startMin)) && (
         <GridText
-          key={row.startMin}
+          key={row.top}
           variant={hour24 && isHourStart ? 'caption' : 'micro'}
           isTabular
           style={[styles.timeLabel, { top: row.top + 2 }]}

@@ -22,10 +22,10 @@ export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
   const gutterWidth = columns[0]?.left;
 
   return axis.rows.flatMap((row) => {
-    const { kind, top, height, startMin } = row;
+    const { kind, top, height } = row;
     if (kind === 'lunch') {
       return (
-        <View key={startMin} style={[styles.lunchBand, { top, height, backgroundColor: colors.field }]}>
+        <View key={top} style={[styles.lunchBand, { top, height, backgroundColor: colors.field }]}>
           {height >= MIN_LABELED_BAND_HEIGHT && (
             <GridText variant="micro" isTabular>{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
           )}
@@ -34,11 +34,11 @@ export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
     }
     return [
       top > 0 && height >= MIN_OUTLINED_ROW_HEIGHT && (
-        <View key={startMin} style={[styles.line, { top, backgroundColor: colors.divider }]} />
+        <View key={top} style={[styles.line, { top, backgroundColor: colors.divider }]} />
       ),
       isWholeHour(row) && (
         <View
-          key={`${startMin}-half`}
+          key={`${top}-half`}
           style={[styles.line, { top: top + height / 2, left: gutterWidth, backgroundColor: colors.halfHourLine }]}
         />
       ),

@@ -3,7 +3,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 
 import type { CalendarExportOptions } from '../../../entities/calendarEntry';
 import { getSelectableRange } from '../../../entities/calendarRange';
-import type { DateRange } from '../../../entities/occurrences';
+import type { DateRange } from '../../../entities/isoDate';
 import { DatePicker } from '../../components/DatePicker';
 import { ListSection } from '../../components/ListSection';
 import { PickerRow } from '../../components/PickerRow';

@@ -23,7 +23,7 @@ const MODE_OPTIONS = [
 ];
 
 export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): ReactElement => {
-  const { trigger } = useFormContext<EventDraft>();
+  const { trigger, getValues } = useFormContext<EventDraft>();
   const { field, fieldState } = useController<EventDraft, 'timing'>({ name: 'timing' });
   const timing = updatePeriodTimes(field.value, periodPlan);
   const periods = periodPlan ? listPeriods(periodPlan) : [];
@@ -42,7 +42,7 @@ export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): 
   return (
     <View style={styles.field}>
       {periodPlan && <SegmentedControl label="Time by" options={MODE_OPTIONS} value={isBound} onChange={changeMode} />}
-      {isUnassigned(timing, periodPlan) && <UnassignedBanner />}
+      {getValues('days').some((day) => isUnassigned({ ...timing, day }, periodPlan)) && <UnassignedBanner />}
       {isBound ? (
         <PeriodsRow timing={timing} periods={periods} onChange={changeTiming} />
       ) : (

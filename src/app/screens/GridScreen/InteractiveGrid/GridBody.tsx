@@ -12,6 +12,7 @@ import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
 import { GridFrame } from '../../../components/WeekGrid/GridFrame';
 import { GutterLayer } from '../../../components/WeekGrid/GutterLayer';
+import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
 import { NowLineLayer } from '../../../components/WeekGrid/NowLineLayer';
 import type { EditorTarget } from '../editorTarget';
@@ -79,6 +80,7 @@ export const GridBody = (props: Props): ReactElement => {
           >
             <GridFrame axis={axis}>
               <ColumnsLayer columns={columns} today={getDay(now)} />
+              <IdlePeriodsLayer axis={axis} columns={columns} />
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
               <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
               <NowLineLayer axis={axis} columns={columns} now={now} />

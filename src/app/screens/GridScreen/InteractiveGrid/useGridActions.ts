@@ -54,9 +54,10 @@ export const useGridActions = (
   const handleTap = useLatestCallback((point: Point) => {
     const target = findTouchTarget(geometry, null, point);
     const eventId = target.kind === 'empty' ? null : target.frame.eventId;
+    const placement = getTapPlacement(geometry, point);
     if (droppedEventId !== null && eventId !== droppedEventId) setLastDroppedId(null);
     else if (eventId !== null) openEvent(eventId);
-    else if (!timetable.locked) openEditor({ kind: 'new', placement: getTapPlacement(geometry, point) });
+    else if (placement && !timetable.locked) openEditor({ kind: 'new', placement });
   });
 
   const handleDrop = useLatestCallback((target: TouchTarget, placement: Placement) => {

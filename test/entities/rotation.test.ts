@@ -1,0 +1,69 @@
+import { createRotationLookup, formatRotationWeek } from '../../src/entities/rotation';
+import { detachWeek, setRotation } from '../../src/entities/rotationEdits';
+import { buildEvent, buildTimetable } from '../builders';
+
+const AUTUMN_BREAK = { name: 'Autumn break', firstDate: '2026-10-26', lastDate: '2026-10-30' };
+const buildRotation = (overrides = {}) =>
+  buildTimetable({ rotationWeekCount: 2, rotationStartDate: '2026-10-19', ...overrides });
+const listWeekNames = (timetable, dates) => dates.map(createRotationLookup(timetable)).map(formatRotationWeek).join('');
+
+it('follows week A of 2026-12-28 with week B, across the year’s 53rd week', () => {
+  const timetable = buildRotation({ rotationStartDate: '2026-12-28' });
+
+  expect(listWeekNames(timetable, ['2026-12-28', '2027-01-03', '2027-01-04', '2027-01-11'])).toBe('AABA');
+});
+
+it('runs backward before its start date', () => {
+  expect(listWeekNames(buildRotation({ rotationWeekCount: 3 }), ['2026-10-18', '2026-10-11'])).toBe('CB');
+});
+
+describe('over a week off', () => {
+  it('goes on counting by default', () => {
+    expect(listWeekNames(buildRotation({ daysOff: [AUTUMN_BREAK] }), ['2026-11-02'])).toBe('A');
+  });
+
+  it('pauses with the option', () => {
+    expect(listWeekNames(buildRotation({ daysOff: [AUTUMN_BREAK], pausesRotation: true }), ['2026-11-02'])).toBe('B');
+  });
+
+  it('pauses before its start date too', () => {
+    const timetable = buildRotation({ rotationStartDate: '2026-11-02', daysOff: [AUTUMN_BREAK], pausesRotation: true });
+
+    expect(listWeekNames(timetable, ['2026-10-19', '2026-11-02'])).toBe('BA');
+  });
+
+  it('does not pause for a week with one school day', () => {
+    const daysOff = [{ ...AUTUMN_BREAK, lastDate: '2026-10-29' }];
+
+    expect(listWeekNames(buildRotation({ daysOff, pausesRotation: true }), ['2026-11-02'])).toBe('A');
+  });
+});
+
+describe('setRotation', () => {
+  it('makes the given week the chosen one, right after a pause too', () => {
+    const timetable = buildTimetable({ daysOff: [AUTUMN_BREAK], pausesRotation: true });
+
+    expect(setRotation(timetable, 2, '2026-11-02', 1).rotationStartDate).toBe('2026-10-19');
+  });
+
+  it.each([
+    [[1, 2], 2, [1]],
+    [[2], 2, [0]],
+    [[2, 3], 2, null],
+    [[1], 1, null],
+  ])('fits the weeks %j to a rotation of %i as %j', (weeks, weekCount, expectedWeeks) => {
+    const timetable = buildRotation({ rotationWeekCount: 4, events: [buildEvent({ weeks })] });
+
+    expect(setRotation(timetable, weekCount, '2026-10-19', 0).events).toMatchObject([{ weeks: expectedWeeks }]);
+  });
+});
+
+it('detaches one week of an event and leaves the others to a copy', () => {
+  const event = buildEvent();
+  const timetable = buildRotation({ rotationWeekCount: 3, events: [event] });
+
+  expect(detachWeek(timetable, event.id, 1, 'rest').events).toEqual([
+    { ...event, weeks: [1] },
+    { ...event, id: 'rest', weeks: [0, 2] },
+  ]);
+});
