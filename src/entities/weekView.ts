@@ -1,0 +1,58 @@
+import type { Day } from './day';
+import { findDateOfDay, shiftDate } from './isoDate';
+import { listOccurrences } from './occurrences';
+import { runsInRotationWeek } from './recurrence';
+import { createRotationLookup } from './rotation';
+import { findDaysOff } from './schoolYear';
+import type { Timetable } from './timetable';
+
+/** A timetable as seen in one calendar week, in which each day is resolved by its own date. */
+export type WeekView = {
+  firstDate: string;
+  /** The rotation week of most visible days. A calendar week can reach into two rotation weeks. */
+  weekIndex: number;
+  /** Holds only the events that run in the rotation week of their date. For display: edits need the whole timetable. */
+  timetable: Timetable;
+  /** The events of `timetable` that the term, a day off or their own dates exclude in this week. */
+  inactiveEventIds: ReadonlySet<string>;
+};
+
+const listVisibleDates = ({ days }: Timetable, firstDate: string): string[] =>
+  days.map((day) => findDateOfDay(firstDate, day)).sort();
+
+/** The rotation week of `day` in the calendar week that begins on `firstDate`. */
+export const getWeekIndexOfDay = (timetable: Timetable, firstDate: string, day: Day): number =>
+  createRotationLookup(timetable)(findDateOfDay(firstDate, day));
+
+const getMainWeekIndex = (timetable: Timetable, firstDate: string): number => {
+  const dates = listVisibleDates(timetable, firstDate);
+  return createRotationLookup(timetable)(dates[Math.floor(dates.length / 2)] ?? firstDate);
+};
+
+/** `firstDate` comes from `getWeekFirstDate`. */
+export const createWeekView = (timetable: Timetable, firstDate: string): WeekView => {
+  const getRotationWeek = createRotationLookup(timetable);
+  const events = timetable.events.filter((event) =>
+    runsInRotationWeek(event, getRotationWeek(findDateOfDay(firstDate, event.day))),
+  );
+  const occurrences = listOccurrences(timetable, { firstDate, lastDate: shiftDate(firstDate, 6) });
+  const activeEvents = new Set(occurrences.map(({ event }) => event));
+
+  return {
+    firstDate,
+    weekIndex: getMainWeekIndex(timetable, firstDate),
+    timetable: { ...timetable, events },
+    inactiveEventIds: new Set(events.filter((event) => !activeEvents.has(event)).map(({ id }) => id)),
+  };
+};
+
+/**
+ * The first date of the first calendar week, from the one that begins on `firstDate`, that is rotation week
+ * `weekIndex` and is not wholly off. Returns `firstDate` if the next year has none.
+ */
+export const findRotationWeekDate = (timetable: Timetable, firstDate: string, weekIndex: number): string =>
+  Array.from({ length: 53 }, (_, weekCount) => shiftDate(firstDate, weekCount * 7)).find(
+    (candidate) =>
+      getMainWeekIndex(timetable, candidate) === weekIndex &&
+      listVisibleDates(timetable, candidate).some((date) => !findDaysOff(timetable, date)),
+  ) ?? firstDate;
