@@ -43,3 +43,6 @@ export const getWeekFirstDate = (date: string, weekStart: Day): string => findDa
 
 /** "7 Sep". */
 export const formatShortDate = (date: string): string => format(parseISO(date), 'd MMM');
+
+/** "Wed, Mar 10, 2027". */
+export const formatLongDate = (date: string): string => format(parseISO(date), 'EEE, MMM d, yyyy');

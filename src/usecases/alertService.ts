@@ -4,7 +4,7 @@ import type { AlertScheduler } from '../clients/alertScheduler';
 import { type Alert, type AlertSlot, replaceAlert } from '../entities/alert';
 import { type AlertSyncDependencies, type AlertSyncResult, createAlertSync } from './alertSync';
 import type { EditService } from './editService';
-import { type Result, SUCCESS } from './result';
+import type { Result } from './result';
 
 export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSettings'> & {
   /** The result of the last sync. */
@@ -71,8 +71,6 @@ export const createAlertService = (
     stores.settingsService.updateSettings({ dismissedAlertOfferIds: existingIds.filter((id) => dismissedIds.has(id)) });
   };
 
-  const getLastStep = () => stores.timetableStore.getState().history.undoStack.at(-1);
-
   const syncOnChange = <State>(source: StoreApi<State>, key: keyof State): void => {
     source.subscribe((state, previous) => {
       if (state[key] !== previous[key]) void syncAlerts();
@@ -101,20 +99,10 @@ export const createAlertService = (
       return result;
     },
 
-    setAlertOfAllEvents: (timetableId, slot, alert) => {
-      const previousStep = getLastStep();
-      const result = editService.applyEdit(timetableId, alert ? 'Set alerts' : 'Remove alerts', (timetable) => ({
+    setAlertOfAllEvents: (timetableId, slot, alert) =>
+      editService.applyRevertibleEdit(timetableId, alert ? 'Set alerts' : 'Remove alerts', (timetable) => ({
         ...timetable,
         events: timetable.events.map((event) => ({ ...event, alerts: replaceAlert(event.alerts, slot, alert) })),
-      }));
-      if (!result.ok) return result;
-
-      const step = getLastStep();
-      const undoChange = (): Result<unknown> => {
-        if (step === previousStep) return SUCCESS;
-        return step === getLastStep() ? editService.undo() : { ok: false, message: 'Use Undo in the toolbar instead' };
-      };
-      return { ok: true, value: { undoChange } };
-    },
+      })),
   };
 };

@@ -8,6 +8,8 @@ import { selectOpenTimetable, selectTimetable, type TimetableStore } from './tim
 export type EditService = {
   /** The path of every edit: lock check, validation, history, store. An edit that changes nothing adds no step. */
   applyEdit: (timetableId: string, label: string, edit: (timetable: Timetable) => Timetable) => Result;
+  /** Like `applyEdit`. The returned `undoChange` undoes that step and never another. */
+  applyRevertibleEdit: (...edit: Parameters<EditService['applyEdit']>) => Result<{ undoChange: () => Result<unknown> }>;
   /** Changes the fields that are outside the history and the lock check. */
   setOptions: (timetableId: string, options: Partial<TimetableOptions>) => Result;
   /** Both act on the open timetable and return the label of the step. */
@@ -38,7 +40,9 @@ export const createEditService = (store: TimetableStore, clock: Clock): EditServ
     return { ok: true, value: label };
   };
 
-  return {
+  const getLastStep = () => store.getState().history.undoStack.at(-1);
+
+  const service: EditService = {
     applyEdit: (timetableId, label, edit) => {
       const state = store.getState();
       const before = selectTimetable(state, timetableId);
@@ -54,6 +58,19 @@ export const createEditService = (store: TimetableStore, clock: Clock): EditServ
       const isOpen = timetableId === state.openTimetableId;
       replaceTimetable(after, isOpen ? recordStep(state.history, { label, before, after }) : state.history);
       return SUCCESS;
+    },
+
+    applyRevertibleEdit: (timetableId, label, edit) => {
+      const previousStep = getLastStep();
+      const result = service.applyEdit(timetableId, label, edit);
+      if (!result.ok) return result;
+
+      const step = getLastStep();
+      const undoChange = (): Result<unknown> => {
+        if (step === previousStep) return SUCCESS;
+        return step === getLastStep() ? service.undo() : { ok: false, message: 'Use Undo in the toolbar instead' };
+      };
+      return { ok: true, value: { undoChange } };
     },
 
     setOptions: (timetableId, options) => {
@@ -82,4 +99,5 @@ export const createEditService = (store: TimetableStore, clock: Clock): EditServ
       return restoreSnapshot(entry.after, entry.label, redoStep(history));
     },
   };
+  return service;
 };

@@ -1,6 +1,7 @@
 import AddIcon from './add.svg';
 import BackIcon from './arrow_back.svg';
 import ArrowForwardIcon from './arrow_forward.svg';
+import DaysOffIcon from './beach_access.svg';
 import NightIcon from './bedtime.svg';
 import PresetsIcon from './bookmarks.svg';
 import DiagnosticsIcon from './bug_report.svg';
@@ -12,6 +13,7 @@ import ChevronRightIcon from './chevron_right.svg';
 import CloseIcon from './close.svg';
 import CopyIcon from './content_copy.svg';
 import ThemeIcon from './contrast.svg';
+import DateRangeIcon from './date_range.svg';
 import DeleteIcon from './delete.svg';
 import DocumentIcon from './description.svg';
 import DownloadIcon from './download.svg';
@@ -35,6 +37,7 @@ import PaletteIcon from './palette.svg';
 import PrintIcon from './print.svg';
 import RedoIcon from './redo.svg';
 import RemoveIcon from './remove.svg';
+import RepeatIcon from './repeat.svg';
 import LunchIcon from './restaurant.svg';
 import ClockIcon from './schedule.svg';
 import SettingsIcon from './settings.svg';
@@ -61,6 +64,8 @@ export const ICONS = {
   clock: ClockIcon,
   close: CloseIcon,
   copy: CopyIcon,
+  dateRange: DateRangeIcon,
+  daysOff: DaysOffIcon,
   delete: DeleteIcon,
   diagnostics: DiagnosticsIcon,
   document: DocumentIcon,
@@ -84,6 +89,7 @@ export const ICONS = {
   print: PrintIcon,
   redo: RedoIcon,
   remove: RemoveIcon,
+  repeat: RepeatIcon,
   settings: SettingsIcon,
   share: ShareIcon,
   sound: SoundIcon,

@@ -1,37 +1,27 @@
 import type { ReactElement } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 
 import type { CalendarExportOptions } from '../../../entities/calendarEntry';
-import { getSelectableRange } from '../../../entities/calendarRange';
-import type { DateRange } from '../../../entities/isoDate';
-import { DatePicker } from '../../components/DatePicker';
+import { DateRow } from '../../components/DateRow';
 import { ListSection } from '../../components/ListSection';
-import { PickerRow } from '../../components/PickerRow';
-import { useServices } from '../../contexts/ServiceContext';
-import { formatDate } from './calendarText';
 
-type Props = { control: Control<CalendarExportOptions> };
+type Props = { control: Control<CalendarExportOptions>; footer?: string };
 
-const DateRow = ({ control, name, label }: Props & { name: keyof DateRange; label: string }): ReactElement => {
-  const { clock } = useServices();
-  const { field, fieldState } = useController({ control, name, rules: { deps: 'lastDate' } });
-  const [firstDate, lastDate] = useWatch({ control, name: ['firstDate', 'lastDate'] });
+export const DatesSection = ({ control, footer }: Props): ReactElement => {
+  const first = useController({ control, name: 'firstDate', rules: { deps: 'lastDate' } });
+  const last = useController({ control, name: 'lastDate' });
+  const range = { firstDate: first.field.value, lastDate: last.field.value };
 
   return (
-    <PickerRow label={label} text={formatDate(field.value)} error={fieldState.error?.message}>
-      <DatePicker
-        value={field.value}
-        onChange={field.onChange}
-        selectableRange={getSelectableRange(clock.getNow())}
-        highlightedRange={{ firstDate, lastDate }}
+    <ListSection title="Dates" footer={footer}>
+      <DateRow label="First day" value={range.firstDate} onChange={first.field.onChange} range={range} />
+      <DateRow
+        label="Last day"
+        value={range.lastDate}
+        onChange={last.field.onChange}
+        range={range}
+        error={last.fieldState.error?.message}
       />
-    </PickerRow>
+    </ListSection>
   );
 };
-
-export const DatesSection = ({ control, footer }: Props & { footer?: string }): ReactElement => (
-  <ListSection title="Dates" footer={footer}>
-    <DateRow control={control} name="firstDate" label="First day" />
-    <DateRow control={control} name="lastDate" label="Last day" />
-  </ListSection>
-);

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { WritableCalendar } from '../../../clients/deviceCalendar';
 import { formatDay } from '../../../entities/day';
 import type { TimetableEvent } from '../../../entities/event';
@@ -9,9 +6,6 @@ import { formatCount } from '../../../entities/timetableSummary';
 import type { ExportReport } from '../../../usecases/calendarService';
 
 const MAX_LISTED_EVENT_COUNT = 3;
-
-/** "Wed, Mar 10, 2027". */
-export const formatDate = (date: string): string => format(parseISO(date), 'EEE, MMM d, yyyy');
 
 export const describeExportedCount = (exportedCount: number, eventCount: number): string => {
   if (eventCount === 0) return 'This timetable has no events to export yet.';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { ThemePreference } from '../../../entities/settings';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { ListSection } from '../../components/ListSection';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
-import { ChoiceRow } from './ChoiceRow';
 
 const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
   { value: 'system', label: 'System' },

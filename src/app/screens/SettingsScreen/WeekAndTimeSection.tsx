@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ALL_DAYS, formatDay } from '../../../entities/day';
 import { formatTime, MINUTES_PER_HOUR } from '../../../entities/worklets/time';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { ListSection } from '../../components/ListSection';
 import { PickerRow } from '../../components/PickerRow';
 import { Select } from '../../components/Select';
@@ -10,7 +11,6 @@ import { useServices } from '../../contexts/ServiceContext';
 import { useHour24 } from '../../hooks/useHour24';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../styles/theme';
-import { ChoiceRow } from './ChoiceRow';
 
 const DAY_OPTIONS = ALL_DAYS.map((day) => ({ value: day, label: formatDay(day, 'long') }));
 

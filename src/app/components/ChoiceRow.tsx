@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { spacing } from '../../styles/theme';
+import { spacing } from '../styles/theme';
+import { ListRow } from './ListRow';
+import { SegmentedControl } from './SegmentedControl';
 
 type Props<Value> = ComponentProps<typeof SegmentedControl<Value>> & {
   /** Shown at the end of the label's row. */
