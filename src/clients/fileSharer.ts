@@ -1,4 +1,4 @@
-export type TextFile = { fileName: string; mimeType: string; text: string };
+type TextFile = { fileName: string; mimeType: string; text: string };
 export type BinaryFile = { fileName: string; mimeType: string; base64: string };
 
 /** Both methods open the system share sheet, and resolve on cancellation too. */

@@ -12,7 +12,7 @@ const MIN_COLUMN_WIDTH = 160;
 /** The events that differ only in their day: "Mon–Fri 9:00–9:15", "Stand-up · B204". */
 type EventSeries = { color: string; timeText: string; titleText: string; eventCount: number };
 
-export type ListEntry = EventSeries & { frame: Rectangle; lineCount: number };
+type ListEntry = EventSeries & { frame: Rectangle; lineCount: number };
 
 export type EventListLayout = {
   entries: ListEntry[];
