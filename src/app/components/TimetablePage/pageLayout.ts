@@ -41,6 +41,8 @@ const layoutAtLargestScale = (
   format: PageFormat,
 ): PageBodyLayout => {
   const smallestBody = layoutPageBody(timetable, size, 1, format);
+  if (smallestBody.list.omittedCount > 0) return smallestBody;
+
   const maxEntryCount = smallestBody.list.entries.length + MAX_ADDED_ENTRY_COUNT;
   const minAxisHeight = getMinimumAxisHeight(timetable) * ENLARGED_AXIS_HEIGHT_RATIO;
 
