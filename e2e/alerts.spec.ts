@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { buildEvent, buildTimetable } from '../test/builders';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getCenter } from './support/touch';
 
 const DENIED_TEXT = 'Notifications are off – open Settings';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 const openMath = async (page: Page) => {
   const { x, y } = await getCenter(getButton(page, /^Math/));

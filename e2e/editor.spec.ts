@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { buildEvent, buildPreset, buildTimetable, parseRange } from '../test/builders';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getGridPoint } from './support/grid';
 import { getCenter } from './support/touch';
 
 const GREEN_RGB = 'rgb(27, 133, 82)';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 const tapBlock = async (page: Page, name: RegExp) => {
   const { x, y } = await getCenter(getButton(page, name));

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { buildLesson, buildPeriodTimetable } from '../test/builders';
+import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const tapButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).tap();
 
 const pickTime = async (page: Page, label: string, hour: string, minute: string) => {
   const chipName = new RegExp(`^${label}, `);

@@ -11,7 +11,9 @@ export const setWindowSize = (size: { width: number; height: number }) =>
 
 export const openEvent = (name: string | RegExp) => act(async () => performBlockAction(name, 'activate'));
 
-export const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
+export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
+export const pressButton = (name: string | RegExp) => userEvent.press(getButton(name));
 
 export const pressRadio = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
 

@@ -1,6 +1,3 @@
-import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-
 import type { PermissionStatus } from '../../../src/clients/alertScheduler';
 import type { Timetable } from '../../../src/entities/timetable';
 import { createFakeClients } from '../../fakes';
@@ -12,7 +9,3 @@ export const renderWithPermission = async (timetables: Timetable[], status: Perm
   const app = await launchApp(clients);
   return { ...app, scheduler: clients.alertScheduler, listPending: () => [...clients.alertScheduler.pending.values()] };
 };
-
-/** Calls the listeners that the mock of `AppState` has recorded since it was last cleared. */
-export const returnToForeground = () =>
-  act(async () => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { buildAlertEvents, buildAlertTimetable } from '../../alertBuilders';
+import { changeAppState } from '../../appState';
 import { buildAlert, buildTimetable } from '../../builders';
 import { openEvent, pressButton, pressRadio } from '../../editorDriver';
 import { createFakeClients } from '../../fakes';
 import { listPickerOptions, selectPickerOption } from '../../picker';
 import { launchApp } from '../../renderApp';
-import { renderWithPermission, returnToForeground } from './alertDriver';
+import { renderWithPermission } from './alertDriver';
 
 const DENIED_TEXT = 'Notifications are off – open Settings';
 
@@ -23,8 +23,6 @@ const addDefaultAlert = async (slot: number) => {
   await pressButton(`Alert ${slot}, None`);
   await pressButton('Done');
 };
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('two alerts are saved and scheduled with their offsets and sounds', async () => {
   const { listPending } = await openMath(withoutAlerts);
@@ -125,7 +123,7 @@ test('returning with permission granted schedules the alerts and removes the war
   const { scheduler, listPending } = await openMath([buildAlertTimetable()], 'denied');
 
   scheduler.permission.status = 'granted';
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(listPending()).toHaveLength(1);
   expect(screen.queryByText(DENIED_TEXT)).toBeNull();

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '../../../src/app/components/Button';
 import { Sheet } from '../../../src/app/components/Sheet';
 import { useSnackbar } from '../../../src/app/contexts/SnackbarContext';
+import { pressButton } from '../../editorDriver';
 import { renderComponent } from '../../renderComponent';
 
 const Page = ({ isSheetOpen = false }) => {
@@ -16,8 +17,6 @@ const Page = ({ isSheetOpen = false }) => {
     </>
   );
 };
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
