@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useDraftRegistration } from '../hooks/useDraftRegistration';
@@ -29,9 +30,15 @@ export const FormScreen = ({ title, confirm, hasChanges, isSaved, children }: Pr
   }, [isSaved, navigation]);
 
   return (
-    <Screen appBar={<AppBar title={title} left={<BackButton />} right={<Button variant="text" {...confirm} />} />}>
-      {children}
-      {discardDialog}
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen appBar={<AppBar title={title} left={<BackButton />} right={<Button variant="text" {...confirm} />} />}>
+        {children}
+        {discardDialog}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -11,7 +11,10 @@ type Props = PropsWithChildren<{
   isGrouped?: boolean;
 }>;
 
-/** Keeps `children` clear of the system bars and the keyboard. Wrap them in `ScrollContent` if they can overflow. */
+/**
+ * Keeps `children` clear of the system bars. Wrap them in `ScrollContent` if they can overflow. The keyboard does not
+ * resize it, so it stays still behind a sheet; a screen with text fields of its own is a `FormScreen`.
+ */
 export const Screen = ({ appBar, isGrouped, children }: Props): ReactElement => {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -19,13 +22,13 @@ export const Screen = ({ appBar, isGrouped, children }: Props): ReactElement => 
   const backgroundColor = isGrouped ? colors.groupedBackground : colors.background;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
+    <View style={[styles.fill, { backgroundColor }]}>
       <View style={[sideInsets, { paddingTop: top, backgroundColor: colors.background }]}>
         {appBar}
         <SaveFailureBanner />
       </View>
       <View style={[styles.fill, sideInsets, { paddingBottom: bottom }]}>{children}</View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 
