@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { useServices } from './contexts/ServiceContext';
-import { useForegroundAlertSync } from './hooks/useForegroundAlertSync';
+import { useForegroundListener } from './hooks/useForegroundListener';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { LoadFailureScreen } from './screens/LoadFailureScreen';
@@ -11,10 +11,14 @@ import { LoadingScreen } from './screens/LoadingScreen';
 
 /** Loads the stored data, then shows the screens. */
 export const AppContent = (): ReactElement => {
-  const { diagnosticsService, importService, storageService, timetableService } = useServices();
+  const { alertService, diagnosticsService, importService, storageService, timetableService } = useServices();
   const loadStatus = useStore(storageService.store, (state) => state.loadStatus);
 
-  useForegroundAlertSync();
+  // The permission, the time zone and the order of the alerts can all change while the app is in the background.
+  useForegroundListener(alertService.syncAlerts);
+  // The user may have left to free up storage.
+  useForegroundListener(storageService.retryFailedWrites);
+
   useEffect(() => {
     void storageService.loadAll();
   }, [storageService]);

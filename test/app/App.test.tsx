@@ -1,12 +1,12 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/app/App';
 import { createServices } from '../../src/usecases/createServices';
+import { changeAppState } from '../appState';
 import { buildTimetable } from '../builders';
+import { pressButton } from '../editorDriver';
 import { createFakeClients } from '../fakes';
 import { launchApp, renderApp } from '../renderApp';
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 describe('launch', () => {
   it('shows a loading state until storage is read', () => {
@@ -71,6 +71,15 @@ describe('a failed write', () => {
 
     failures.writes = false;
     await pressButton('Retry');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('is retried when the app returns to the foreground', async () => {
+    const failures = await renderAfterFailedWrite();
+
+    failures.writes = false;
+    await changeAppState('active');
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
