@@ -14,6 +14,7 @@ import { createNativeSoundPlayer } from './infrastructures/createNativeSoundPlay
 import { createNativeViewCapturer } from './infrastructures/createNativeViewCapturer';
 import { createNotifyKitScheduler } from './infrastructures/createNotifyKitScheduler';
 import { createSystemClock } from './infrastructures/createSystemClock';
+import { reportUnhandledRejections } from './infrastructures/reportUnhandledRejections';
 import { createServices } from './usecases/createServices';
 
 // This runs as index.js loads, which registers the handler of background notification events before any arrives.
@@ -36,5 +37,6 @@ addUncaughtErrorListener(async (error) => {
   services.diagnosticsService.recordError('uncaught', error);
   await services.storageService.waitUntilSaved();
 });
+reportUnhandledRejections();
 
 export const Main = (): ReactElement => <App services={services} />;
