@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -9,11 +9,11 @@ import {
   buildTimetable,
   parseRange,
 } from '../../../builders';
-import { layoutGrid } from '../../../gridDriver';
+import { pressButton } from '../../../editorDriver';
+import { dragOnGrid, getColumnPoint, layoutGrid } from '../../../gridDriver';
 import { renderApp } from '../../../renderApp';
 
 const renderGrid = (overrides = {}) => renderApp({ timetables: [buildTimetable(overrides)] });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const HOLD_HINT = 'Swipe to scroll. Hold, then drag to draw.';
 
 it('invites the first event on an empty grid', async () => {
@@ -44,7 +44,7 @@ it('says what is on now', async () => {
 it('widens the column of a tapped day', async () => {
   await renderGrid();
 
-  pressButton('Tuesday');
+  await pressButton('Tuesday');
 
   expect(StyleSheet.flatten(screen.getByTestId('day-column-2').props.style).width).toBeGreaterThan(390 / 2);
 });
@@ -61,7 +61,7 @@ describe('events outside the view', () => {
   it('appear on "Show", even in a locked timetable', async () => {
     await renderGrid({ events, locked: true });
 
-    pressButton('Show');
+    await pressButton('Show');
 
     expect(screen.getAllByRole('button', { name: /^(Hike|Run),/ })).toHaveLength(2);
   });
@@ -79,7 +79,17 @@ describe('the hint about holding', () => {
     layoutGrid(300);
     expect(screen.getByText(HOLD_HINT)).toBeOnTheScreen();
 
-    pressButton('Dismiss');
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(HOLD_HINT)).toBeNull();
+  });
+
+  it('does not return after the first hold that draws', async () => {
+    await renderGrid();
+    layoutGrid(300);
+
+    await dragOnGrid(getColumnPoint(1, 64), getColumnPoint(1, 128));
+    await pressButton('Cancel');
 
     expect(screen.queryByText(HOLD_HINT)).toBeNull();
   });

@@ -16,12 +16,14 @@ export const GridHints = ({ isEmpty, isScrollable }: Props): ReactElement => {
   const { colors } = useTheme();
   const { settingsService } = useServices();
   const { isHoldHintDismissed } = useSettings();
+  // The outline separates a hint from the lunch band, which has the same color.
+  const floatingStyle = { backgroundColor: colors.field, borderWidth: 1, borderColor: colors.control };
 
   return (
     <View pointerEvents="box-none" style={styles.overlay}>
       <View pointerEvents="none" style={styles.center}>
         {isEmpty && (
-          <View style={[styles.card, { backgroundColor: colors.field }]}>
+          <View style={[styles.card, floatingStyle]}>
             <Icon name="touch" size={32} color={colors.accent} />
             <Typography weight="medium" style={styles.text}>
               Drag on the grid to add your first event
@@ -34,7 +36,7 @@ export const GridHints = ({ isEmpty, isScrollable }: Props): ReactElement => {
           icon="info"
           text="Swipe to scroll. Hold, then drag to draw."
           onDismiss={() => settingsService.updateSettings({ isHoldHintDismissed: true })}
-          style={styles.banner}
+          style={[styles.banner, floatingStyle]}
         />
       )}
     </View>

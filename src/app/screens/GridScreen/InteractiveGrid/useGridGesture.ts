@@ -12,6 +12,7 @@ import type { BlockFrame, Point } from '../../../../entities/worklets/gridGeomet
 import { createGestureConfigs, type TouchDown } from './gestureConfigs';
 import type { DragSession } from './useDragSession';
 import type { GridScroll } from './useGridScroll';
+import { useHoldHintDismissal } from './useHoldHintDismissal';
 import { useUiValue } from './useUiValue';
 
 type Options = {
@@ -26,11 +27,13 @@ type Options = {
 /** The gestures of the whole grid. They attach to the viewport and find their block by hit test. */
 export const useGridGesture = (options: Options): ComposedGesture => {
   const { isLocked, onTap } = options;
-  const { geometry, worklets } = options.session;
+  const { activeTarget, geometry, worklets } = options.session;
   const { finger, isScrollable, toContentPoint } = options.scroll;
   const selectedFrame = useUiValue(options.selectedFrame);
   const touchDown = useSharedValue<TouchDown | null>(null);
   const isMultiTouch = useSharedValue(false);
+
+  useHoldHintDismissal(isScrollable && activeTarget?.kind === 'empty');
 
   // A new config is sent to the native handler, so an edit must not create one.
   const configs = useMemo(
