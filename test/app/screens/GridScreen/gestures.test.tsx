@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { changeAppState } from '../../../appState';
 import { buildEvent, buildLesson, buildPeriodTimetable, buildTimetable, parseRange } from '../../../builders';
+import { getButton, pressButton } from '../../../editorDriver';
 import {
   dragOnGrid,
   getColumnPoint,
@@ -16,7 +17,6 @@ import { renderApp } from '../../../renderApp';
 const AT_START = 'Math, Monday, 9:00 to 10:00';
 const renderGrid = (overrides = {}) =>
   renderApp({ timetables: [buildTimetable({ events: [buildEvent()], ...overrides })] });
-const getButton = (name) => screen.getByRole('button', { name });
 const getHidden = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
 
 const startMove = async () => {
@@ -48,9 +48,9 @@ it('undoes and redoes a move', async () => {
   await renderGrid();
   await (await startMove()).release();
 
-  fireEvent.press(getButton('Undo'));
+  await pressButton('Undo');
   expect(getButton(AT_START)).toBeOnTheScreen();
-  fireEvent.press(getButton('Redo'));
+  await pressButton('Redo');
   expect(getButton('Math, Wednesday, 14:00 to 15:00')).toBeOnTheScreen();
 });
 
@@ -86,7 +86,7 @@ it('adds no undo step for a move that ends where it began', async () => {
 
 it('moves nothing while locked', async () => {
   await renderGrid();
-  fireEvent.press(getButton('Lock'));
+  await pressButton('Lock');
 
   await (await startMove()).release();
 
@@ -114,11 +114,10 @@ describe('a drag changes nothing when', () => {
   });
 
   it('the app leaves the foreground', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     await renderGrid();
     const finger = await startMove();
 
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background')));
+    await changeAppState('background');
     await finger.release();
 
     expect(getButton(AT_START)).toBeOnTheScreen();
@@ -171,4 +170,21 @@ it('moves a block through its accessibility action', async () => {
   performBlockAction(AT_START, 'moveLater');
 
   expect(getButton('Math, Monday, 9:15 to 10:15')).toBeOnTheScreen();
+});
+
+it('opens a block on a double tap with VoiceOver', async () => {
+  await renderGrid();
+
+  fireEvent(getButton(AT_START), 'accessibilityTap');
+
+  expect(await screen.findByText('Edit event')).toBeOnTheScreen();
+});
+
+it('wraps the title of a lifted block as it does at rest', async () => {
+  await renderGrid({ events: [buildEvent({ title: 'Linear Algebra' })] });
+
+  await holdAt(getGridPoint(1, '9:30'));
+
+  const title = within(getHidden('drag-block')).getByText('Linear Algebra', { includeHiddenElements: true });
+  expect(title).toHaveProp('numberOfLines', 2);
 });

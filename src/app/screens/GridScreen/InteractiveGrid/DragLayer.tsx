@@ -7,8 +7,9 @@ import type { GridGeometry } from '../../../../entities/worklets/gridGeometry';
 import type { DragOutcome } from '../../../../entities/worklets/placement';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { radii } from '../../../styles/theme';
-import { DragBlock } from './DragBlock';
 import { DragTimeLabel } from './DragTimeLabel';
+import { GhostBlock } from './GhostBlock';
+import { LiftedBlock } from './LiftedBlock';
 import { SnapGuide } from './SnapGuide';
 
 type Props = Pick<GridGeometry, 'axis' | 'columns'> & {
@@ -22,7 +23,7 @@ type Props = Pick<GridGeometry, 'axis' | 'columns'> & {
 /** Mounted for the duration of a drag. Its parts follow `outcome` on the UI thread. */
 export const DragLayer = ({ block, ...shared }: Props): ReactElement => {
   const { colors } = useTheme();
-  const { axis, columns, outcome, fontScale } = shared;
+  const { axis, outcome } = shared;
   const frame = block?.frame;
 
   return (
@@ -37,7 +38,7 @@ export const DragLayer = ({ block, ...shared }: Props): ReactElement => {
         />
       )}
       <SnapGuide axis={axis} outcome={outcome} />
-      <DragBlock axis={axis} columns={columns} event={block?.event} outcome={outcome} fontScale={fontScale} />
+      {block ? <LiftedBlock block={block} {...shared} /> : <GhostBlock {...shared} />}
       <DragTimeLabel edge="startMin" {...shared} />
       <DragTimeLabel edge="endMin" {...shared} />
     </View>

@@ -15,7 +15,7 @@ const ADJUSTMENT_ACTIONS: { name: Adjustment; label: string }[] = [
   { name: 'lengthen', label: 'Make longer' },
   { name: 'shorten', label: 'Make shorter' },
 ];
-const READ_ONLY_ACTIONS = [{ name: 'activate' }];
+const READ_ONLY_ACTIONS = [{ name: 'activate', label: 'Open' }];
 const EDITING_ACTIONS = [...READ_ONLY_ACTIONS, ...ADJUSTMENT_ACTIONS];
 
 type Options = {
@@ -44,6 +44,8 @@ export const useBlockOptions = (
         accessible: true,
         role: 'button',
         'aria-label': describeEvent(event, periodPlan, hour24),
+        // iOS does not perform the `activate` action on a double tap.
+        onAccessibilityTap: () => onOpen(event.id),
         accessibilityActions: locked ? READ_ONLY_ACTIONS : EDITING_ACTIONS,
         onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
           const adjustment = ADJUSTMENT_ACTIONS.find((action) => action.name === nativeEvent.actionName)?.name;
