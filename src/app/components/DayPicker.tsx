@@ -62,9 +62,10 @@ export const DayPicker = ({ label, days, value, onChange, isSingleSelect, isDisa
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -CHIP_INSET },
+  // On the narrowest phones, the row extends into the screen margins to keep its touch targets.
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -CHIP_INSET },
   // The gap between chips is part of the touch target.
-  target: { flex: 1, paddingHorizontal: CHIP_INSET },
+  target: { flex: 1, minWidth: sizes.touchTarget, paddingHorizontal: CHIP_INSET },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -44,6 +44,8 @@ export const SegmentedControl = <Value,>({
                 variant="label"
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={isSelected ? 'onAccent' : 'text'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {option.label}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { fontFamilies, radii, spacing } from '../styles/theme';
+import { fontFamilies, MAX_FONT_SCALE, radii, spacing } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Typography } from './Typography';
@@ -36,7 +36,7 @@ export const Stepper = ({
   isDisabled,
 }: Props): ReactElement => {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isCleared, setIsCleared] = useState(false);
   const digits = isCleared ? '' : String(value);
 
@@ -73,6 +73,8 @@ export const Stepper = ({
             onBlur={() => setIsCleared(false)}
             readOnly={isDisabled}
             inputMode="numeric"
+            // The number pad of iOS has no key that closes it without this.
+            returnKeyType="done"
             maxLength={String(max).length}
             selectTextOnFocus
             hitSlop={spacing.lg}

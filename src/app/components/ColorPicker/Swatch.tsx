@@ -7,7 +7,7 @@ import { radii, sizes } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const COLUMN_COUNT = 7;
+export const SWATCH_COLUMN_COUNT = 7;
 const DIAMETER = 36;
 
 type Props = ComponentProps<typeof Touchable> & { color: string; icon?: IconName };
@@ -25,7 +25,8 @@ const styles = StyleSheet.create({
   target: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%`,
+    width: `${Math.floor(1000 / SWATCH_COLUMN_COUNT) / 10}%`,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
   },
   circle: {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { colorSchema, PALETTE } from '../../../entities/color';
 import { useTheme } from '../../contexts/ThemeContext';
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { CustomColorPanel } from './CustomColorPanel';
-import { Swatch } from './Swatch';
+import { Swatch, SWATCH_COLUMN_COUNT } from './Swatch';
 
 type Props = {
   /** A color, or the text of the hex field, which the form validates with `colorSchema`. */
@@ -26,25 +26,27 @@ export const ColorPicker = ({ value, onChange, error }: Props): ReactElement => 
 
   return (
     <View>
-      <View role="radiogroup" aria-label="Color" style={styles.swatches}>
-        {PALETTE.map(({ name, color }) => (
+      <View style={styles.frame}>
+        <View role="radiogroup" aria-label="Color" style={styles.swatches}>
+          {PALETTE.map(({ name, color }) => (
+            <Swatch
+              key={name}
+              role="radio"
+              aria-label={name}
+              aria-checked={color === parsedColor}
+              color={color}
+              icon={color === parsedColor ? 'check' : undefined}
+              onPress={() => onChange(color)}
+            />
+          ))}
           <Swatch
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={color === parsedColor}
-            color={color}
-            icon={color === parsedColor ? 'check' : undefined}
-            onPress={() => onChange(color)}
+            aria-label={isCustom ? `Custom color, ${lastValidColor}` : 'Custom color'}
+            aria-expanded={isPanelVisible}
+            color={isCustom ? lastValidColor : colors.field}
+            icon="palette"
+            onPress={() => setIsExpanded(!isExpanded)}
           />
-        ))}
-        <Swatch
-          aria-label={isCustom ? `Custom color, ${lastValidColor}` : 'Custom color'}
-          aria-expanded={isPanelVisible}
-          color={isCustom ? lastValidColor : colors.field}
-          icon="palette"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        </View>
       </View>
       {isPanelVisible && <CustomColorPanel color={lastValidColor} hexText={value} error={error} onChange={onChange} />}
     </View>
@@ -52,5 +54,12 @@ export const ColorPicker = ({ value, onChange, error }: Props): ReactElement => 
 };
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  frame: { alignItems: 'center', marginHorizontal: -spacing.xs },
+  // On the narrowest phones, the swatches extend into the screen margins to keep their touch targets.
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    minWidth: SWATCH_COLUMN_COUNT * sizes.touchTarget,
+  },
 });
