@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { contentColumnStyle, ScrollContent } from '../../components/ScrollContent';
 import { Typography } from '../../components/Typography';
+import { UnreadableRecordBanner } from '../../components/UnreadableRecordBanner';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { spacing } from '../../styles/theme';
@@ -45,6 +46,7 @@ export const PresetsScreen = (): ReactElement => {
 
   return (
     <Screen appBar={appBar}>
+      <UnreadableRecordBanner kind="presets" />
       {presets.length === 0 ? (
         <ScrollContent>
           <EmptyState

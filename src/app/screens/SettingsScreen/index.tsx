@@ -5,6 +5,7 @@ import { AppBar } from '../../components/AppBar';
 import { BackButton } from '../../components/BackButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { UnreadableRecordBanner } from '../../components/UnreadableRecordBanner';
 import { spacing } from '../../styles/theme';
 import { AppearanceSection } from './AppearanceSection';
 import { AppSection } from './AppSection';
@@ -12,6 +13,7 @@ import { WeekAndTimeSection } from './WeekAndTimeSection';
 
 export const SettingsScreen = (): ReactElement => (
   <Screen isGrouped appBar={<AppBar title="Settings" left={<BackButton />} />}>
+    <UnreadableRecordBanner kind="settings" />
     <ScrollContent contentStyle={styles.sections}>
       <WeekAndTimeSection />
       <AppearanceSection />
