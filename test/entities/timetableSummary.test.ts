@@ -14,6 +14,12 @@ describe('formatTimetableSummary', () => {
     expect(formatTimetableSummary(timetable, 1, true)).toBe('Mon–Fri · 6 periods · 1 event');
   });
 
+  it('calls the hours from midnight to midnight "All day"', () => {
+    const timetable = buildTimetable({ rangeStartMin: 0, rangeEndMin: 1440 });
+
+    expect(formatTimetableSummary(timetable, 1, false)).toBe('Mon–Fri · All day · No events');
+  });
+
   it('follows the 12-hour format', () => {
     expect(formatTimetableSummary(buildTimetable(), 1, false)).toBe('Mon–Fri · 8:00 AM–6:00 PM · No events');
   });
