@@ -87,3 +87,37 @@ export const timetableArbitrary = fc
       : [];
     return buildTimetable({ ...fields, rangeStartMin, rangeEndMin, events: [...events, ...boundEvents] });
   });
+
+const textArbitrary = (maxLength: number) => fc.string({ unit: 'binary', maxLength: maxLength / 2 });
+const trimmedTextArbitrary = (maxLength: number) => textArbitrary(maxLength).map((text) => text.trim());
+const requiredTextArbitrary = (maxLength: number) => trimmedTextArbitrary(maxLength).filter((text) => text !== '');
+
+const eventDetailsArbitrary = fc.record({
+  title: requiredTextArbitrary(60),
+  color: fc.stringMatching(/^#[0-9A-F]{6}$/),
+  location: trimmedTextArbitrary(60),
+  notes: textArbitrary(1000),
+  alerts: fc.uniqueArray(
+    fc.record({ slot: fc.constantFrom(1, 2), offsetMin: fc.nat(1440), soundId: fc.constantFrom('chime', 'bell') }),
+    { selector: (alert) => alert.slot },
+  ),
+});
+
+/** `timetableArbitrary` with any Unicode text, custom colors, alerts, period labels and the lock. */
+export const detailedTimetableArbitrary = fc
+  .record({
+    timetable: timetableArbitrary,
+    name: requiredTextArbitrary(40),
+    locked: fc.boolean(),
+    eventDetails: fc.array(eventDetailsArbitrary, { minLength: 1 }),
+    planDetails: fc.record({
+      firstNumber: fc.constantFrom(0, 1),
+      labels: fc.array(fc.record({ index: fc.integer({ min: 1, max: 15 }), label: requiredTextArbitrary(6) })),
+    }),
+  })
+  .map(({ timetable, eventDetails, planDetails, ...fields }) => ({
+    ...timetable,
+    ...fields,
+    periodPlan: timetable.periodPlan && { ...timetable.periodPlan, ...planDetails },
+    events: timetable.events.map((event, index) => ({ ...event, ...eventDetails[index % eventDetails.length] })),
+  }));

@@ -1,0 +1,27 @@
+import { calendarExportOptionsSchema, getSearchRange } from '../../src/entities/calendarRange';
+
+const findRangeError = (firstDate, lastDate) =>
+  calendarExportOptionsSchema.safeParse({ firstDate, lastDate, includeAlerts: false }).error?.issues[0].message;
+
+test.each([
+  ['2027-09-01', '2027-09-01'],
+  ['2027-09-01', '2028-08-31'],
+  ['2028-02-29', '2029-02-28'],
+])('the range from %s to %s is accepted', (firstDate, lastDate) => {
+  expect(findRangeError(firstDate, lastDate)).toBeUndefined();
+});
+
+test('a year and a day is refused', () => {
+  expect(findRangeError('2027-09-01', '2028-09-01')).toBe('Choose at most one year');
+});
+
+test('a last day before the first is refused', () => {
+  expect(findRangeError('2027-09-01', '2027-08-31')).toBe('End on or after the first day');
+});
+
+test('the search covers every date that could be chosen since the timetable was created', () => {
+  expect(getSearchRange(new Date(2024, 5, 1).toISOString(), new Date(2027, 2, 10))).toEqual({
+    firstDate: '2023-06-01',
+    lastDate: '2029-03-10',
+  });
+});
