@@ -1,4 +1,5 @@
 import { add } from 'date-fns/add';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -43,3 +44,12 @@ export const getDefaultExportOptions = (now: Date): CalendarExportOptions => ({
   lastDate: toIsoDate(add(now, { weeks: DEFAULT_WEEK_COUNT, days: -1 })),
   includeAlerts: false,
 });
+
+/** The last date of `range` once it begins on `firstDate`. A range that would end before it begins keeps its length. */
+export const getAdjustedLastDate = (range: DateRange, firstDate: string, now: Date): string => {
+  if (firstDate <= range.lastDate) return range.lastDate;
+
+  const days = Math.max(0, differenceInCalendarDays(parseISO(range.lastDate), parseISO(range.firstDate)));
+  return toIsoDate(min([add(parseISO(firstDate), { days }), parseISO(getSelectableRange(now).lastDate)]));
+};
+

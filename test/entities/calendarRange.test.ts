@@ -1,4 +1,4 @@
-import { calendarExportOptionsSchema, getSearchRange } from '../../src/entities/calendarRange';
+import { calendarExportOptionsSchema, getAdjustedLastDate, getSearchRange } from '../../src/entities/calendarRange';
 
 const findRangeError = (firstDate, lastDate) =>
   calendarExportOptionsSchema.safeParse({ firstDate, lastDate, includeAlerts: false }).error?.issues[0].message;
@@ -17,6 +17,16 @@ test('a year and a day is refused', () => {
 
 test('a last day before the first is refused', () => {
   expect(findRangeError('2027-09-01', '2027-08-31')).toBe('End on or after the first day');
+});
+
+test.each([
+  ['within the range leaves the last day', '2027-03-15', '2027-03-19'],
+  ['after the range keeps its length', '2027-09-01', '2027-09-10'],
+  ['near the limit ends the range at the limit', '2029-03-05', '2029-03-10'],
+])('moving the first day %s', (_name, firstDate, expected) => {
+  const range = { firstDate: '2027-03-10', lastDate: '2027-03-19' };
+
+  expect(getAdjustedLastDate(range, firstDate, new Date(2027, 2, 10))).toBe(expected);
 });
 
 test('the search covers every date that could be chosen since the timetable was created', () => {

@@ -108,7 +108,10 @@ describe('listOccurrences', () => {
 
   test.each([
     ['iOS', { notes: 'Notes', alarms: [{ date: '2027-03-15T12:50:00.000Z' }, {}] }],
-    ['Android', { description: 'Notes', alarms: [{ date: '2027-03-15T13:10:00.000Z' }, { date: libraryEvent.startDate }] }],
+    [
+      'Android',
+      { description: 'Notes', alarms: [{ date: '2027-03-15T13:10:00.000Z' }, { date: libraryEvent.startDate }] },
+    ],
   ])('reads the notes and alarms of %s', async (_platform, fields) => {
     expect(await listWith([{ ...libraryEvent, ...fields }])).toEqual([
       { seriesId: '7', calendarId: '2', date: '2027-03-15', entry },

@@ -23,7 +23,13 @@ const setUp = async () => {
   const exportRange = async (source, range, calendarId = 'personal', onProgress = () => {}) => {
     const { exportedSeries } = await calendarService.readCalendars(source, range);
     const options = { ...range, includeAlerts: false };
-    return calendarService.exportEvents({ timetable: source, options, calendarId, replacedSeries: exportedSeries, onProgress });
+    return calendarService.exportEvents({
+      timetable: source,
+      options,
+      calendarId,
+      replacedSeries: exportedSeries,
+      onProgress,
+    });
   };
   const removeExport = async (source) =>
     calendarService.removeSeries((await calendarService.readCalendars(source)).exportedSeries);
@@ -84,7 +90,10 @@ describe('a first export', () => {
     const { exportRange, deviceCalendar } = await setUp();
     deviceCalendar.state.failingTitles = ['Math'];
 
-    expect(await exportRange(twoEventTimetable, MARCH)).toMatchObject({ addedCount: 1, failedEvents: [{ title: 'Math' }] });
+    expect(await exportRange(twoEventTimetable, MARCH)).toMatchObject({
+      addedCount: 1,
+      failedEvents: [{ title: 'Math' }],
+    });
   });
 
   test('records a failed write in the diagnostics', async () => {

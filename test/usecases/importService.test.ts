@@ -28,8 +28,8 @@ describe('an imported timetable', () => {
     const { result } = await importIntoEmptyApp(createFakeFile(buildShareFileText()));
 
     expect(result.value).toMatchObject({ name: 'Year 9 (copy)', locked: false });
-    expect(result.value.id).not.toBe("timetable");
-    expect(result.value.events[0].id).not.toBe("event");
+    expect(result.value.id).not.toBe('timetable');
+    expect(result.value.events[0].id).not.toBe('event');
   });
 
   test('has a name of at most 40 characters', async () => {
@@ -60,13 +60,25 @@ describe('an imported timetable', () => {
         const { id, name, locked, alertsEnabled, sortIndex, createdAt, updatedAt } = copy;
         const events = timetable.events.map((event, index) => ({ ...event, id: copy.events[index].id }));
 
-        expect(copy).toEqual({ ...timetable, id, name, locked, alertsEnabled, sortIndex, createdAt, updatedAt, events });
+        expect(copy).toEqual({
+          ...timetable,
+          id,
+          name,
+          locked,
+          alertsEnabled,
+          sortIndex,
+          createdAt,
+          updatedAt,
+          events,
+        });
       }),
     ));
 
   test('can have 1,000 events and be exactly at the size limit', async () => {
     const alerts = [ALERT, { ...ALERT, slot: 2 }];
-    const events = Array.from({ length: 1000 }, () => buildEvent({ id: createUuid(), alerts, notes: '한'.repeat(300) }));
+    const events = Array.from({ length: 1000 }, () =>
+      buildEvent({ id: createUuid(), alerts, notes: '한'.repeat(300) }),
+    );
     const timetable = buildTimetable({ id: createUuid(), name: 'A', locked: true, events });
     // Fills the remaining bytes, in steps of 100 and then of 1.
     for (const padding of ['x'.repeat(100), 'x']) {
@@ -140,7 +152,9 @@ describe('a mutated file either adds a valid timetable or writes nothing', () =>
 
   /** Every `[container, key]` of a JSON value. */
   const listSlots = (value) =>
-    value && typeof value === 'object' ? Object.keys(value).flatMap((key) => [[value, key], ...listSlots(value[key])]) : [];
+    value && typeof value === 'object'
+      ? Object.keys(value).flatMap((key) => [[value, key], ...listSlots(value[key])])
+      : [];
 
   test('when a value is replaced or removed', () => {
     const valueArbitrary = fc.oneof(fc.jsonValue(), fc.integer({ min: -2, max: 1442 }), fc.constant(undefined));

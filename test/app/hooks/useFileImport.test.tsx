@@ -27,7 +27,9 @@ describe('"Import file" in the switcher', () => {
     pressButton('Import file');
 
     await findHeading('Spring semester (copy)');
-    expect(app.getOpenTimetable().events).toEqual(timetable.events.map((event) => ({ ...event, id: expect.any(String) })));
+    expect(app.getOpenTimetable().events).toEqual(
+      timetable.events.map((event) => ({ ...event, id: expect.any(String) })),
+    );
   });
 
   test('refuses a text file with the cause, and adds nothing', async () => {
@@ -67,7 +69,8 @@ describe('"Import file" in the switcher', () => {
 });
 
 describe('a file opened from another app', () => {
-  const openFile = (clients, text = buildShareFileText()) => act(() => void clients.fileSource.openFile(createFakeFile(text)));
+  const openFile = (clients, text = buildShareFileText()) =>
+    act(() => void clients.fileSource.openFile(createFakeFile(text)));
 
   const openFileOverDraft = async () => {
     const app = await renderApp({ timetables: [buildTimetable()] });

@@ -55,6 +55,17 @@ describe('the dates', () => {
     expect(await screen.findByText('These dates include 1 of your 2 events.')).toBeOnTheScreen();
   });
 
+  test('lose their error when the first day is moved before the last', async () => {
+    await openScreen();
+    await pickLastDay('Tuesday, March 9, 2027');
+    await pressButton(/^Last day/);
+
+    await pressButton(/^First day/);
+    await press(screen.getByRole('radio', { name: 'Monday, March 1, 2027' }));
+
+    expect(getButton('Add to calendar')).toBeEnabled();
+  });
+
   test('in the wrong order show an error and disable the export', async () => {
     await openScreen();
 
@@ -110,7 +121,9 @@ describe('adding', () => {
 
     await addToCalendar();
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Added 1 of 2 events to “Personal”. Not added: Art \(Wed\)/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /Added 1 of 2 events to “Personal”. Not added: Art \(Wed\)/,
+    );
   });
 
   test('again replaces the earlier export after asking', async () => {

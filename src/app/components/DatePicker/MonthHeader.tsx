@@ -50,6 +50,6 @@ export const MonthHeader = ({ month, addMonth }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1 },
+  month: { flex: 1, paddingLeft: spacing.lg },
   dayName: { flex: 1, paddingVertical: spacing.xs, textAlign: 'center' },
 });
