@@ -8,7 +8,7 @@ import type { Library } from './licenseData';
 
 type Manifest = { name: string; license?: string; licenses?: { type: string }[]; author?: string | { name: string } };
 
-const LICENSE_FILE_PATTERN = /^(mit-)?(licen[cs]e|notice)/i;
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
 /** These packages are published without the license file of their repository, which equals React Native's. */
 const META_PACKAGE_PATTERN = /^(@react-native\/|metro-)/;
 

@@ -52,4 +52,3 @@ export const getAdjustedLastDate = (range: DateRange, firstDate: string, now: Da
   const days = Math.max(0, differenceInCalendarDays(parseISO(range.lastDate), parseISO(range.firstDate)));
   return toIsoDate(min([add(parseISO(firstDate), { days }), parseISO(getSelectableRange(now).lastDate)]));
 };
-

@@ -12,6 +12,8 @@ export type ShareFileContent =
   { status: 'valid'; timetable: Timetable } | { status: 'invalid'; cause: string } | { status: 'newerVersion' };
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
+const NOT_JSON_CAUSE = 'It isn’t a Sketchweek backup file, or it’s damaged: its text isn’t valid JSON.';
+const NO_VERSION_CAUSE = 'It isn’t a Sketchweek backup file: it has no “formatVersion” number.';
 
 /** Any ISO 8601 date and time, converted to UTC as it is stored. */
 const timestampSchema = z.iso.datetime({ offset: true, local: true }).transform((text) => new Date(text).toISOString());
@@ -69,10 +71,10 @@ export const readShareFile = (text: string): ShareFileContent => {
   if (text.trim() === '') return { status: 'invalid', cause: 'The file is empty.' };
 
   const json = parseJson(text.replace(BYTE_ORDER_MARK, ''));
+  if (json === undefined) return { status: 'invalid', cause: NOT_JSON_CAUSE };
+
   const version = versionSchema.safeParse(json).data?.formatVersion;
-  if (version === undefined) {
-    return { status: 'invalid', cause: 'It isn’t a Sketchweek backup file, or it was damaged or cut short.' };
-  }
+  if (version === undefined) return { status: 'invalid', cause: NO_VERSION_CAUSE };
   if (version > SHARE_FORMAT_VERSION) return { status: 'newerVersion' };
 
   const { data: timetable, error } = shareFileSchema.safeParse(json, { error: describeMissingValue });

@@ -25,7 +25,7 @@ import type { DiagnosticsService } from './diagnosticsService';
 /** The device's calendars, with the default one first, and what they hold of one timetable. */
 export type CalendarContents = { calendars: WritableCalendar[]; exportedSeries: ExportedSeries[] };
 
-export type ExportRequest = {
+type ExportRequest = {
   timetable: Timetable;
   options: CalendarExportOptions;
   calendarId: string;
@@ -37,7 +37,7 @@ export type ExportRequest = {
 /** `unreplacedCount` is the number of earlier series that are still within the dates. */
 export type ExportReport = { addedCount: number; failedEvents: TimetableEvent[]; unreplacedCount: number };
 
-export type RemovalReport = { removedCount: number; failedCount: number };
+type RemovalReport = { removedCount: number; failedCount: number };
 
 export type CalendarService = Pick<DeviceCalendar, 'openSettings'> & {
   /** Asks for the permission, and resolves with `null` if it is denied. `range` keeps only the series that overlap it. */

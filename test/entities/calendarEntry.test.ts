@@ -1,4 +1,4 @@
-/** @jest-environment ./test/newYorkEnvironment.js */
+/** @jest-environment <rootDir>/test/newYorkEnvironment.js */
 import { findMarkedTimetableId, listExportedEvents, toWeeklySeries } from '../../src/entities/calendarEntry';
 import { buildEvent, buildTimetable, parseRange } from '../builders';
 

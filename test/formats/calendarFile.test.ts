@@ -1,4 +1,4 @@
-/** @jest-environment ./test/newYorkEnvironment.js */
+/** @jest-environment <rootDir>/test/newYorkEnvironment.js */
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 

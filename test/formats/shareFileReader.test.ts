@@ -59,11 +59,13 @@ describe('a valid file', () => {
 describe('an invalid file', () => {
   test.each([
     ['plain text', 'Milk, eggs, bread'],
-    ['other JSON', '{"name":"sketchweek"}'],
-    ['JSON null', 'null'],
     ['a truncated file', buildShareFileText().slice(0, -20)],
-  ])('such as %s is not recognized', (_name, text) => {
-    expect(readShareFile(text).cause).toMatch('It isn’t a Sketchweek backup file');
+  ])('such as %s is called invalid JSON', (_name, text) => {
+    expect(readShareFile(text).cause).toMatch('its text isn’t valid JSON');
+  });
+
+  test.each(['{"name":"sketchweek"}', '{"formatVersion":"1"}', 'null'])('such as %s lacks the version', (text) => {
+    expect(readShareFile(text).cause).toMatch('no “formatVersion” number');
   });
 
   test('is called empty if it has no content', () => {

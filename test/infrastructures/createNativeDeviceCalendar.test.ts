@@ -1,4 +1,4 @@
-/** @jest-environment ./test/newYorkEnvironment.js */
+/** @jest-environment <rootDir>/test/newYorkEnvironment.js */
 import { Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 

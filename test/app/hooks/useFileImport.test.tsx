@@ -70,7 +70,9 @@ describe('"Import file" in the switcher', () => {
 
 describe('a file opened from another app', () => {
   const openFile = (clients, text = buildShareFileText()) =>
-    act(() => void clients.fileSource.openFile(createFakeFile(text)));
+    act(() => {
+      clients.fileSource.openFile(createFakeFile(text));
+    });
 
   const openFileOverDraft = async () => {
     const app = await renderApp({ timetables: [buildTimetable()] });

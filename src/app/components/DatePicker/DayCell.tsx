@@ -1,29 +1,26 @@
+import type { DPDay } from '@rehookify/datepicker';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
-import { containsDate, toIsoDate } from '../../../entities/isoDate';
+import { containsDate, type DateRange, toIsoDate } from '../../../entities/isoDate';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes } from '../../styles/theme';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
-import { useDatePickerProps } from './DatePickerContext';
 
 const MARK_SIZE = 38;
 /** Two digits of a larger size would not fit the mark. */
 const MAX_DAY_FONT_SCALE = 1.5;
 
-export const DayCell = ({ date }: { date?: DateData }): ReactElement | null => {
-  const { value, onChange, selectableRange, highlightedRange } = useDatePickerProps();
+type Props = { day: DPDay; highlightedRange: DateRange; onPress: (date: Date) => void };
+
+export const DayCell = ({ day, highlightedRange, onPress }: Props): ReactElement => {
   const { clock } = useServices();
   const { colors } = useTheme();
-  if (!date) return null;
-
-  const { dateString, day } = date;
-  const isSelected = dateString === value;
+  const { $date: date, selected: isSelected, disabled: isDisabled } = day;
+  const dateString = toIsoDate(date);
   const isToday = dateString === toIsoDate(clock.getNow());
   const isFirst = dateString === highlightedRange.firstDate;
   const isLast = dateString === highlightedRange.lastDate;
@@ -32,10 +29,10 @@ export const DayCell = ({ date }: { date?: DateData }): ReactElement | null => {
   return (
     <Touchable
       role="radio"
-      aria-label={format(parseISO(dateString), 'EEEE, MMMM d, yyyy')}
+      aria-label={format(date, 'EEEE, MMMM d, yyyy')}
       aria-checked={isSelected}
-      disabled={!containsDate(selectableRange, dateString)}
-      onPress={() => onChange(dateString)}
+      disabled={isDisabled}
+      onPress={() => onPress(date)}
       style={styles.cell}
     >
       {containsDate(highlightedRange, dateString) && (
@@ -61,7 +58,7 @@ export const DayCell = ({ date }: { date?: DateData }): ReactElement | null => {
           maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           isTabular
         >
-          {day}
+          {date.getDate()}
         </Typography>
       </View>
     </Touchable>
@@ -69,7 +66,7 @@ export const DayCell = ({ date }: { date?: DateData }): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
+  cell: { alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
   band: { position: 'absolute', top: (sizes.touchTarget - MARK_SIZE) / 2, left: 0, right: 0, height: MARK_SIZE },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },

@@ -1,38 +1,77 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { useCalendars, useDatePickerState } from '@rehookify/datepicker';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ALL_DAYS } from '../../../entities/day';
+import { ALL_DAYS, formatDay, sortDays } from '../../../entities/day';
+import { type DateRange, toIsoDate } from '../../../entities/isoDate';
 import { useSettings } from '../../hooks/useSettings';
-import { sizes } from '../../styles/theme';
-import { DatePickerContext, type DatePickerProps } from './DatePickerContext';
+import { sizes, spacing } from '../../styles/theme';
+import { Typography } from '../Typography';
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** Dates are `yyyy-MM-dd`. */
+type Props = {
+  value: string;
+  onChange: (date: string) => void;
+  selectableRange: DateRange;
+  /** The range of which `value` is one end. It is tinted. */
+  highlightedRange: DateRange;
+};
 
 /** A month grid that opens on the month of `value`. */
-export const DatePicker = (props: DatePickerProps): ReactElement => (
-  <DatePickerContext value={props}>
-    <Calendar
-      current={props.value}
-      firstDay={useSettings().weekStart}
-      hideExtraDays
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-      customHeader={MonthHeader}
-      dayComponent={DayCell}
-    />
-  </DatePickerContext>
-);
+export const DatePicker = ({ value, onChange, selectableRange, highlightedRange }: Props): ReactElement => {
+  const { weekStart } = useSettings();
+  const [month, setMonth] = useState(() => startOfMonth(parseISO(value)));
+  const pickDate = (date?: Date) => date && onChange(toIsoDate(date));
+  const { calendars } = useCalendars(
+    useDatePickerState({
+      selectedDates: [parseISO(value)],
+      onDatesChange: ([date]) => pickDate(date),
+      offsetDate: month,
+      onOffsetChange: setMonth,
+      calendar: { mode: 'fluid', startDay: weekStart },
+      dates: { minDate: parseISO(selectableRange.firstDate), maxDate: parseISO(selectableRange.lastDate) },
+    }),
+  );
+
+  return (
+    <>
+      <MonthHeader month={month} selectableRange={selectableRange} onChange={setMonth} />
+      <View style={styles.grid}>
+        {sortDays(ALL_DAYS, weekStart).map((day) => (
+          <Typography
+            key={day}
+            aria-hidden
+            variant="caption"
+            color="secondaryText"
+            style={[styles.cell, styles.dayName]}
+          >
+            {formatDay(day, 'narrow')}
+          </Typography>
+        ))}
+        {calendars[0]?.days.map((day) => (
+          <View key={day.$date.getTime()} style={styles.cell}>
+            {day.inCurrentMonth && <DayCell day={day} highlightedRange={highlightedRange} onPress={pickDate} />}
+          </View>
+        ))}
+      </View>
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   // On the narrowest phones, full-size touch targets reach into the screen margins.
-  calendar: {
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignSelf: 'center',
     width: '100%',
     minWidth: ALL_DAYS.length * sizes.touchTarget,
-    paddingLeft: 0,
-    paddingRight: 0,
   },
+  // Just under a seventh, so that rounding cannot wrap the last cell of a week.
+  cell: { flexBasis: '14%', flexGrow: 1 },
+  dayName: { paddingVertical: spacing.xs, textAlign: 'center' },
 });
