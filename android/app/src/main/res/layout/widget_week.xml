@@ -1,0 +1,35 @@
+<LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@android:id/background"
+    style="@style/WidgetCard">
+
+    <LinearLayout android:layout_width="match_parent" android:layout_height="wrap_content">
+        <TextView
+            android:id="@+id/timetable_name"
+            style="@style/WidgetTitle"
+            android:layout_width="0dp"
+            android:layout_weight="1" />
+        <TextView android:id="@+id/day_name" style="@style/WidgetCaption" android:layout_marginStart="8dp" />
+    </LinearLayout>
+
+    <LinearLayout
+        android:id="@+id/day_labels"
+        android:layout_width="match_parent"
+        android:layout_height="wrap_content"
+        android:layout_marginBottom="4dp"
+        android:layout_marginTop="4dp" />
+
+    <FrameLayout android:layout_width="match_parent" android:layout_height="0dp" android:layout_weight="1">
+        <ImageView
+            android:id="@+id/grid"
+            android:layout_width="match_parent"
+            android:layout_height="match_parent"
+            android:scaleType="fitXY" />
+        <TextView
+            android:id="@+id/message"
+            style="@style/WidgetCaption"
+            android:layout_gravity="center"
+            android:background="@color/background"
+            android:padding="4dp"
+            android:textSize="13sp" />
+    </FrameLayout>
+</LinearLayout>
