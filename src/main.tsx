@@ -8,6 +8,7 @@ import { createNativeDeviceSettings } from './infrastructures/createNativeDevice
 import { createNativeFileSharer } from './infrastructures/createNativeFileSharer';
 import { createNativeFileSource } from './infrastructures/createNativeFileSource';
 import { createNativeHaptics } from './infrastructures/createNativeHaptics';
+import { createNativeLinkSource } from './infrastructures/createNativeLinkSource';
 import { createNativePhotoLibrary } from './infrastructures/createNativePhotoLibrary';
 import { createNativePrinter } from './infrastructures/createNativePrinter';
 import { createNativeSoundPlayer } from './infrastructures/createNativeSoundPlayer';
@@ -15,6 +16,7 @@ import { createNativeViewCapturer } from './infrastructures/createNativeViewCapt
 import { createNotifyKitScheduler } from './infrastructures/createNotifyKitScheduler';
 import { createSystemClock } from './infrastructures/createSystemClock';
 import { reportUnhandledRejections } from './infrastructures/reportUnhandledRejections';
+import { NativeWidgetStorage } from './infrastructures/specs/NativeWidgetStorage';
 import { createServices } from './usecases/createServices';
 
 // This runs as index.js loads, which registers the handler of background notification events before any arrives.
@@ -27,10 +29,12 @@ const services = createServices({
   fileSource: createNativeFileSource(),
   haptics: createNativeHaptics(),
   keyValueStore: createAsyncStorageStore(),
+  linkSource: createNativeLinkSource(),
   photoLibrary: createNativePhotoLibrary(),
   printer: createNativePrinter(),
   soundPlayer: createNativeSoundPlayer(),
   viewCapturer: createNativeViewCapturer(),
+  widgetStorage: NativeWidgetStorage,
 });
 
 addUncaughtErrorListener(async (error) => {

@@ -7,10 +7,12 @@ import { createBrowserFileSharer } from './fileSharer';
 import { createBrowserFileSource } from './fileSource';
 import { createBrowserHaptics } from './haptics';
 import { createBrowserKeyValueStore } from './keyValueStore';
+import { createBrowserLinkSource } from './linkSource';
 import { createBrowserPhotoLibrary } from './photoLibrary';
 import { createBrowserPrinter } from './printer';
 import { createBrowserSoundPlayer } from './soundPlayer';
 import { createBrowserViewCapturer } from './viewCapturer';
+import { createBrowserWidgetStorage } from './widgetStorage';
 
 const isDenied = (query: URLSearchParams, permission: string): boolean =>
   (query.get('deny') ?? '').split(',').includes(permission);
@@ -24,8 +26,10 @@ export const createBrowserClients = (query: URLSearchParams): Clients => ({
   fileSource: createBrowserFileSource(),
   haptics: createBrowserHaptics(),
   keyValueStore: createBrowserKeyValueStore(),
+  linkSource: createBrowserLinkSource(),
   photoLibrary: createBrowserPhotoLibrary(isDenied(query, 'photos')),
   printer: createBrowserPrinter(),
   soundPlayer: createBrowserSoundPlayer(),
   viewCapturer: createBrowserViewCapturer(),
+  widgetStorage: createBrowserWidgetStorage(),
 });

@@ -1,3 +1,4 @@
+import { assignToAllWidgets } from '../../src/entities/widgetTimetable';
 import { buildPreset, buildStoredItems } from '../../test/builders';
 import { familyWeek } from './familyWeek';
 import { springSemester } from './springSemester';
@@ -9,7 +10,8 @@ export const seedSampleData = (): void => {
 
   const colorsByTitle = new Map(springSemester.events.map(({ title, color }) => [title, color]));
   const presets = [...colorsByTitle].map(([title, color]) => buildPreset({ title, color }));
-  const items = buildStoredItems({ timetables: [springSemester, year9, familyWeek], presets });
+  const settings = { widgetTimetable: assignToAllWidgets(springSemester.id) };
+  const items = buildStoredItems({ timetables: [springSemester, year9, familyWeek], presets, settings });
 
   for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
 };

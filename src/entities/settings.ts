@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { daySchema } from './day';
+import { assignToAllWidgets, widgetTimetableSchema } from './widgetTimetable';
 
 export const settingsSchema = z.object({
   weekStart: daySchema,
   /** `null` follows the device. */
   hour24: z.boolean().nullable(),
   theme: z.enum(['light', 'dark', 'system']),
+  widgetTimetable: widgetTimetableSchema.default(assignToAllWidgets(null)),
   diagnostics: z.boolean(),
   lastOpenedTimetableId: z.string().nullable(),
   isHoldHintDismissed: z.boolean(),
@@ -21,6 +23,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weekStart: 1,
   hour24: null,
   theme: 'system',
+  widgetTimetable: assignToAllWidgets(null),
   diagnostics: true,
   lastOpenedTimetableId: null,
   isHoldHintDismissed: false,

@@ -11,3 +11,9 @@ export const widgetTimetableSchema = z.object({
 
 export type WidgetTimetable = z.infer<typeof widgetTimetableSchema>;
 export type WidgetKind = keyof WidgetTimetable;
+
+export const assignToAllWidgets = (timetableId: string | null): WidgetTimetable => ({
+  week: timetableId,
+  today: timetableId,
+  lock: timetableId,
+});

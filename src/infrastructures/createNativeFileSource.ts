@@ -1,9 +1,10 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { CachesDirectoryPath, copyFile, exists, readFile, stat, unlink } from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';
 
 import type { FileSource, IncomingFile } from '../clients/fileSource';
+import { createNativeLinkSource } from './createNativeLinkSource';
 
 /** iOS hands over a copy inside the app's container. Android hands over access to the other app's original. */
 const getFileScheme = (): string => (Platform.OS === 'ios' ? 'file://' : 'content://');
@@ -45,12 +46,8 @@ export const createNativeFileSource = (): FileSource => ({
     }
   },
 
-  subscribeToOpenedFiles: (listener) => {
-    const reportUrl = (url: string | null): void => {
-      if (url?.startsWith(getFileScheme())) listener(createIncomingFile(url, null));
-    };
-    void Linking.getInitialURL().then(reportUrl);
-    const subscription = Linking.addEventListener('url', ({ url }) => reportUrl(url));
-    return () => subscription.remove();
-  },
+  subscribeToOpenedFiles: (listener) =>
+    createNativeLinkSource().subscribeToUrls((url) => {
+      if (url.startsWith(getFileScheme())) listener(createIncomingFile(url, null));
+    }),
 });

@@ -5,6 +5,7 @@ import { type Alert, type AlertSlot, replaceAlert } from '../entities/alert';
 import { type AlertSyncDependencies, type AlertSyncResult, createAlertSync } from './alertSync';
 import type { EditService } from './editService';
 import type { Result } from './result';
+import { createSerialRunner } from './serialRunner';
 
 export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSettings'> & {
   /** The result of the last sync. */
@@ -38,23 +39,12 @@ export const createAlertService = (
   const store = createStore<AlertSyncResult>(() => ({ permission: null, pendingCount: 0, unscheduledAlerts: [] }));
   const runSync = createAlertSync(dependencies);
 
-  let lastSync = Promise.resolve();
-  let isSyncQueued = false;
-
-  const runQueuedSync = async (): Promise<void> => {
-    isSyncQueued = false;
-    if (storageService.store.getState().loadStatus === 'loaded') store.setState(await runSync());
-  };
-
-  const syncAlerts = (): Promise<void> => {
-    if (!isSyncQueued) {
-      isSyncQueued = true;
-      lastSync = lastSync
-        .then(runQueuedSync)
-        .catch((error) => stores.diagnosticsService.recordError('alerts.plan', error));
-    }
-    return lastSync;
-  };
+  const syncAlerts = createSerialRunner(
+    async () => {
+      if (storageService.store.getState().loadStatus === 'loaded') store.setState(await runSync());
+    },
+    (error) => stores.diagnosticsService.recordError('alerts.plan', error),
+  );
 
   const requestPermission = async (): Promise<void> => {
     try {

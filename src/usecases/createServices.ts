@@ -3,18 +3,22 @@ import { type AlertPressService, createAlertPressService } from './alertPressSer
 import { type AlertService, createAlertService } from './alertService';
 import { type BackupService, createBackupService } from './backupService';
 import { type CalendarService, createCalendarService } from './calendarService';
+import { type CommandService, createCommandService } from './commandService';
 import { createDiagnosticsService } from './diagnosticsService';
 import { createDraftRegistry, type DraftRegistry } from './draftRegistry';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
-import { createPageService, type PageService } from './pageService';
 import { createImportService, type ImportService } from './importService';
+import { createLinkService, type LinkService } from './linkService';
+import { createNavigationService, type NavigationService } from './navigationService';
+import { createPageService, type PageService } from './pageService';
 import type { PersistedStores } from './persistedStores';
 import { createPresetService } from './presetService';
 import { createSettingsService } from './settingsService';
 import { createStorageService, type StorageService } from './storageService';
 import { createTimetableService, type TimetableService } from './timetableService';
 import { createTimetableStore } from './timetableStore';
+import { createWidgetService, type WidgetService } from './widgetService';
 
 export type Services = PersistedStores &
   Pick<Clients, 'clock' | 'deviceSettings' | 'haptics' | 'soundPlayer'> & {
@@ -22,13 +26,17 @@ export type Services = PersistedStores &
     alertService: AlertService;
     backupService: BackupService;
     calendarService: CalendarService;
+    commandService: CommandService;
     draftRegistry: DraftRegistry;
     editService: EditService;
     eventService: EventService;
     importService: ImportService;
+    linkService: LinkService;
+    navigationService: NavigationService;
     pageService: PageService;
     storageService: StorageService;
     timetableService: TimetableService;
+    widgetService: WidgetService;
   };
 
 export const createServices = (clients: Clients): Services => {
@@ -65,8 +73,11 @@ export const createServices = (clients: Clients): Services => {
     clock,
     deviceSettings,
   });
-  const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService, timetableService });
+  const alertPressService = createAlertPressService({ alertScheduler, clock, diagnosticsService });
   const pageService = createPageService(clients);
+  const widgetService = createWidgetService({ ...clients, stores, storageService });
+  const commandService = createCommandService({ ...clients, stores, editService, storageService });
+  const linkService = createLinkService({ ...clients, stores, commandService });
 
   return {
     ...stores,
@@ -78,12 +89,16 @@ export const createServices = (clients: Clients): Services => {
     alertService,
     backupService,
     calendarService,
+    commandService,
     draftRegistry: createDraftRegistry(),
     editService,
     eventService,
     importService,
+    linkService,
+    navigationService: createNavigationService(timetableService),
     pageService,
     storageService,
     timetableService,
+    widgetService,
   };
 };

@@ -6,6 +6,7 @@ import type { PeriodPlan } from '../entities/periodPlan';
 import { NO_SCHOOL_YEAR } from '../entities/schoolYear';
 import { getCopyName, type Timetable, type TimetableDetails } from '../entities/timetable';
 import { findTimetableError } from '../entities/timetableValidation';
+import { assignToAllWidgets } from '../entities/widgetTimetable';
 import { LOCKED_REFUSAL, MISSING_REFUSAL, type Result, SUCCESS } from './result';
 import type { SettingsService } from './settingsService';
 import { selectTimetable, type TimetableStore } from './timetableStore';
@@ -34,6 +35,8 @@ export const createTimetableService = ({ timetableStore, settingsService, clock 
     const message = findTimetableError(timetable);
     if (message) return { ok: false, message };
     timetableStore.setState({ timetables: [...timetables, timetable] });
+    // The first timetable goes to every widget, so that a new widget needs no visit to Settings.
+    if (timetables.length === 0) settingsService.updateSettings({ widgetTimetable: assignToAllWidgets(timetable.id) });
     return { ok: true, value: timetable };
   };
 

@@ -4,7 +4,9 @@ import { createFakeClock } from './fakeClock';
 import { createFakeDeviceCalendar } from './fakeDeviceCalendar';
 import { createFakeFileSource } from './fakeFileSource';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakeLinkSource } from './fakeLinkSource';
 import { createFakeViewCapturer } from './fakeViewCapturer';
+import { createFakeWidgetStorage } from './fakeWidgetStorage';
 
 export const createFakeClients = (storedData: StoredData = {}) => ({
   alertScheduler: createFakeAlertScheduler(),
@@ -20,10 +22,12 @@ export const createFakeClients = (storedData: StoredData = {}) => ({
   fileSource: createFakeFileSource(),
   haptics: { playTick: jest.fn(), playImpact: jest.fn() },
   keyValueStore: createFakeKeyValueStore(buildStoredItems(storedData)),
+  linkSource: createFakeLinkSource(),
   photoLibrary: { saveImage: jest.fn(async () => 'saved'), openSettings: jest.fn(async () => {}) },
   printer: { printPdf: jest.fn(async () => {}) },
   soundPlayer: { playSound: jest.fn(async () => {}), stopSound: jest.fn() },
   viewCapturer: createFakeViewCapturer(),
+  widgetStorage: createFakeWidgetStorage(),
 });
 
 export type FakeClients = ReturnType<typeof createFakeClients>;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { CommandRefusalBanner } from './CommandRefusalBanner';
 import { SaveFailureBanner } from './SaveFailureBanner';
 
 type Props = PropsWithChildren<{
@@ -26,6 +27,7 @@ export const Screen = ({ appBar, isGrouped, children }: Props): ReactElement => 
       <View style={[sideInsets, { paddingTop: top, backgroundColor: colors.background }]}>
         {appBar}
         <SaveFailureBanner />
+        <CommandRefusalBanner />
       </View>
       <View style={[styles.fill, sideInsets, { paddingBottom: bottom }]}>{children}</View>
     </View>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServiceContext';
 
-/** While `hasChanges`, a pressed notification or an opened file asks before it replaces the calling form. */
+/** While `hasChanges`, a pressed notification, a link or an opened file asks before it replaces the calling form. */
 export const useDraftRegistration = (hasChanges: boolean, eventId: string | null = null): void => {
   const { draftRegistry } = useServices();
 

@@ -9,7 +9,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 
 /** Opens the event of a pressed notification. It renders only the dialog that asks before a draft is discarded. */
 export const AlertPressHandler = (): ReactElement => {
-  const { alertPressService, draftRegistry, timetableStore } = useServices();
+  const { alertPressService, draftRegistry, navigationService, timetableStore } = useServices();
   const { showSnackbar } = useSnackbar();
   const { requestExit, discardDialog } = useDiscardGuard(true);
   const pressedEvent = useStore(alertPressService.store, (state) => state.pressedEvent);
@@ -20,7 +20,7 @@ export const AlertPressHandler = (): ReactElement => {
     if (!events.some(({ id }) => id === eventId)) return showSnackbar({ text: 'This event is no longer available' });
 
     const drafts = draftRegistry.listDrafts();
-    const openEvent = () => alertPressService.openEvent({ timetableId, eventId });
+    const openEvent = () => navigationService.restartNavigation(timetableId, { kind: 'event', eventId });
     if (drafts.length === 0) openEvent();
     else if (drafts.some((draft) => draft.eventId !== eventId)) requestExit(openEvent);
   });

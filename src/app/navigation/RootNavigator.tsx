@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -21,9 +21,11 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
+import { WidgetsScreen } from '../screens/WidgetsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
 import { AlertPressHandler } from './AlertPressHandler';
 import { GridDrawer } from './GridDrawer';
+import { LinkHandler } from './LinkHandler';
 import { OpenedFileImporter } from './OpenedFileImporter';
 import type { RootStackParamList } from './routes';
 
@@ -36,11 +38,23 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export const RootNavigator = (): ReactElement => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const navigationKey = useStore(useServices().alertPressService.store, (state) => state.navigationKey);
+  const { navigationService } = useServices();
+  const navigationKey = useStore(navigationService.store, (state) => state.navigationKey);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+
+  const openDestination = () => {
+    if (navigationService.takeDestination('widgetSettings')) navigationRef.navigate('Widgets');
+  };
   const openTimetableId = useTimetableStore((state) => state.openTimetableId);
 
   return (
-    <NavigationContainer key={navigationKey} theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={navigationKey}
+      ref={navigationRef}
+      onReady={openDestination}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <ModalStackProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {openTimetableId !== null ? (
@@ -60,6 +74,7 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="Print" component={PrintScreen} />
             <Stack.Screen name="Image" component={ImageScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             {/* `getComponent` defers loading the license texts until one of these screens opens. */}
@@ -72,6 +87,7 @@ export const RootNavigator = (): ReactElement => {
           </Stack.Group>
         </Stack.Navigator>
         <AlertPressHandler />
+        <LinkHandler />
         <OpenedFileImporter />
       </ModalStackProvider>
     </NavigationContainer>

@@ -14,6 +14,7 @@ export type RootStackParamList = {
   Image: undefined;
   CalendarExport: undefined;
   Settings: undefined;
+  Widgets: undefined;
   Diagnostics: undefined;
   About: undefined;
   Licenses: undefined;

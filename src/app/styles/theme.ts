@@ -30,6 +30,11 @@ const lightColors = {
   control: '#C7C7CC',
   switchThumb: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.4)',
+  /** The gradient behind a widget's preview. */
+  wallpaperTop: '#D1EAE4',
+  wallpaperBottom: '#DEDFF5',
+  lockScreenCard: '#3F3F46',
+  onLockScreenCard: '#FFFFFF',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -54,6 +59,10 @@ const darkColors: Record<ColorToken, string> = {
   control: '#55555A',
   switchThumb: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.6)',
+  wallpaperTop: '#24504E',
+  wallpaperBottom: '#3A3A66',
+  lockScreenCard: '#1E1E20',
+  onLockScreenCard: '#FFFFFF',
 };
 
 export type Theme = { colorScheme: ColorScheme; colors: Record<ColorToken, string> };

@@ -29,6 +29,7 @@ import LockIcon from './lock.svg';
 import LockOpenIcon from './lock_open.svg';
 import LockFilledIcon from './lock-fill.svg';
 import MenuIcon from './menu.svg';
+import VoiceIcon from './mic.svg';
 import MoreIcon from './more_horiz.svg';
 import NotesIcon from './notes.svg';
 import AlertIcon from './notifications.svg';
@@ -47,6 +48,7 @@ import UndoIcon from './undo.svg';
 import HiddenIcon from './visibility_off.svg';
 import SoundIcon from './volume_up.svg';
 import WarningIcon from './warning.svg';
+import WidgetsIcon from './widgets.svg';
 import ZoomIcon from './zoom_in.svg';
 
 /** Material Symbols Rounded, weight 400. The files keep their upstream names. */
@@ -99,7 +101,9 @@ export const ICONS = {
   touch: TouchIcon,
   tune: TuneIcon,
   undo: UndoIcon,
+  voice: VoiceIcon,
   warning: WarningIcon,
+  widgets: WidgetsIcon,
   zoom: ZoomIcon,
 };
 

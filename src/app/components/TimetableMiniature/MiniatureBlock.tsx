@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Rect, Text } from 'react-native-svg';
 
 import { getTextColor } from '../../../entities/color';
-import type { Block } from '../../../entities/gridLayout';
+import type { TitleAndColor } from '../../../entities/preset';
+import type { BlockFrame } from '../../../entities/worklets/gridGeometry';
 import { clamp } from '../../../entities/worklets/time';
 import { fontFamilies } from '../../styles/theme';
 import { listTitleLines } from './titleLines';
@@ -11,7 +12,11 @@ const CORNER_RADIUS = 4;
 const PADDING = 3;
 const LINE_HEIGHT_RATIO = 1.25;
 
-export const MiniatureBlock = ({ block: { event, frame } }: { block: Block }): ReactElement => {
+type Props = {
+  block: { event: TitleAndColor; frame: Pick<BlockFrame, 'left' | 'top' | 'width' | 'height'> };
+};
+
+export const MiniatureBlock = ({ block: { event, frame } }: Props): ReactElement => {
   const { left, top, width, height } = frame;
   const fontSize = clamp(Math.floor(width / 6), 8, 11);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;

@@ -15,14 +15,14 @@ import { useEditorController } from './EventEditor/useEditorController';
 import { GridAppBar } from './GridAppBar';
 import { GridToolbar } from './GridToolbar';
 import { GridViewport } from './GridViewport';
-import { usePressedEvent } from './usePressedEvent';
+import { useEditorDestination } from './useEditorDestination';
 
 const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { clock } = useServices();
   const editor = useEditorController();
-  usePressedEvent(editor.requestOpen);
   const addEvent = () =>
     editor.requestOpen({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
+  useEditorDestination(editor.requestOpen, addEvent);
 
   return (
     <View style={styles.row}>

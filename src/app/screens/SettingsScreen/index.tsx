@@ -10,6 +10,7 @@ import { spacing } from '../../styles/theme';
 import { AppearanceSection } from './AppearanceSection';
 import { AppSection } from './AppSection';
 import { WeekAndTimeSection } from './WeekAndTimeSection';
+import { WidgetsSection } from './WidgetsSection';
 
 export const SettingsScreen = (): ReactElement => (
   <Screen isGrouped appBar={<AppBar title="Settings" left={<BackButton />} />}>
@@ -17,6 +18,7 @@ export const SettingsScreen = (): ReactElement => (
     <ScrollContent contentStyle={styles.sections}>
       <WeekAndTimeSection />
       <AppearanceSection />
+      <WidgetsSection />
       <AppSection />
     </ScrollContent>
   </Screen>

@@ -1,0 +1,24 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useTheme } from '../../contexts/ThemeContext';
+
+export const Wallpaper = (): ReactElement => {
+  const { colors } = useTheme();
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.wallpaperTop} />
+            <Stop offset="1" stopColor={colors.wallpaperBottom} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};

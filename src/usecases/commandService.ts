@@ -1,0 +1,109 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Clients } from '../clients';
+import { createCommandEvent } from '../entities/commandEvent';
+import { addEvents } from '../entities/eventEdits';
+import { type AddEventCommand, parseCommandFile } from '../formats/commandFile';
+import { getTimetableKey } from '../repositories/recordTypes';
+import type { EditService } from './editService';
+import type { PersistedStores } from './persistedStores';
+import { createSerialRunner } from './serialRunner';
+import type { StorageService } from './storageService';
+import { selectTimetable } from './timetableStore';
+import { EVERY_WEEK } from '../entities/recurrence';
+
+type CommandState = {
+  /** The last command that added an event, until a screen has announced it. */
+  appliedCommand: AddEventCommand | null;
+  /** In the user's words, oldest first, until the user dismisses them. */
+  refusalMessages: string[];
+};
+
+export type CommandService = {
+  store: StoreApi<CommandState>;
+  /** Applies the command files that Siri has queued. It does nothing until the stored data has loaded. */
+  applyCommands: () => Promise<void>;
+  clearAppliedCommand: () => void;
+  dismissOldestRefusal: () => void;
+};
+
+type Dependencies = Pick<Clients, 'clock' | 'widgetStorage'> & {
+  stores: PersistedStores;
+  editService: EditService;
+  storageService: StorageService;
+};
+
+export const createCommandService = ({
+  stores,
+  editService,
+  storageService,
+  clock,
+  widgetStorage,
+}: Dependencies): CommandService => {
+  const { timetableStore, presetService, diagnosticsService } = stores;
+  const store = createStore<CommandState>(() => ({ appliedCommand: null, refusalMessages: [] }));
+  // A file that could not be deleted yet must not restore an event that the user has since removed.
+  const handledFileNames = new Set<string>();
+
+  const reportRefusal = (message: string): void =>
+    store.setState(({ refusalMessages }) => ({ refusalMessages: [...refusalMessages, message] }));
+
+  const applyCommand = (command: AddEventCommand): void => {
+    const { timetableId, eventId, title } = command;
+    const findEvent = () =>
+      selectTimetable(timetableStore.getState(), timetableId)?.events.find(({ id }) => id === eventId);
+    if (findEvent()) return;
+
+    const result = editService.applyEdit(timetableId, 'Add event', (timetable) =>
+      addEvents(timetable, [
+        {
+          id: eventId,
+          ...EVERY_WEEK,
+          ...createCommandEvent(timetable, command),
+          createdAt: clock.getNow().toISOString(),
+        },
+      ]),
+    );
+    if (!result.ok) return reportRefusal(`Couldn’t add “${title}”. ${result.message}`);
+
+    const event = findEvent();
+    if (event) presetService.recordUse(event);
+    store.setState({ appliedCommand: command });
+  };
+
+  const isTimetableUnreadable = ({ timetableId }: AddEventCommand): boolean =>
+    storageService.store.getState().unreadableRecords.some(({ key }) => key === getTimetableKey(timetableId));
+
+  const applyCommandFiles = async (): Promise<void> => {
+    if (storageService.store.getState().loadStatus !== 'loaded') return;
+
+    const files = await widgetStorage.listCommandFiles();
+    for (const { name, text } of files.filter((file) => !handledFileNames.has(file.name))) {
+      const command = parseCommandFile(text);
+      // The file waits until the user has recovered or deleted that timetable.
+      if (command && isTimetableUnreadable(command)) continue;
+
+      handledFileNames.add(name);
+      if (command) applyCommand(command);
+      else reportRefusal('Couldn’t read an event from Siri. Add it again');
+    }
+
+    const handledFiles = files.filter(({ name }) => handledFileNames.has(name));
+    if (handledFiles.length === 0 || !(await storageService.waitUntilSaved())) return;
+    for (const { name } of handledFiles) await widgetStorage.deleteCommandFile(name);
+  };
+
+  const applyCommands = createSerialRunner(applyCommandFiles, (error) =>
+    diagnosticsService.recordError('commands.apply', error),
+  );
+  // The load, a retried write and a recovered timetable each change this store, and each can unblock a command.
+  storageService.store.subscribe(applyCommands);
+
+  return {
+    store,
+    applyCommands,
+    clearAppliedCommand: () => store.setState({ appliedCommand: null }),
+    dismissOldestRefusal: () =>
+      store.setState(({ refusalMessages }) => ({ refusalMessages: refusalMessages.slice(1) })),
+  };
+};
