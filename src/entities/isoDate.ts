@@ -1,6 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
@@ -46,3 +48,12 @@ export const formatShortDate = (date: string): string => format(parseISO(date), 
 
 /** "Wed, Mar 10, 2027". */
 export const formatLongDate = (date: string): string => format(parseISO(date), 'EEE, MMM d, yyyy');
+
+/** "7 Sep", "7–11 Sep" or "28 Sep–2 Oct". A range that reaches outside the year of `today` names its year. */
+export const formatDateRange = ({ firstDate, lastDate }: DateRange, today: string): string => {
+  const [first, last] = [parseISO(firstDate), parseISO(lastDate)];
+  const lastText = format(last, isSameYear(first, last) && isSameYear(last, parseISO(today)) ? 'd MMM' : 'd MMM yyyy');
+  if (firstDate === lastDate) return lastText;
+  if (isSameMonth(first, last)) return `${format(first, 'd')}–${lastText}`;
+  return `${format(first, isSameYear(first, last) ? 'd MMM' : 'd MMM yyyy')}–${lastText}`;
+};

@@ -14,9 +14,9 @@ export const periodLabelSchema = z.string().trim().max(6, 'Use at most 6 charact
 const periodTimesSchema = z.object({ index: periodIndexSchema, startMin: minuteSchema, endMin: minuteSchema });
 
 /** Replaces the period times on `days`. A period that it does not list does not run on them. */
-const dayScheduleSchema = z.object({
+export const dayScheduleSchema = z.object({
   days: z.array(daySchema).min(1, 'Choose at least one day'),
-  periods: z.array(periodTimesSchema).min(1, 'Keep at least one period').max(MAX_PERIOD_COUNT),
+  periods: z.array(periodTimesSchema).max(MAX_PERIOD_COUNT),
 });
 
 export type DaySchedule = z.infer<typeof dayScheduleSchema>;
@@ -59,7 +59,8 @@ export const listPeriods = (plan: PeriodPlan): Period[] => {
 export const findDaySchedule = (plan: PeriodPlan, day: Day): DaySchedule | undefined =>
   plan.daySchedules.find((schedule) => schedule.days.includes(day));
 
-const listScheduledPeriods = (plan: PeriodPlan, schedule: DaySchedule): Period[] =>
+/** Times for a period beyond `plan.count` stay in `schedule`, and apply again if the count grows. */
+export const listScheduledPeriods = (plan: PeriodPlan, schedule: DaySchedule): Period[] =>
   listPeriods(plan).flatMap((period) => {
     const times = schedule.periods.find(({ index }) => index === period.index);
     return times ? { ...period, ...times } : [];
@@ -80,7 +81,8 @@ export const findLunch = (plan: PeriodPlan): TimeRange | null => {
   return endMin > periodBefore.endMin ? { startMin: periodBefore.endMin, endMin } : null;
 };
 
-type PeriodError = { index: number; message: string };
+/** `index` is that of the invalid period, if the error concerns one. */
+type PeriodError = { index?: number; message: string };
 
 const findPeriodError = (periods: Period[]): PeriodError | null => {
   let previous: Period | undefined;
@@ -99,16 +101,24 @@ const findPeriodError = (periods: Period[]): PeriodError | null => {
 /** The first period that makes the regular day invalid, with the reason in the user's words. */
 export const findPlanError = (plan: PeriodPlan): PeriodError | null => findPeriodError(listPeriods(plan));
 
+/** Like `findPlanError` for the days of `schedule`, which the message names. */
+export const findScheduleError = (plan: PeriodPlan, schedule: DaySchedule): PeriodError | null => {
+  const periods = listScheduledPeriods(plan, schedule);
+  const error = periods.length === 0 ? { message: 'Keep at least one period' } : findPeriodError(periods);
+  return error && schedule.days.length > 0
+    ? { ...error, message: `${formatDays(schedule.days, 1)}: ${error.message}` }
+    : error;
+};
+
 export const periodPlanSchema = planFieldsSchema.superRefine((plan, context) => {
   const error = findPlanError(plan);
   if (error) context.addIssue({ code: 'custom', message: error.message });
 
   plan.daySchedules.forEach((schedule, index) => {
     const isRepeated = schedule.days.some((day) => findDaySchedule(plan, day) !== schedule);
-    const reason = isRepeated
-      ? 'A day can have only one set of times'
-      : findPeriodError(listScheduledPeriods(plan, schedule))?.message;
-    const path = ['daySchedules', index];
-    if (reason) context.addIssue({ code: 'custom', path, message: `${formatDays(schedule.days, 1)}: ${reason}` });
+    const message = isRepeated
+      ? `${formatDays(schedule.days, 1)}: A day can have only one set of times`
+      : findScheduleError(plan, schedule)?.message;
+    if (message) context.addIssue({ code: 'custom', path: ['daySchedules', index], message });
   });
 });

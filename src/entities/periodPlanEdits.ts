@@ -30,9 +30,17 @@ export const isCustomized = (plan: PeriodPlan, index: number): boolean =>
   hasOverride(plan, index) || getCustomLabel(plan, index) !== '';
 
 /** The times of a period that an invalid plan puts after midnight are limited to the end of the day. */
+export const limitToDay = ({ startMin, endMin }: TimeRange): TimeRange => ({
+  startMin: Math.min(startMin, MINUTES_PER_DAY),
+  endMin: Math.min(endMin, MINUTES_PER_DAY),
+});
+
+/** Keeps the duration of `range`, as far as the day allows. */
+export const moveToStart = (range: TimeRange, startMin: number): TimeRange =>
+  limitToDay({ startMin, endMin: startMin + Math.max(range.endMin - range.startMin, 0) });
+
 export const getCustomization = (plan: PeriodPlan, period: Period): PeriodCustomization => ({
-  startMin: Math.min(period.startMin, MINUTES_PER_DAY),
-  endMin: Math.min(period.endMin, MINUTES_PER_DAY),
+  ...limitToDay(period),
   label: getCustomLabel(plan, period.index),
 });
 
@@ -43,7 +51,7 @@ export const resetPeriod = (plan: PeriodPlan, index: number): PeriodPlan => ({
   labels: plan.labels.filter((entry) => entry.index !== index),
 });
 
-const sortByIndex = <Entry extends { index: number }>(entries: Entry[]): Entry[] =>
+export const sortByIndex = <Entry extends { index: number }>(entries: Entry[]): Entry[] =>
   [...entries].sort((first, second) => first.index - second.index);
 
 /** Times that equal the computed ones add no override, so that the period still follows later changes to the plan. */

@@ -1,4 +1,4 @@
-import type { TimetableEvent } from './event';
+import { normalizeTitle, type TimetableEvent } from './event';
 import { shiftDate } from './isoDate';
 import { runsInRotationWeek } from './recurrence';
 import { createRotationLookup, listRotationWeeks } from './rotation';
@@ -61,3 +61,32 @@ export const detachWeek = (
     ];
   }),
 });
+
+/** Sets the pause option so that the week that begins on `weekFirstDate` keeps its index. */
+export const setRotationPause = (timetable: Timetable, pausesRotation: boolean, weekFirstDate: string): Timetable =>
+  setRotation(
+    { ...timetable, pausesRotation },
+    timetable.rotationWeekCount,
+    weekFirstDate,
+    createRotationLookup(timetable)(weekFirstDate),
+  );
+
+const getLessonKey = ({ title, day, startMin, endMin }: TimetableEvent): string =>
+  [day, startMin, endMin, normalizeTitle(title)].join();
+
+/** The events of `sourceWeek` that `targetWeek` lacks: it has no event with their title, day and times. */
+export const listEventsToCopy = ({ events }: Timetable, sourceWeek: number, targetWeek: number): TimetableEvent[] => {
+  const targetKeys = new Set(events.filter((event) => runsInRotationWeek(event, targetWeek)).map(getLessonKey));
+  return events.filter((event) => runsInRotationWeek(event, sourceWeek) && !targetKeys.has(getLessonKey(event)));
+};
+
+/** Adds `targetWeek` to the weeks of each event of `listEventsToCopy`. No event is created or removed. */
+export const copyWeek = (timetable: Timetable, sourceWeek: number, targetWeek: number): Timetable => {
+  const { events, rotationWeekCount } = timetable;
+  const copiedEvents = new Set(listEventsToCopy(timetable, sourceWeek, targetWeek));
+  const addTargetWeek = (event: TimetableEvent): TimetableEvent => ({
+    ...event,
+    weeks: normalizeWeeks([...listEventWeeks(event, rotationWeekCount), targetWeek], rotationWeekCount),
+  });
+  return { ...timetable, events: events.map((event) => (copiedEvents.has(event) ? addTargetWeek(event) : event)) };
+};

@@ -5,6 +5,7 @@ import { eventSchema, hasUniqueIds } from './event';
 import { minuteSchema } from './minute';
 import { periodPlanSchema } from './periodPlan';
 import { DATE_ORDER_MESSAGE, schoolYearSchema } from './schoolYear';
+import { isTermOrdered } from './term';
 import { STEP_MINUTES, type TimeRange } from './worklets/time';
 import { zoomRangesSchema } from './zoomRange';
 
@@ -55,10 +56,7 @@ export const timetableSchema = timetableDetailsSchema
       error: 'An event runs in a week that the rotation doesn’t have',
     },
   )
-  .refine(({ termStartDate, termEndDate }) => !termStartDate || !termEndDate || termStartDate <= termEndDate, {
-    path: ['termEndDate'],
-    error: DATE_ORDER_MESSAGE,
-  });
+  .refine(isTermOrdered, { path: ['termEndDate'], error: DATE_ORDER_MESSAGE });
 
 export type TimetableDetails = z.infer<typeof timetableDetailsSchema>;
 export type Timetable = z.infer<typeof timetableSchema>;

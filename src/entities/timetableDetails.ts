@@ -1,5 +1,5 @@
 import { getEnclosingHours } from './minute';
-import { listPeriods, type PeriodPlan } from './periodPlan';
+import { listPeriodsOnDay, type PeriodPlan } from './periodPlan';
 import type { Timetable, TimetableDetails } from './timetable';
 import { MINUTES_PER_HOUR } from './worklets/time';
 
@@ -19,6 +19,6 @@ export const getTimetableDetails = ({ name, days, rangeStartMin, rangeEndMin }: 
 
 /** The wizard asks for no hours in period mode, so the clock display of such a timetable covers its periods. */
 export const fitHoursToPlan = (details: TimetableDetails, plan: PeriodPlan): TimetableDetails => {
-  const hours = getEnclosingHours(listPeriods(plan));
+  const hours = getEnclosingHours(details.days.flatMap((day) => listPeriodsOnDay(plan, day)));
   return { ...details, rangeStartMin: hours.startMin, rangeEndMin: hours.endMin };
 };

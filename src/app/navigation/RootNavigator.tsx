@@ -10,6 +10,7 @@ import { useTimetableStore } from '../hooks/useTimetableStore';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { CalendarExportScreen } from '../screens/CalendarExportScreen';
+import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { ImageScreen } from '../screens/ImageScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
@@ -17,9 +18,11 @@ import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
 import { PresetsScreen } from '../screens/PresetsScreen';
 import { PrintScreen } from '../screens/PrintScreen';
+import { RotationScreen } from '../screens/RotationScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { TermScreen } from '../screens/TermScreen';
 import { TimetableSettingsScreen } from '../screens/TimetableSettingsScreen';
 import { WidgetsScreen } from '../screens/WidgetsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
@@ -68,6 +71,9 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="NewTimetablePeriods" component={NewTimetablePeriodsScreen} />
             <Stack.Screen name="TimetableSettings" component={TimetableSettingsScreen} />
             <Stack.Screen name="PeriodBuilder" component={PeriodBuilderScreen} />
+            <Stack.Screen name="Rotation" component={RotationScreen} />
+            <Stack.Screen name="Term" component={TermScreen} />
+            <Stack.Screen name="DaysOff" component={DaysOffScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />

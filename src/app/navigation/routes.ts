@@ -7,6 +7,9 @@ export type RootStackParamList = {
   NewTimetablePeriods: { details: TimetableDetails };
   TimetableSettings: undefined;
   PeriodBuilder: undefined;
+  Rotation: undefined;
+  Term: undefined;
+  DaysOff: undefined;
   Alerts: undefined;
   Presets: undefined;
   Share: undefined;

@@ -17,6 +17,7 @@ import { spacing } from '../../styles/theme';
 import { AlertsSection } from './AlertsSection';
 import { HiddenEventsNotice } from './HiddenEventsNotice';
 import { PeriodsSection } from './PeriodsSection';
+import { SchoolYearSection } from './SchoolYearSection';
 
 export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { editService } = useServices();
@@ -54,6 +55,7 @@ export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): 
           footer={isPeriodDisplay(timetable) ? 'These hours apply when you switch to Clock.' : undefined}
         />
         <PeriodsSection plan={timetable.periodPlan} />
+        <SchoolYearSection timetable={timetable} />
         <AlertsSection timetable={timetable} />
       </ScrollContent>
       <HiddenEventsNotice timetable={{ ...timetable, ...watch() }} />

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDateRange } from '../../../entities/isoDate';
+import { formatRotationWeek } from '../../../entities/rotation';
+import { listNextSpans } from '../../../entities/rotationCalendar';
+import type { Timetable } from '../../../entities/timetable';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { useSettings } from '../../hooks/useSettings';
+import { spacing } from '../../styles/theme';
+
+const LISTED_WEEK_COUNT = 6;
+
+/** Lets the user compare the rotation with the school's calendar. */
+export const UpcomingWeeks = ({ timetable, today }: { timetable: Timetable; today: string }): ReactElement => {
+  const { weekStart } = useSettings();
+
+  return (
+    <View style={styles.section}>
+      <ListSection title="Coming up">
+        {listNextSpans(timetable, today, weekStart, LISTED_WEEK_COUNT).map((span) => {
+          const dates = formatDateRange(span, today);
+          const week = span.isPaused ? 'Paused' : `Week ${formatRotationWeek(span.weekIndex)}`;
+
+          return (
+            <View key={span.firstDate} accessible aria-label={`${dates}, ${week}`}>
+              <ListRow label={dates} value={week} />
+            </View>
+          );
+        })}
+      </ListSection>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.xl },
+});
