@@ -9,9 +9,10 @@ import { seedSampleData } from './samples';
 const query = new URLSearchParams(location.search);
 
 applyBrowserWorkarounds();
-if (query.has('sample')) seedSampleData();
+const clients = createBrowserClients(query);
+if (query.has('sample')) seedSampleData(clients.clock.getNow());
 
-const services = createServices(createBrowserClients(query));
+const services = createServices(clients);
 const Preview = () => <App services={services} />;
 
 AppRegistry.registerComponent('Sketchweek', () => Preview);

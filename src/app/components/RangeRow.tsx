@@ -9,7 +9,7 @@ import { ValueChip } from './ValueChip';
 
 type EdgeName = 'start' | 'end';
 type Edge = { label: string; text: string; isInvalid?: boolean; picker: ReactNode };
-type Props = Record<EdgeName, Edge> & { icon: IconName; label: string; description?: string };
+type Props = Record<EdgeName, Edge> & { icon?: IconName; label: string; description?: string };
 
 /** A start and an end, each of which expands its picker below the row. */
 export const RangeRow = ({ icon, label, description, ...edges }: Props): ReactElement => {

@@ -11,6 +11,12 @@ type Props = NativeStackScreenProps<RootStackParamList, 'NewTimetablePeriods'>;
 /** The Period Builder as the wizard's second step. The timetable does not exist until this is saved. */
 export const NewTimetablePeriodsScreen = ({ route }: Props): ReactElement => {
   const createTimetable = useCreateTimetable();
+  const { details } = route.params;
 
-  return <PeriodPlanForm onSubmit={(plan) => createTimetable(fitHoursToPlan(route.params.details, plan), plan)} />;
+  return (
+    <PeriodPlanForm
+      visibleDays={details.days}
+      onSubmit={(plan) => createTimetable(fitHoursToPlan(details, plan), plan)}
+    />
+  );
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { findLunch, listPeriods, type Period, type PeriodPlan } from '../../../entities/periodPlan';
+import { hasOverride } from '../../../entities/periodPlanEdits';
 import { formatTime } from '../../../entities/worklets/time';
 import { ListSection } from '../../components/ListSection';
 import { useHour24 } from '../../hooks/useHour24';
@@ -31,7 +32,7 @@ export const PeriodList = ({ plan, invalidIndex, onPressPeriod }: Props): ReactE
       {periods.flatMap((period) => [
         <PeriodRow
           key={period.index}
-          plan={plan}
+          isOverridden={hasOverride(plan, period.index)}
           period={period}
           isInvalid={period.index === invalidIndex}
           onPress={onPressPeriod}

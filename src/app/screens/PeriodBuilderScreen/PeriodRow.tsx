@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Period, PeriodPlan } from '../../../entities/periodPlan';
-import { hasOverride } from '../../../entities/periodPlanEdits';
+import type { Period } from '../../../entities/periodPlan';
 import { formatTime, formatTimeRange, MINUTES_PER_DAY } from '../../../entities/worklets/time';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
@@ -11,19 +10,27 @@ import { useHour24 } from '../../hooks/useHour24';
 import { radii, spacing } from '../../styles/theme';
 import { TimeListRow } from './TimeListRow';
 
-type Props = { plan: PeriodPlan; period: Period; isInvalid: boolean; onPress?: (period: Period) => void };
+type Props = {
+  period: Period;
+  /** Set for a period of a day schedule. Screen readers announce it first. */
+  dayNames?: string;
+  isOverridden?: boolean;
+  isInvalid: boolean;
+  onPress?: (period: Period) => void;
+};
 
-export const PeriodRow = ({ plan, period, isInvalid, onPress }: Props): ReactElement => {
+export const PeriodRow = ({ period, dayNames, isOverridden, isInvalid, onPress }: Props): ReactElement => {
   const { colors } = useTheme();
   const hour24 = useHour24();
-  const { index, label, startMin, endMin } = period;
-  const isOverridden = hasOverride(plan, index);
+  const { label, startMin, endMin } = period;
   const isAfterMidnight = endMin > MINUTES_PER_DAY;
 
   const spokenTimes = isAfterMidnight
     ? 'ends after midnight'
     : `${formatTime(startMin, hour24)} to ${formatTime(endMin, hour24)}`;
-  const accessibilityLabel = `Period ${label}, ${spokenTimes}${isOverridden ? ', own times' : ''}`;
+  const accessibilityLabel = [dayNames, `Period ${label}`, spokenTimes, isOverridden && 'own times']
+    .filter(Boolean)
+    .join(', ');
 
   const row = (
     <TimeListRow

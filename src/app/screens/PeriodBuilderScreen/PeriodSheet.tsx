@@ -9,9 +9,9 @@ import {
   customizePeriod,
   getCustomization,
   isCustomized,
+  moveToStart,
   resetPeriod,
 } from '../../../entities/periodPlanEdits';
-import { MINUTES_PER_DAY } from '../../../entities/worklets/time';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/FormSheet';
 import { ListSection } from '../../components/ListSection';
@@ -43,8 +43,8 @@ export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactEl
     if (period) loadPeriod(period);
   }, [period]);
 
-  const moveToStart = (startMin: number) => {
-    const endMin = Math.min(startMin + Math.max(end.field.value - start.field.value, 0), MINUTES_PER_DAY);
+  const changeStart = (startMin: number) => {
+    const { endMin } = moveToStart({ startMin: start.field.value, endMin: end.field.value }, startMin);
     start.field.onChange(startMin);
     setValue('endMin', endMin, { shouldDirty: true, shouldValidate: true });
   };
@@ -61,7 +61,7 @@ export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactEl
     >
       <View style={styles.fields}>
         <ListSection footer="Later periods follow from this period’s end.">
-          <TimeRow label="Start" value={start.field.value} onChange={moveToStart} />
+          <TimeRow label="Start" value={start.field.value} onChange={changeStart} />
           <TimeRow
             label="End"
             value={end.field.value}

@@ -7,10 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
-import { StepperRow } from './StepperRow';
+import { MAX_STEPPER_MINUTES, StepperRow } from './StepperRow';
 import { TimeRow } from './TimeRow';
 
-const MAX_STEPPER_MINUTES = 995;
 /** The position of the lunch stepper before the first period. */
 const NO_LUNCH = 0;
 

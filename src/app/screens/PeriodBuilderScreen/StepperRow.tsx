@@ -7,6 +7,8 @@ import { FieldError } from '../../components/FieldError';
 import { ListRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 
+export const MAX_STEPPER_MINUTES = 995;
+
 type Props = Omit<ComponentProps<typeof Stepper>, 'value' | 'onChange'> & {
   control: Control<PeriodPlan>;
   name: 'classLen' | 'breakLen' | 'count' | 'lunchLen';

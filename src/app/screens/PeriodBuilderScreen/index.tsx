@@ -34,7 +34,13 @@ export const PeriodBuilderScreen = (): ReactElement | null => {
 
   return (
     <>
-      <PeriodPlanForm key={timetable.id} timetable={timetable} isSaved={isSaved} onSubmit={requestSave} />
+      <PeriodPlanForm
+        key={timetable.id}
+        timetable={timetable}
+        visibleDays={timetable.days}
+        isSaved={isSaved}
+        onSubmit={requestSave}
+      />
       <ConfirmDialog
         isOpen={pendingRebuild !== null}
         title="Rebuild periods?"

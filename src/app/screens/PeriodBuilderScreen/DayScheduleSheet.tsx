@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { type Day, sortDays } from '../../../entities/day';
+import { createDaySchedule, createScheduleSchema } from '../../../entities/dayScheduleEdits';
+import type { DaySchedule, PeriodPlan } from '../../../entities/periodPlan';
+import { Button } from '../../components/Button';
+import { DayPicker } from '../../components/DayPicker';
+import { FieldError } from '../../components/FieldError';
+import { FormSheet } from '../../components/FormSheet';
+import { ListSection } from '../../components/ListSection';
+import { useSettings } from '../../hooks/useSettings';
+import { spacing } from '../../styles/theme';
+import { PeriodToggles } from './PeriodToggles';
+import { ScheduleTimes } from './ScheduleTimes';
+
+type Props = {
+  isOpen: boolean;
+  plan: PeriodPlan;
+  /** Without it, the sheet starts from the regular times. */
+  schedule?: DaySchedule;
+  /** The visible days that no schedule has. */
+  regularDays: Day[];
+  /** `null` removes `schedule`. */
+  onSubmit: (schedule: DaySchedule | null) => void;
+  onClose: () => void;
+};
+
+export const DayScheduleSheet = ({ isOpen, plan, schedule, regularDays, onSubmit, onClose }: Props): ReactElement => {
+  const { weekStart } = useSettings();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createScheduleSchema(plan)),
+    defaultValues: schedule ?? createDaySchedule(plan),
+  });
+  const days = useController({ control, name: 'days' });
+  const periods = useController({ control, name: 'periods' });
+  const periodProps = {
+    plan,
+    schedule: { days: days.field.value, periods: periods.field.value },
+    onChange: (changed: DaySchedule) => periods.field.onChange(changed.periods),
+  };
+
+  return (
+    <FormSheet
+      isOpen={isOpen}
+      title="Different times"
+      confirm={{ label: 'Done', onPress: handleSubmit((submitted) => onSubmit(submitted)) }}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <View style={styles.fields}>
+        <ListSection title="Days">
+          <View>
+            <DayPicker
+              label="Days"
+              days={sortDays([...regularDays, ...(schedule?.days ?? []), ...days.field.value], weekStart)}
+              value={days.field.value}
+              onChange={(chosenDays) => days.field.onChange(sortDays(chosenDays, 0))}
+            />
+            <FieldError message={days.fieldState.error?.message} />
+          </View>
+        </ListSection>
+        <ListSection title="Periods that run">
+          <PeriodToggles {...periodProps} />
+        </ListSection>
+        <ScheduleTimes {...periodProps} />
+        {schedule && (
+          <Button variant="tonal" icon="undo" label="Use the regular times" onPress={() => onSubmit(null)} />
+        )}
+      </View>
+    </FormSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});
