@@ -1,4 +1,6 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarExportOptions, type ExportedEvent, listExportedEvents } from '../entities/calendarEntry';
@@ -34,6 +36,16 @@ const createAlarm = (title: string, offsetMin: number): Component => [
   [],
 ];
 
+/** Every week from the first of `dates` to the last, except the weeks that `dates` lacks. */
+const createRecurrence = (dates: ExportedEvent['dates'], startMin: number): Property[] => {
+  const interval = { start: parseISO(dates[0]), end: parseISO(dates.at(-1) ?? dates[0]) };
+  const weeklyDates = eachDayOfInterval(interval, { step: daysInWeek }).map(toIsoDate);
+  return [
+    ['rrule', {}, 'recur', { freq: 'WEEKLY', count: weeklyDates.length }],
+    ...weeklyDates.filter((date) => !dates.includes(date)).map((date) => createLocalTime('exdate', date, startMin)),
+  ];
+};
+
 const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Component => [
   'vevent',
   [
@@ -41,7 +53,7 @@ const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Compone
     ['dtstamp', {}, 'date-time', now.toISOString().replace(/\.\d+/, '')],
     createLocalTime('dtstart', dates[0], entry.startMin),
     createLocalTime('dtend', dates[0], entry.endMin),
-    ['rrule', {}, 'recur', { freq: 'WEEKLY', count: dates.length }],
+    ...createRecurrence(dates, entry.startMin),
     createText('summary', entry.title),
     ...(entry.location ? [createText('location', entry.location)] : []),
     createText('description', entry.notes),

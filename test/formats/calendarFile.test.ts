@@ -50,6 +50,12 @@ test('a weekday that is absent from the range gives no event', () => {
   expect(parseEvents(writeEvents([buildEvent()], { firstDate: '2027-03-09', lastDate: '2027-03-14' }))).toEqual([]);
 });
 
+test('a week in which the event does not take place is excluded', () => {
+  const text = writeEvents([buildEvent({ skippedDates: ['2027-03-15'] })], { lastDate: '2027-03-22' });
+
+  expect(listStartTexts(text)).toEqual(['2027-03-08T09:00:00', '2027-03-22T09:00:00']);
+});
+
 test('23:00–24:00 ends at the next midnight', () => {
   expect(writeEvents([buildEvent(parseRange('23:00-24:00'))])).toContain('DTEND:20270309T000000\r\n');
 });
