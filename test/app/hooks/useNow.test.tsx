@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useNow } from '../../../src/app/hooks/useNow';
+import { changeAppState } from '../../appState';
 import { renderComponent } from '../../renderComponent';
 
 const CurrentTime = () => <Text>{format(useNow(), 'H:mm')}</Text>;
@@ -21,10 +22,9 @@ it('updates at the start of the next minute', async () => {
 
 it('updates when the app returns to the foreground', async () => {
   const { clients } = await renderComponent(<CurrentTime />);
-  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
   clients.clock.setNow(new Date(2027, 2, 10, 15, 0));
-  act(() => handleAppStateChange('active'));
+  await changeAppState('active');
 
   expect(screen.getByText('15:00')).toBeOnTheScreen();
 });
