@@ -25,7 +25,8 @@ export const createRecordRepository = (keyValueStore: KeyValueStore, writeQueue:
       if (rawText === null) return { status: 'missing' };
       const result = decodeRecord(rawText, schema);
       if (result.status === 'valid') return result;
-      return { status: 'unreadable', record: { key, kind, reason: result.status, rawText }, error: undefined };
+      const error = new Error(`Record ${key} could not be decoded: ${result.status}`);
+      return { status: 'unreadable', record: { key, kind, reason: result.status, rawText }, error };
     } catch (error) {
       return { status: 'unreadable', record: { key, kind, reason: 'readFailed', rawText: null }, error };
     }

@@ -28,6 +28,14 @@ it('says that a corrupt timetable is damaged', async () => {
   expect(screen.getByText(/The saved data is damaged/)).toBeOnTheScreen();
 });
 
+it('records a corrupt record as an error in the diagnostics', async () => {
+  const { diagnosticsService } = await launchWithRecord('{');
+
+  expect(diagnosticsService.store.getState()).toMatchObject([
+    { operation: 'storage.timetable.corrupt', errorName: 'Error' },
+  ]);
+});
+
 it('asks for an update when a newer version saved the record', async () => {
   await launchWithRecord('{"version":99}');
 
