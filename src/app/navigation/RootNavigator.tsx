@@ -11,6 +11,8 @@ import { AboutScreen } from '../screens/AboutScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { CalendarExportScreen } from '../screens/CalendarExportScreen';
 import { DaysOffScreen } from '../screens/DaysOffScreen';
+import { CompareScreen } from '../screens/CompareScreen';
+import { CompareChoiceScreen } from '../screens/CompareScreen/CompareChoiceScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { ImageScreen } from '../screens/ImageScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
@@ -75,6 +77,8 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="Term" component={TermScreen} />
             <Stack.Screen name="DaysOff" component={DaysOffScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="CompareChoice" component={CompareChoiceScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Print" component={PrintScreen} />

@@ -12,6 +12,8 @@ export type RootStackParamList = {
   DaysOff: undefined;
   Alerts: undefined;
   Presets: undefined;
+  CompareChoice: undefined;
+  Compare: { timetableIds: string[] };
   Share: undefined;
   Print: undefined;
   Image: undefined;

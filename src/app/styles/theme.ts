@@ -24,6 +24,8 @@ const lightColors = {
   accentTint: '#F2F9F8',
   /** Accent for content on a surface whose color is `text`, such as a snackbar. */
   inverseAccent: '#3CCFC5',
+  /** The time in which all compared timetables are free. */
+  freeTime: '#C4ECE6',
   danger: '#C9303F',
   dangerTint: '#FDF1F2',
   /** The sheet handle, and the track of a switch that is off. */
@@ -54,6 +56,7 @@ const darkColors: Record<ColorToken, string> = {
   accentOnField: '#3CCFC5',
   accentTint: '#202B2C',
   inverseAccent: '#007671',
+  freeTime: '#24514E',
   danger: '#FF8A8A',
   dangerTint: '#38272A',
   control: '#55555A',

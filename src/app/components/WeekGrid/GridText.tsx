@@ -1,10 +1,12 @@
 import { type ComponentProps, createContext, type ReactElement, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { typography } from '../../styles/theme';
 import { Typography } from '../Typography';
 
 export const MAX_GRID_FONT_SCALE = 1.3;
+
+export const useGridFontScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
 
 /** A font scale that replaces the system's text size in the grid's frame. */
 export const FixedFontScaleContext = createContext<number | null>(null);

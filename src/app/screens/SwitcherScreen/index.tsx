@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MIN_COMPARED_COUNT } from '../../../entities/comparison';
 import Mark from '../../assets/mark.svg';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
@@ -49,7 +50,14 @@ export const SwitcherScreen = (): ReactElement => {
               <Mark width={28} height={28} aria-hidden />
             </View>
           }
-          right={<IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />}
+          right={
+            <>
+              {timetables.length >= MIN_COMPARED_COUNT && (
+                <Button variant="text" label="Compare" onPress={() => navigation.navigate('CompareChoice')} />
+              )}
+              <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+            </>
+          }
         />
       }
     >
