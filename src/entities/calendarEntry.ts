@@ -25,6 +25,9 @@ const MARKER_PATTERN = /\[Sketchweek ([^\]]+)\]/g;
 export const findMarkedTimetableId = (entry: CalendarEntry): string | undefined =>
   [...entry.notes.matchAll(MARKER_PATTERN)].at(-1)?.[1];
 
+/** The event's own notes, without the marker that an export puts at their end. */
+export const removeExportMarker = (notes: string): string => notes.replace(/\[Sketchweek [^[\]]+\]$/, '').trimEnd();
+
 const toCalendarEntry = (event: TimetableEvent, timetableId: string, includeAlerts: boolean): CalendarEntry => ({
   title: event.title,
   location: event.location,

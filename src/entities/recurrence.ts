@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isoDateSchema, isWithinBounds, shiftDate } from './isoDate';
 
 export const MAX_ROTATION_WEEK_COUNT = 4;
-const MAX_SKIPPED_DATE_COUNT = 520;
+export const MAX_SKIPPED_DATE_COUNT = 520;
 
 /** The fields of an event that say in which weeks it runs. The defaults mean every week. */
 export const recurrenceSchema = z.object({

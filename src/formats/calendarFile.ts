@@ -12,6 +12,9 @@ import { formatTime, MINUTES_PER_DAY } from '../entities/worklets/time';
 type Property = [name: string, parameters: object, type: string, value: unknown];
 type Component = [name: string, properties: Property[], components: Component[]];
 
+/** Its value is the week count and the first date of a week A: "2/2027-09-06". */
+export const ROTATION_PROPERTY = 'x-sketchweek-rotation';
+
 /** A line may have 75 octets, and ical.js does not count the space that begins a continuation line. */
 const FOLD_LENGTH = 74;
 const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
@@ -61,6 +64,10 @@ const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Compone
   entry.alertOffsets.map((offsetMin) => createAlarm(entry.title, offsetMin)),
 ];
 
+/** The dates alone do not say which week is A, or whether a week without an event is a holiday. */
+const createRotation = ({ rotationWeekCount, rotationStartDate }: Timetable): Property[] =>
+  rotationWeekCount > 1 ? [[ROTATION_PROPERTY, {}, 'unknown', `${rotationWeekCount}/${rotationStartDate}`]] : [];
+
 /** The text of an iCalendar file with one weekly event for each event that takes place within the dates. */
 export const writeCalendarFile = (timetable: Timetable, options: CalendarExportOptions, now: Date): string => {
   // Required here so that the library is not evaluated at start-up.
@@ -69,7 +76,7 @@ export const writeCalendarFile = (timetable: Timetable, options: CalendarExportO
 
   const calendar: Component = [
     'vcalendar',
-    [createText('version', '2.0'), createText('prodid', '-//Sketchweek//Sketchweek//EN')],
+    [createText('version', '2.0'), createText('prodid', '-//Sketchweek//Sketchweek//EN'), ...createRotation(timetable)],
     listExportedEvents(timetable, options).map((exportedEvent) => createEvent(exportedEvent, now)),
   ];
   return ICAL.stringify(calendar);

@@ -1,0 +1,18 @@
+import { isoDateSchema } from '../../entities/isoDate';
+import { schoolYearSchema } from '../../entities/schoolYear';
+import { ROTATION_PROPERTY } from '../calendarFile';
+import { type Component, getText } from './components';
+import { parseEpochDay } from './epochDay';
+import type { Rotation } from './rotationFit';
+
+/** ical.js leaves the escapes in a property that RFC 5545 does not define. */
+export const getCalendarName = (calendar: Component): string =>
+  (getText(calendar, 'x-wr-calname') || getText(calendar, 'name')).replace(/\\([,;\\])/g, '$1');
+
+/** The rotation that the app's own export names. */
+export const findDeclaredRotation = (calendar: Component): Rotation | undefined => {
+  const [countText, dateText] = getText(calendar, ROTATION_PROPERTY).split('/');
+  const weekCount = schoolYearSchema.shape.rotationWeekCount.safeParse(Number(countText)).data;
+  const startDate = isoDateSchema.safeParse(dateText).data;
+  return weekCount && startDate ? { weekCount, startDay: parseEpochDay(startDate) } : undefined;
+};

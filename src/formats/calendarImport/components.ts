@@ -1,0 +1,92 @@
+import type { Task } from './timeSlices';
+
+/** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
+export type Property = { name: string; zoneName: string | null; hasRange: boolean; values: unknown[] };
+/** Names are in lower case. `isComplete` is false if the END line is missing. */
+export type Component = { name: string; properties: Property[]; children: Component[]; isComplete: boolean };
+
+export type ParsedFile = { calendars: Component[]; invalidLines: string[] };
+
+type ParsedLine = [name: string, parameters: { tzid?: string; range?: string }, type: string, ...values: unknown[]];
+
+const NAME_PATTERN = /^[\w-]+(?=[:;])/;
+/** These are always direct children of the calendar, even after a sibling that lacks its END line. */
+const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
+
+/** Required here so that the library is not evaluated at start-up. */
+export const loadIcal = (): typeof import('ical.js').default => require('ical.js');
+
+/** Joins folded lines and skips empty ones. ical.js does that only for a whole file, which it cannot pause in. */
+function* listContentLines(text: string): Generator<{ line: string; endIndex: number }> {
+  const physicalLinePattern = /[^\r\n]+/g;
+  let line = '';
+  for (let match = physicalLinePattern.exec(text); match; match = physicalLinePattern.exec(text)) {
+    const [physicalLine] = match;
+    if (physicalLine.startsWith(' ') || physicalLine.startsWith('\t')) {
+      line += physicalLine.slice(1);
+    } else {
+      yield { line: line.trim(), endIndex: match.index };
+      line = physicalLine;
+    }
+  }
+  yield { line: line.trim(), endIndex: text.length };
+}
+
+const parseProperty = (name: string, line: string): Property => {
+  // The format ignores letter case in a rule, but ical.js does not.
+  const normalizedLine = name === 'rrule' ? line.toUpperCase().replaceAll(' ', '') : line;
+  try {
+    const [, parameters, , ...values] = loadIcal().parse.property(normalizedLine) as ParsedLine;
+    return { name, zoneName: parameters.tzid ?? null, hasRange: parameters.range !== undefined, values };
+  } catch {
+    return { name, zoneName: null, hasRange: false, values: [] };
+  }
+};
+
+/** Parses line by line, so a damaged line affects only its own entry. */
+export function* parseFile(text: string): Task<ParsedFile> {
+  const root: Component = { name: 'root', properties: [], children: [], isComplete: true };
+  const openComponents: Component[] = [];
+  const invalidLines: string[] = [];
+
+  for (const { line, endIndex } of listContentLines(text)) {
+    const name = NAME_PATTERN.exec(line)?.[0].toLowerCase();
+    const getComponentName = (): string =>
+      line
+        .slice(line.indexOf(':') + 1)
+        .trim()
+        .toLowerCase();
+
+    if (name === 'begin') {
+      const component: Component = { name: getComponentName(), properties: [], children: [], isComplete: false };
+      if (component.name === 'vcalendar') openComponents.splice(0);
+      if (TOP_LEVEL_NAMES.has(component.name)) openComponents.splice(1);
+      (openComponents.at(-1) ?? root).children.push(component);
+      openComponents.push(component);
+    } else if (name === 'end') {
+      const component = openComponents.at(-1);
+      if (component?.name === getComponentName()) {
+        component.isComplete = true;
+        openComponents.pop();
+      }
+    } else if (name) {
+      openComponents.at(-1)?.properties.push(parseProperty(name, line));
+    } else if (line !== '' && openComponents.length > 0) {
+      invalidLines.push(line);
+    }
+    yield endIndex / text.length;
+  }
+  return { calendars: root.children.filter(({ name }) => name === 'vcalendar'), invalidLines };
+}
+
+export const listProperties = (component: Component, name: string): Property[] =>
+  component.properties.filter((property) => property.name === name);
+
+export const findProperty = (component: Component, name: string): Property | undefined =>
+  component.properties.find((property) => property.name === name);
+
+/** The trimmed text of the property, which is empty if `component` lacks it. */
+export const getText = (component: Component, name: string): string => {
+  const value = findProperty(component, name)?.values[0];
+  return typeof value === 'string' ? value.trim() : '';
+};

@@ -1,0 +1,83 @@
+import { removeExportMarker } from '../../entities/calendarEntry';
+import { MINUTES_PER_DAY } from '../../entities/worklets/time';
+import { type Component, findProperty, getText, listProperties } from './components';
+import { type Interval, listAddedIntervals, listPropertyDays, readFirstInterval, readStart } from './entryTimes';
+import { type EpochDay, getEpochDay, getModulo } from './epochDay';
+import { readRepeatRule } from './repeatRule';
+import { expandRule, type SeriesDates } from './ruleExpansion';
+import type { SchoolClock } from './schoolClock';
+import type { EntryTexts, Series } from './series';
+import { UnusableEntryError } from './unusableEntryError';
+
+/** A rule is listed this far past today, its start and its exceptions. */
+const HORIZON_DAY_COUNT = 2 * 366;
+
+export type EntryContext = {
+  clock: SchoolClock;
+  today: EpochDay;
+  /** By UID, the dates that an entry with RECURRENCE-ID replaces. */
+  replacedDays: Map<string, Set<EpochDay>>;
+};
+
+const getSingleLine = (entry: Component, name: string): string => getText(entry, name).replace(/[ \n\t]+/g, ' ');
+
+export const getEntryTitle = (entry: Component): string => getSingleLine(entry, 'summary') || 'Untitled';
+
+export const isOverride = (entry: Component): boolean => findProperty(entry, 'recurrence-id') !== undefined;
+
+const readTexts = (entry: Component): EntryTexts => ({
+  title: getEntryTitle(entry),
+  location: getSingleLine(entry, 'location'),
+  notes: removeExportMarker(getText(entry, 'description')),
+});
+
+const checkEntry = (entry: Component): void => {
+  if (entry.name !== 'vevent') throw new UnusableEntryError('It’s a task or a note, not an event');
+  if (!entry.isComplete) throw new UnusableEntryError('The file has only part of it');
+  if (getText(entry, 'status').toUpperCase() === 'CANCELLED') throw new UnusableEntryError('It’s cancelled');
+  if (findProperty(entry, 'exrule')) throw new UnusableEntryError('It skips dates in a pattern that can’t be read');
+};
+
+/** The occurrences of `entry`, as at least one series. Throws `UnusableEntryError` if it has none. */
+export const readEntry = (entry: Component, { clock, today, replacedDays }: EntryContext): Series[] => {
+  checkEntry(entry);
+  const start = readStart(entry);
+  const first = readFirstInterval(entry, start, clock);
+  const texts = readTexts(entry);
+
+  const createSeries = ({ startTime, durationMin }: Interval, dates: SeriesDates): Series => {
+    const startMin = getModulo(startTime, MINUTES_PER_DAY);
+    return { ...texts, startMin, endMin: startMin + durationMin, ...dates };
+  };
+  const createSingle = (interval: Interval): Series =>
+    createSeries(interval, { days: [getEpochDay(interval.startTime)], weekInterval: null, continuesUntil: null });
+  if (isOverride(entry)) return [createSingle(first)];
+
+  const excludedDays = listPropertyDays(entry, 'exdate', clock);
+  const listRuleSeries = (): Series[] => {
+    const rule = readRepeatRule(listProperties(entry, 'rrule'), getEpochDay(start.time));
+    const latestDay = [...excludedDays, getEpochDay(first.startTime)].reduce(
+      (latest, day) => Math.max(latest, day),
+      today,
+    );
+    return expandRule(rule, start, clock, latestDay + HORIZON_DAY_COUNT).map((dates) => createSeries(first, dates));
+  };
+  const seriesList = [
+    ...(findProperty(entry, 'rrule') ? listRuleSeries() : [createSingle(first)]),
+    ...listAddedIntervals(entry, first, clock).map(createSingle),
+  ];
+  if (seriesList.every(({ days }) => days.length === 0)) {
+    throw new UnusableEntryError('It stops repeating before its first date');
+  }
+
+  const excludedDaySet = new Set(excludedDays);
+  const replacedDaySet = replacedDays.get(getText(entry, 'uid'));
+  const remainingSeries = seriesList
+    .map((series) => ({
+      ...series,
+      days: series.days.filter((day) => !excludedDaySet.has(day) && !replacedDaySet?.has(day)),
+    }))
+    .filter(({ days }) => days.length > 0);
+  if (remainingSeries.length === 0) throw new UnusableEntryError('All its dates are cancelled or moved');
+  return remainingSeries;
+};

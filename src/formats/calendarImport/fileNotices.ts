@@ -1,0 +1,25 @@
+import { type Component, findProperty, type ParsedFile } from './components';
+import { getEntryTitle } from './entry';
+import { createListNotices } from './messages';
+import type { SchoolClock } from './schoolClock';
+
+const DEVICE_ZONE_NOTICE = 'The file names no time zone, so times are shown in this device’s zone.';
+
+const hasUtcStart = (entry: Component): boolean => String(findProperty(entry, 'dtstart')?.values[0]).endsWith('Z');
+
+const changesFutureDates = (entry: Component): boolean => findProperty(entry, 'recurrence-id')?.hasRange === true;
+
+/** What the reader assumed about the file as a whole, or could not read in it. */
+export const listFileNotices = (
+  { calendars, invalidLines }: ParsedFile,
+  entries: Component[],
+  clock: SchoolClock,
+): string[] => [
+  ...(calendars.every(({ isComplete }) => isComplete) ? [] : ['The file ends early, so some events may be missing.']),
+  ...createListNotices('Lines that can’t be read were skipped', invalidLines),
+  ...(clock.usesDeviceZone && entries.some(hasUtcStart) ? [DEVICE_ZONE_NOTICE] : []),
+  ...createListNotices(
+    'A change to all later dates was applied to the first one only',
+    entries.filter(changesFutureDates).map(getEntryTitle),
+  ),
+];

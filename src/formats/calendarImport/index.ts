@@ -1,0 +1,46 @@
+import type { ScheduleReader, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
+import { findDeclaredRotation, getCalendarName } from './calendarProperties';
+import { listCandidates } from './candidateList';
+import { parseFile } from './components';
+import { readEntries } from './entryList';
+import { parseEpochDay } from './epochDay';
+import { listFileNotices } from './fileNotices';
+import { createListNotices, describeEmptyCalendar } from './messages';
+import { createSchoolClock } from './schoolClock';
+import { mergeSeries } from './seriesMerge';
+import { applyTextLimits } from './textLimits';
+import { runInTimeSlices, scaleProgress, type Task } from './timeSlices';
+
+const ENTRY_NAMES = ['vevent', 'vtodo', 'vjournal'];
+const NOT_CALENDAR_MESSAGE = 'It isn’t a calendar file: it has no “BEGIN:VCALENDAR” line.';
+
+function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): Task<ScheduleReadResult> {
+  const file = yield* scaleProgress(parseFile(text), 0, 0.5);
+  const [calendar] = file.calendars;
+  if (!calendar) return { status: 'failed', message: NOT_CALENDAR_MESSAGE };
+
+  const todayDay = parseEpochDay(today);
+  const clock = createSchoolClock(file.calendars, timeZone);
+  const entries = file.calendars.flatMap(({ children }) => children).filter(({ name }) => ENTRY_NAMES.includes(name));
+  const entryList = yield* scaleProgress(readEntries(entries, clock, todayDay), 0.5, 0.8);
+  const { seriesList, variedTitles } = yield* scaleProgress(mergeSeries(entryList.seriesList), 0.8, 0.9);
+  const candidateList = yield* scaleProgress(
+    listCandidates(seriesList, findDeclaredRotation(calendar), todayDay),
+    0.9,
+    1,
+  );
+
+  const omissions = [...entryList.omissions, ...candidateList.omissions];
+  if (candidateList.candidates.length === 0) return { status: 'failed', message: describeEmptyCalendar(omissions) };
+
+  const notices = [
+    ...candidateList.notices,
+    ...listFileNotices(file, entries, clock),
+    ...createListNotices('Where the location or notes change between dates, the usual ones are kept', variedTitles),
+  ];
+  const suggestedName = getCalendarName(calendar) || null;
+  return { status: 'read', schedule: applyTextLimits({ ...candidateList, suggestedName, omissions, notices }) };
+}
+
+export const readCalendarFile: ScheduleReader = async (text, options) =>
+  (await runInTimeSlices(readSchedule(text, options), options)) ?? { status: 'cancelled' };
