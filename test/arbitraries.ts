@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { PALETTE } from '../src/entities/color';
 import { ALL_DAYS } from '../src/entities/day';
-import { findPlanError } from '../src/entities/periodPlan';
+import { periodPlanSchema } from '../src/entities/periodPlan';
 import { buildEvent, buildLesson, buildPeriodPlan, buildTimetable } from './builders';
 
 export const dayArbitrary = fc.constantFrom(...ALL_DAYS);
@@ -54,7 +54,7 @@ export const periodPlanArbitrary = fc
     ),
   })
   .map(buildPeriodPlan)
-  .filter((plan) => findPlanError(plan) === null);
+  .filter((plan) => periodPlanSchema.safeParse(plan).success);
 
 const hoursArbitrary = (maxLength: number) =>
   fc

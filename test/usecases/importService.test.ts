@@ -74,6 +74,15 @@ describe('an imported timetable', () => {
       }),
     ));
 
+  test('keeps its rotation, its term and the weeks of its events', async () => {
+    const fields = { rotationWeekCount: 2, rotationStartDate: '2027-01-04', termEndDate: '2027-07-02' };
+    const recurrence = { weeks: [1], skippedDates: ['2027-03-15'] };
+
+    const { result } = await importBackup(buildTimetable({ ...fields, events: [buildEvent(recurrence)] }));
+
+    expect(result.value).toMatchObject({ ...fields, events: [recurrence] });
+  });
+
   test('can have 1,000 events and be exactly at the size limit', async () => {
     const alerts = [ALERT, { ...ALERT, slot: 2 }];
     const events = Array.from({ length: 1000 }, () =>
