@@ -18,3 +18,10 @@ export const launchAndSync = async (clients: FakeClients) => {
 };
 
 export const loadAndSync = (storedData: StoredData) => launchAndSync(createFakeClients(storedData));
+
+export const launchAt = (now: string, timeZone: string, timetables: StoredData['timetables']) => {
+  const clients = createFakeClients({ timetables });
+  clients.clock.setNow(new Date(now));
+  clients.deviceSettings.getTimeZone.mockReturnValue(timeZone);
+  return launchAndSync(clients);
+};

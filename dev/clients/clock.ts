@@ -5,5 +5,8 @@ export const createBrowserClock = (startTime: string | null): Clock => {
   const offsetMs = startTime === null ? 0 : Date.parse(startTime) - Date.now();
   if (Number.isNaN(offsetMs)) throw new Error(`Expected "now" in the form 2027-03-10T09:41, received "${startTime}".`);
 
-  return { getNow: () => new Date(Date.now() + offsetMs) };
+  return {
+    getNow: () => new Date(Date.now() + offsetMs),
+    waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
+  };
 };

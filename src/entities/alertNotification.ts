@@ -1,19 +1,24 @@
-import { type AlertSlot, formatOffset } from './alert';
-import type { PlannedAlert } from './alertPlan';
+import { formatOffset } from './alert';
+import type { Firing } from './alertCheckpoint';
 import { getAlertSound, type SoundId } from './alertSound';
-import { getWeeklyTime, type WeeklyTime } from './wallClock';
+import type { UpcomingAlert } from './upcomingAlerts';
+import { getWeeklyTime, type WallClockTime, type WeeklyTime } from './wallClock';
 import { formatTimeRange } from './worklets/time';
 
-/** A notification that repeats every week at a wall-clock time. `title` and `body` are plain text. */
-export type AlertNotification = WeeklyTime & {
-  /** `<timetable id>/<event id>/<slot>/<hash of the trigger and the content>`. */
+/** A wall-clock time, which the notification keeps through daylight saving and in another time zone. */
+type Trigger = ({ kind: 'weekly' } & WeeklyTime) | { kind: 'dated'; fireTime: WallClockTime };
+
+/** `title` and `body` are plain text. */
+export type AlertNotification = {
+  /** `<timetable id>/<event id>/<slot>/<"weekly" or the fire time>/<hash of the trigger and the content>`. */
   id: string;
-  eventId: string;
-  slot: AlertSlot;
+  trigger: Trigger;
   soundId: SoundId;
   title: string;
   body: string;
 };
+
+const REMINDER_ID_PREFIX = 'reminder/';
 
 export type NotificationOptions = { hour24: boolean; includesTimetableName: boolean; timeZone: string };
 
@@ -31,24 +36,43 @@ const hashText = (text: string): string => {
   return hash.toString(36);
 };
 
+// The time zone is part of the trigger: the timestamp is computed in it.
+const hashContent = (content: Omit<AlertNotification, 'id'>, timeZone: string): string =>
+  hashText(JSON.stringify([content, timeZone]));
+
 export const createNotification = (
-  { timetable, event, alert, fireTime }: PlannedAlert,
+  { timetable, event, alert, fireTime, isWeekly }: UpcomingAlert,
   { hour24, includesTimetableName, timeZone }: NotificationOptions,
 ): AlertNotification => {
+  const trigger: Trigger = isWeekly ? { kind: 'weekly', ...getWeeklyTime(fireTime) } : { kind: 'dated', fireTime };
   const content = {
-    ...getWeeklyTime(fireTime),
+    trigger,
     soundId: getAlertSound(alert.soundId).id,
     title: alert.offsetMin === 0 ? `${event.title} starts now` : `${event.title} in ${formatOffset(alert.offsetMin)}`,
     body: [formatTimeRange(event, hour24), event.location, includesTimetableName ? timetable.name : '']
       .filter((part) => part !== '')
       .join(' · '),
   };
-  // The time zone is part of the trigger: the first timestamp is computed in it.
-  const id = [timetable.id, event.id, alert.slot, hashText(JSON.stringify([content, timeZone]))].join('/');
-  return { id, eventId: event.id, slot: alert.slot, ...content };
+  const id = [timetable.id, event.id, alert.slot, isWeekly ? 'weekly' : fireTime, hashContent(content, timeZone)];
+  return { id: id.join('/'), ...content };
 };
+
+/** Asks the user to open the app, and says which alert is due. */
+export const createReminder = (omittedAlert: UpcomingAlert, options: NotificationOptions): AlertNotification => {
+  const { trigger, soundId, title, body } = createNotification({ ...omittedAlert, isWeekly: false }, options);
+  const content = { trigger, soundId, title: 'Open Sketchweek to keep getting alerts', body: `${title} · ${body}` };
+  return { id: REMINDER_ID_PREFIX + hashContent(content, options.timeZone), ...content };
+};
+
+export const isReminderId = (id: string): boolean => id.startsWith(REMINDER_ID_PREFIX);
 
 export const parseNotificationId = (id: string): EventReference => {
   const [timetableId = '', eventId = ''] = id.split('/');
   return { timetableId, eventId };
+};
+
+/** `null` for a weekly notification and for the reminder. */
+export const parseDatedFiring = (id: string): Firing | null => {
+  const [, eventId = '', slot, fireTime] = id.split('/');
+  return Number.isInteger(Number(fireTime)) ? { eventId, slot: Number(slot), fireTime: Number(fireTime) } : null;
 };

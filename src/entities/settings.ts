@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { alertCheckpointSchema } from './alertCheckpoint';
 import { daySchema } from './day';
 import { assignToAllWidgets, widgetTimetableSchema } from './widgetTimetable';
 
@@ -12,6 +13,7 @@ export const settingsSchema = z.object({
   diagnostics: z.boolean(),
   lastOpenedTimetableId: z.string().nullable(),
   isHoldHintDismissed: z.boolean(),
+  alertCheckpoint: alertCheckpointSchema.nullable().default(null),
   /** The timetables whose grid no longer offers "Turn on alerts". */
   dismissedAlertOfferIds: z.array(z.string()).default([]),
 });
@@ -27,5 +29,6 @@ export const DEFAULT_SETTINGS: Settings = {
   diagnostics: true,
   lastOpenedTimetableId: null,
   isHoldHintDismissed: false,
+  alertCheckpoint: null,
   dismissedAlertOfferIds: [],
 };

@@ -55,12 +55,18 @@ export const getWallClockTime = (timestamp: number, timeZone: string): WallClock
   return utcTimestamp / millisecondsInMinute;
 };
 
-/** `undefined` if daylight saving skips `time`. If it repeats `time`, the later of the two timestamps. */
-const findTimestamp = (time: WallClockTime, timeZone: string): number | undefined =>
-  [time + MINUTES_PER_DAY, time - MINUTES_PER_DAY]
-    .map((utcMinute) => getWallClockTime(utcMinute * millisecondsInMinute, timeZone) - utcMinute)
-    .map((utcOffsetMin) => (time - utcOffsetMin) * millisecondsInMinute)
-    .find((timestamp) => getWallClockTime(timestamp, timeZone) === time);
+/** Converts `time` with the UTC offset that `timeZone` has `dayCount` days later. */
+const applyUtcOffset = (time: WallClockTime, timeZone: string, dayCount: number): number => {
+  const utcMinute = time + dayCount * MINUTES_PER_DAY;
+  const utcOffsetMin = getWallClockTime(utcMinute * millisecondsInMinute, timeZone) - utcMinute;
+  return (time - utcOffsetMin) * millisecondsInMinute;
+};
+
+/** If daylight saving repeats `time`, the later of the two timestamps. A skipped 2:30 gives the timestamp of 3:30. */
+export const getTimestamp = (time: WallClockTime, timeZone: string): number => {
+  const timestamp = applyUtcOffset(time, timeZone, 1);
+  return getWallClockTime(timestamp, timeZone) === time ? timestamp : applyUtcOffset(time, timeZone, -1);
+};
 
 /** The first timestamp after `now` at which a clock in `timeZone` shows exactly this weekday and minute. */
 export const getNextTimestamp = ({ weekday, minuteOfDay }: WeeklyTime, now: number, timeZone: string): number => {
@@ -70,8 +76,9 @@ export const getNextTimestamp = ({ weekday, minuteOfDay }: WeeklyTime, now: numb
     currentTime + (weekday - current.weekday) * MINUTES_PER_DAY + minuteOfDay - current.minuteOfDay;
 
   for (const weekIndex of [0, 1, 2]) {
-    const timestamp = findTimestamp(timeInThisWeek + weekIndex * MINUTES_PER_WEEK, timeZone);
-    if (timestamp !== undefined && timestamp > now) return timestamp;
+    const time = timeInThisWeek + weekIndex * MINUTES_PER_WEEK;
+    const timestamp = getTimestamp(time, timeZone);
+    if (timestamp > now && getWallClockTime(timestamp, timeZone) === time) return timestamp;
   }
   throw new RangeError(`No timestamp has weekday ${weekday} and minuteOfDay ${minuteOfDay} in time zone ${timeZone}.`);
 };

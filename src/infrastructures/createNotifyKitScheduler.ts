@@ -6,11 +6,13 @@ import notifee, {
   type Event,
   EventType,
   RepeatFrequency,
+  type TimestampTrigger,
   TriggerType,
 } from 'react-native-notify-kit';
 
 import type { AlertScheduler, PermissionStatus } from '../clients/alertScheduler';
-import { getNextTimestamp } from '../entities/wallClock';
+import type { AlertNotification } from '../entities/alertNotification';
+import { getNextTimestamp, getTimestamp } from '../entities/wallClock';
 import { getDeviceTimeZone } from './getDeviceTimeZone';
 import { createAndroidNotification, createIosNotification } from './notifyKitNotification';
 
@@ -25,7 +27,15 @@ const getPermissionStatus = async (): Promise<PermissionStatus> => {
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
 };
 
-/** Relies on the library's patch, with which a weekly trigger keeps the weekday and local time of its timestamp. */
+const createTrigger = ({ trigger }: AlertNotification): TimestampTrigger => ({
+  type: TriggerType.TIMESTAMP,
+  alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  ...(trigger.kind === 'weekly'
+    ? { timestamp: getNextTimestamp(trigger, Date.now(), getDeviceTimeZone()), repeatFrequency: RepeatFrequency.WEEKLY }
+    : { timestamp: getTimestamp(trigger.fireTime, getDeviceTimeZone()) }),
+});
+
+/** Relies on the library's patch, with which a trigger keeps the local time of its timestamp. */
 export const createNotifyKitScheduler = (): AlertScheduler => {
   const isAndroid = Platform.OS === 'android';
 
@@ -45,12 +55,7 @@ export const createNotifyKitScheduler = (): AlertScheduler => {
     schedule: async (notification) =>
       notifee.createTriggerNotification(
         isAndroid ? await createAndroidNotification(notification) : createIosNotification(notification),
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: getNextTimestamp(notification, Date.now(), getDeviceTimeZone()),
-          repeatFrequency: RepeatFrequency.WEEKLY,
-          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-        },
+        createTrigger(notification),
       ),
 
     cancel: (ids) => notifee.cancelTriggerNotifications(ids),

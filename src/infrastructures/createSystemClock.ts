@@ -2,4 +2,5 @@ import type { Clock } from '../clients/clock';
 
 export const createSystemClock = (): Clock => ({
   getNow: () => new Date(),
+  waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
 });

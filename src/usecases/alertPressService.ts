@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AlertScheduler } from '../clients/alertScheduler';
 import type { Clock } from '../clients/clock';
-import { type EventReference, parseNotificationId } from '../entities/alertNotification';
+import { type EventReference, isReminderId, parseNotificationId } from '../entities/alertNotification';
 import type { DiagnosticsService } from './diagnosticsService';
 
 /** A press dismisses its notification, so a second report within this interval is a duplicate. */
@@ -29,6 +29,8 @@ export const createAlertPressService = ({
   let lastPress: { notificationId: string; timestamp: number } | null = null;
 
   const handlePress = (notificationId: string): void => {
+    if (isReminderId(notificationId)) return;
+
     const timestamp = clock.getNow().getTime();
     if (lastPress?.notificationId === notificationId && timestamp - lastPress.timestamp < DUPLICATE_INTERVAL_MS) return;
 

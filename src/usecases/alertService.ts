@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AlertScheduler } from '../clients/alertScheduler';
 import { type Alert, type AlertSlot, replaceAlert } from '../entities/alert';
+import { affectsAlerts } from '../entities/alertChange';
 import { type AlertSyncDependencies, type AlertSyncResult, createAlertSync } from './alertSync';
 import type { EditService } from './editService';
 import type { Result } from './result';
@@ -35,13 +36,19 @@ export type AlertService = Pick<AlertScheduler, 'maxPendingCount' | 'openSetting
 export const createAlertService = (
   dependencies: AlertSyncDependencies & { editService: EditService },
 ): AlertService => {
-  const { stores, editService, storageService, alertScheduler } = dependencies;
-  const store = createStore<AlertSyncResult>(() => ({ permission: null, pendingCount: 0, unscheduledAlerts: [] }));
+  const { stores, editService, storageService, alertScheduler, clock } = dependencies;
+  const store = createStore<AlertSyncResult>(() => ({
+    permission: null,
+    pendingCount: 0,
+    unscheduledAlerts: [],
+    coverages: [],
+  }));
   const runSync = createAlertSync(dependencies);
+  const isLoaded = (): boolean => storageService.store.getState().loadStatus === 'loaded';
 
   const syncAlerts = createSerialRunner(
     async () => {
-      if (storageService.store.getState().loadStatus === 'loaded') store.setState(await runSync());
+      if (isLoaded()) store.setState(await runSync());
     },
     (error) => stores.diagnosticsService.recordError('alerts.plan', error),
   );
@@ -61,12 +68,24 @@ export const createAlertService = (
     stores.settingsService.updateSettings({ dismissedAlertOfferIds: existingIds.filter((id) => dismissedIds.has(id)) });
   };
 
+  // Planning in a microtask would delay the paint of the edit that caused it.
+  let isWaitingForIdle = false;
+  const syncWhenIdle = async (): Promise<void> => {
+    if (isWaitingForIdle || !isLoaded()) return;
+    isWaitingForIdle = true;
+    await clock.waitUntilIdle();
+    isWaitingForIdle = false;
+    await syncAlerts();
+  };
+
   const syncOnChange = <State>(source: StoreApi<State>, key: keyof State): void => {
     source.subscribe((state, previous) => {
-      if (state[key] !== previous[key]) void syncAlerts();
+      if (state[key] !== previous[key]) void syncWhenIdle();
     });
   };
-  syncOnChange(stores.timetableStore, 'timetables');
+  stores.timetableStore.subscribe((state, previous) => {
+    if (affectsAlerts(previous.timetables, state.timetables)) void syncWhenIdle();
+  });
   syncOnChange(stores.settingsService.store, 'hour24');
   syncOnChange(storageService.store, 'loadStatus');
   syncOnChange(storageService.store, 'unreadableRecords');

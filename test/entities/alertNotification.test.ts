@@ -3,8 +3,8 @@ import {
   type NotificationOptions,
   parseNotificationId,
 } from '../../src/entities/alertNotification';
-import { planAlerts } from '../../src/entities/alertPlan';
 import type { TimetableEvent } from '../../src/entities/event';
+import { listUpcomingAlerts } from '../../src/entities/upcomingAlerts';
 import { toWallClockTime } from '../../src/entities/wallClock';
 import { buildAlertTimetable } from '../alertBuilders';
 import { buildAlert, parseRange } from '../builders';
@@ -18,7 +18,7 @@ const buildNotification = (
     { id: 'math', ...parseRange('9:00-10:30'), location: 'B204', ...event },
     { id: 'spring' },
   );
-  const [plannedAlert] = planAlerts([timetable], toWallClockTime(date, 0));
+  const [plannedAlert] = listUpcomingAlerts([timetable], toWallClockTime(date, 0), 1);
   return createNotification(plannedAlert, { hour24: true, includesTimetableName: false, timeZone: 'UTC', ...options });
 };
 
@@ -57,6 +57,7 @@ test.each<Partial<TimetableEvent>>([
   { id: 'other' },
   { title: 'Art' },
   { day: 2 },
+  { lastDate: '2027-12-31' },
   { endMin: 700 },
   { location: 'B205' },
   { alerts: [buildAlert({ slot: 2 })] },

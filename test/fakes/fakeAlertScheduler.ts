@@ -1,5 +1,6 @@
 import type { PermissionStatus } from '../../src/clients/alertScheduler';
 import type { AlertNotification } from '../../src/entities/alertNotification';
+import { getWeeklyTime, type WallClockTime } from '../../src/entities/wallClock';
 
 const MAX_PENDING_COUNT = 64;
 
@@ -26,6 +27,17 @@ export const createFakeAlertScheduler = () => {
     calls,
     failures,
     permission,
+    /** Returns what the system delivers when the device's clock shows `now`. A dated notification stops being pending. */
+    deliverDue: (now: WallClockTime) => {
+      const { weekday, minuteOfDay } = getWeeklyTime(now);
+      const dueNotifications = [...pending.values()].filter(({ trigger }) =>
+        trigger.kind === 'dated'
+          ? trigger.fireTime <= now
+          : trigger.weekday === weekday && trigger.minuteOfDay === minuteOfDay,
+      );
+      for (const { id, trigger } of dueNotifications) if (trigger.kind === 'dated') pending.delete(id);
+      return dueNotifications;
+    },
     /** Before the launch, this is the press that launches the app. */
     pressNotification: (notificationId: string) => {
       if (pressListener) pressListener(notificationId);

@@ -3,6 +3,7 @@ export const createFakeClock = () => {
   let now = new Date(2027, 2, 10, 9, 41);
   return {
     getNow: () => now,
+    waitUntilIdle: async () => {},
     setNow: (date: Date) => {
       now = date;
     },

@@ -1,4 +1,4 @@
-import { loadScheduler, NOTIFICATION } from './notifyKitHarness';
+import { DATED_NOTIFICATION, loadScheduler, NOTIFICATION } from './notifyKitHarness';
 
 test('a notification is an exact weekly alarm on the channel of its sound', async () => {
   const { scheduler, notifee } = loadScheduler('android');
@@ -9,7 +9,7 @@ test('a notification is an exact weekly alarm on the channel of its sound', asyn
   expect(createTriggerNotification.mock.calls).toEqual([
     [
       {
-        id: 'spring/math/1/hash',
+        id: 'spring/math/1/weekly/hash',
         title: 'Math in 10 min',
         body: '9:00–10:30 · B204',
         android: {
@@ -25,6 +25,19 @@ test('a notification is an exact weekly alarm on the channel of its sound', asyn
       { type: 0, timestamp: Date.parse('2027-03-29T08:50+02:00'), repeatFrequency: 2, alarmManager: { type: 3 } },
     ],
   ]);
+});
+
+test('a dated notification reaches the native module as an exact trigger that does not repeat', async () => {
+  const { scheduler, nativeModule } = loadScheduler('android');
+
+  await scheduler.schedule(DATED_NOTIFICATION);
+
+  expect(nativeModule.createTriggerNotification.mock.calls[0][1]).toEqual({
+    type: 0,
+    timestamp: Date.parse('2027-04-05T08:50+02:00'),
+    repeatFrequency: -1,
+    alarmManager: { type: 3 },
+  });
 });
 
 test('the channel has high importance and the raw resource as its sound', async () => {

@@ -1,14 +1,17 @@
 import type { AlertNotification } from '../../src/entities/alertNotification';
+import { toWallClockTime } from '../../src/entities/wallClock';
 
 export const NOTIFICATION: AlertNotification = {
-  id: 'spring/math/1/hash',
-  eventId: 'math',
-  slot: 1,
-  weekday: 1,
-  minuteOfDay: 8 * 60 + 50,
+  id: 'spring/math/1/weekly/hash',
+  trigger: { kind: 'weekly', weekday: 1, minuteOfDay: 8 * 60 + 50 },
   soundId: 'harp',
   title: 'Math in 10 min',
   body: '9:00–10:30 · B204',
+};
+
+export const DATED_NOTIFICATION: AlertNotification = {
+  ...NOTIFICATION,
+  trigger: { kind: 'dated', fireTime: toWallClockTime('2027-04-05', 8 * 60 + 50) },
 };
 
 /**

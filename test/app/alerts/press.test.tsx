@@ -15,7 +15,7 @@ const renderPressableApp = async () => {
   const app = await renderWithPermission(timetables);
   const pressNotification = (eventId: string) =>
     act(async () =>
-      app.scheduler.pressNotification(app.listPending().find((pending) => pending.eventId === eventId)!.id),
+      app.scheduler.pressNotification(app.listPending().find((pending) => pending.id.includes(`/${eventId}/`))!.id),
     );
   return { ...app, pressNotification };
 };

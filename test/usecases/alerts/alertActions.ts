@@ -4,7 +4,9 @@ import { ALERT_SLOTS } from '../../../src/entities/alert';
 import { ALERT_SOUNDS } from '../../../src/entities/alertSound';
 import { ALL_DAYS } from '../../../src/entities/day';
 import { addEvents, removeEvent, updateEvent } from '../../../src/entities/eventEdits';
+import { shiftDate } from '../../../src/entities/isoDate';
 import type { Timetable } from '../../../src/entities/timetable';
+import { getWallClockTime } from '../../../src/entities/wallClock';
 import { getTimetableKey } from '../../../src/repositories/recordTypes';
 import { buildEvent } from '../../builders';
 import type { launchServices } from '../../loadServices';
@@ -38,6 +40,14 @@ const alertValues = fc.record({
   soundId: fc.constantFrom(...ALERT_SOUNDS.map(({ id }) => id)),
 });
 
+const dates = fc.integer({ min: -14, max: 70 }).map((dayCount) => shiftDate('2027-03-10', dayCount));
+const optionalDates = fc.option(dates, { freq: 2 });
+const daysOff = fc
+  .tuple(dates, fc.nat(14))
+  .map(([firstDate, dayCount]) => ({ name: 'Break', firstDate, lastDate: shiftDate(firstDate, dayCount) }));
+
+const editFirstEvent = (timetable, values) => updateEvent(timetable, timetable.events[0]?.id, values);
+
 const eventValues = fc
   .record({
     title: fc.constantFrom('Math', 'Art', '<b>&'),
@@ -52,9 +62,25 @@ const noValue = fc.constant(null);
 /** One thing that the user or the device does to `timetable` or to the app. */
 export const alertActions = fc.oneof(
   defineEdit('add', eventValues, (timetable, values) => addEvents(timetable, [buildEvent(values)])),
-  defineEdit('edit', eventValues, (timetable, values) => updateEvent(timetable, timetable.events[0]?.id, values)),
+  defineEdit('edit', eventValues, editFirstEvent),
   defineEdit('delete', noValue, (timetable) => removeEvent(timetable, timetable.events[0]?.id)),
   defineEdit('rename', fc.constantFrom('School', 'Home'), (timetable, name) => ({ ...timetable, name })),
+  defineEdit('term', fc.record({ termStartDate: optionalDates, termEndDate: optionalDates }), (timetable, term) => ({
+    ...timetable,
+    ...term,
+  })),
+  defineEdit('days off', fc.array(daysOff, { maxLength: 2 }), (timetable, ranges) => ({
+    ...timetable,
+    daysOff: ranges,
+  })),
+  defineEdit('rotation', fc.record({ rotationStartDate: dates, pausesRotation: fc.boolean() }), (timetable, rotation) =>
+    editFirstEvent({ ...timetable, ...rotation, rotationWeekCount: 2 }, { weeks: [1] }),
+  ),
+  defineEdit(
+    'event dates',
+    fc.record({ firstDate: optionalDates, lastDate: optionalDates, skippedDates: fc.uniqueArray(dates) }),
+    editFirstEvent,
+  ),
   defineAction('set all', alertValues, ({ alertService }, { id }, alert) =>
     alertService.setAlertOfAllEvents(id, alert.slot, alert),
   ),
@@ -65,9 +91,11 @@ export const alertActions = fc.oneof(
   ),
   defineAction('duplicate', noValue, ({ timetableService }, timetable) => timetableService.addCopy(timetable)),
   defineAction('delete timetable', noValue, ({ timetableService }, { id }) => timetableService.deleteTimetable(id)),
-  defineAction('advance minutes', fc.nat(10_080), ({ clients: { clock } }, _timetable, minutes) =>
-    clock.setNow(new Date(clock.getNow().getTime() + minutes * 60_000)),
-  ),
+  defineAction('advance minutes', fc.nat(10_080), ({ clients }, _timetable, minutes) => {
+    const timestamp = clients.clock.getNow().getTime() + minutes * 60_000;
+    clients.clock.setNow(new Date(timestamp));
+    clients.alertScheduler.deliverDue(getWallClockTime(timestamp, 'UTC'));
+  }),
   defineAction('permission', fc.constantFrom('denied', 'granted'), ({ clients }, _timetable, status) => {
     clients.alertScheduler.permission.status = status;
   }),

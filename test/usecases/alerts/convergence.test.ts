@@ -1,42 +1,12 @@
 import fc from 'fast-check';
 
-import { formatOffset } from '../../../src/entities/alert';
-import type { Timetable } from '../../../src/entities/timetable';
-import { formatTimeRange } from '../../../src/entities/worklets/time';
 import { buildAlertEvents, buildAlertTimetable } from '../../alertBuilders';
 import { waitForSyncs } from '../../alertServices';
 import { buildTimetable } from '../../builders';
 import { createFakeClients, type FakeClients } from '../../fakes';
 import { launchServices } from '../../loadServices';
 import { alertActions } from './alertActions';
-
-const MINUTES_PER_WEEK = 10_080;
-
-/** Computes the notifications within the cap with modular arithmetic, independently of `planAlerts`. */
-const listExpectedNotifications = (timetables: Timetable[], now: Date) => {
-  const nowInWeek = now.getDay() * 1440 + now.getHours() * 60 + now.getMinutes();
-  const active = timetables.filter(
-    ({ alertsEnabled, events }) => alertsEnabled && events.some(({ alerts }) => alerts.length > 0),
-  );
-
-  return active
-    .flatMap((timetable) =>
-      timetable.events.flatMap((event) => event.alerts.map((alert) => ({ timetable, event, alert }))),
-    )
-    .map(({ timetable, event, alert: { slot, offsetMin, soundId } }) => {
-      const minuteInWeek = (event.day * 1440 + event.startMin - offsetMin + MINUTES_PER_WEEK) % MINUTES_PER_WEEK;
-      const minutesAhead = (minuteInWeek - nowInWeek + MINUTES_PER_WEEK) % MINUTES_PER_WEEK || MINUTES_PER_WEEK;
-      const title = `${event.title} ${offsetMin === 0 ? 'starts now' : `in ${formatOffset(offsetMin)}`}`;
-      const body = formatTimeRange(event, true) + (active.length > 1 ? ` · ${timetable.name}` : '');
-      return {
-        rank: [String(minutesAhead).padStart(5, '0'), timetable.id, event.id, slot].join(' '),
-        description: [event.id, slot, minuteInWeek, soundId, title, body].join(),
-      };
-    })
-    .sort((first, second) => (first.rank < second.rank ? -1 : 1))
-    .slice(0, 64)
-    .map(({ description }) => description);
-};
+import { describeNotification, listExpectedNotifications } from './expectedNotifications';
 
 /** `crash` makes every later call of this process to the scheduler hang, which ends a sync at any point. */
 const launchProcess = async (clients: FakeClients) => {
@@ -67,6 +37,7 @@ test('after any edits, undos, deletions, failures and restarts, one sync leaves 
         const clients = createFakeClients({
           timetables: [buildTimetable({ events: buildAlertEvents(eventCount) }), buildAlertTimetable()],
         });
+        clients.deviceSettings.getTimeZone.mockReturnValue('UTC');
         let services = await launchProcess(clients);
 
         for (const { action, timetableIndex, microtaskCount } of sequence) {
@@ -82,15 +53,14 @@ test('after any edits, undos, deletions, failures and restarts, one sync leaves 
         clients.keyValueStore.failures.readKeys = [];
         await services.storageService.retryUnreadableRecords();
         await waitForSyncs();
+        // A sync that was under way when the clock advanced can have scheduled one that is already due.
+        clients.alertScheduler.deliverDue(Math.floor(clients.clock.getNow().getTime() / 60_000));
 
         Object.assign(clients.alertScheduler.failures, { schedule: false, cancel: false, listPendingIds: false });
         clients.alertScheduler.permission.status = 'granted';
         await services.alertService.syncAlerts();
 
-        const pending = [...clients.alertScheduler.pending.values()].map(
-          ({ eventId, slot, weekday, minuteOfDay, soundId, title, body }) =>
-            [eventId, slot, weekday * 1440 + minuteOfDay, soundId, title, body].join(),
-        );
+        const pending = [...clients.alertScheduler.pending.values()].map(describeNotification);
         expect(pending.sort()).toEqual(
           listExpectedNotifications(services.listTimetables(), clients.clock.getNow()).sort(),
         );

@@ -1,20 +1,13 @@
-import type { TimetableEvent } from '../../../src/entities/event';
 import { buildAlertTimetable } from '../../alertBuilders';
 import { collectDeliveries } from '../../alertDeliveries';
-import { launchAndSync } from '../../alertServices';
+import { launchAt } from '../../alertServices';
 import { buildAlert, parseRange } from '../../builders';
-import { createFakeClients } from '../../fakes';
 
-const launchAt = (now: string, timeZone: string, event: Partial<TimetableEvent> = {}) => {
-  const clients = createFakeClients({ timetables: [buildAlertTimetable(event)] });
-  clients.clock.setNow(new Date(now));
-  clients.deviceSettings.getTimeZone.mockReturnValue(timeZone);
-  return launchAndSync(clients);
-};
+const launchWithEvent = (now, timeZone, event = {}) => launchAt(now, timeZone, [buildAlertTimetable(event)]);
 
 test('an alert before the event and one at its start fire every week with their sounds (acceptance check 8)', async () => {
   const alerts = [buildAlert({ soundId: 'harp' }), buildAlert({ slot: 2, offsetMin: 0, soundId: 'bell' })];
-  const { clients } = await launchAt('2027-03-10T09:41Z', 'UTC', { alerts });
+  const { clients } = await launchWithEvent('2027-03-10T09:41Z', 'UTC', { alerts });
 
   expect(collectDeliveries(clients, new Date('2027-03-24T09:41Z'))).toEqual([
     { time: '2027-03-15T08:50:00.000Z', title: 'Math in 10 min', soundId: 'harp' },
@@ -26,7 +19,7 @@ test('an alert before the event and one at its start fire every week with their 
 
 test("Monday 0:10 with 30 minutes' notice is delivered on Sunday 23:40", async () => {
   const event = { ...parseRange('0:10-1:00'), alerts: [buildAlert({ offsetMin: 30 })] };
-  const { clients } = await launchAt('2027-03-14T12:00Z', 'UTC', event);
+  const { clients } = await launchWithEvent('2027-03-14T12:00Z', 'UTC', event);
 
   expect(collectDeliveries(clients, new Date('2027-03-15T12:00Z'))).toMatchObject([
     { time: '2027-03-14T23:40:00.000Z' },
@@ -34,7 +27,7 @@ test("Monday 0:10 with 30 minutes' notice is delivered on Sunday 23:40", async (
 });
 
 test('an alert keeps its local time through the start of daylight saving', async () => {
-  const { clients } = await launchAt('2027-03-21T12:00Z', 'Europe/Berlin');
+  const { clients } = await launchWithEvent('2027-03-21T12:00Z', 'Europe/Berlin');
 
   expect(collectDeliveries(clients, new Date('2027-03-30T00:00Z')).map(({ time }) => time)).toEqual([
     '2027-03-22T07:50:00.000Z',
@@ -43,7 +36,7 @@ test('an alert keeps its local time through the start of daylight saving', async
 });
 
 test('a daylight-saving change reschedules nothing', async () => {
-  const { alertService, clients, scheduler } = await launchAt('2027-03-21T12:00Z', 'Europe/Berlin');
+  const { alertService, clients, scheduler } = await launchWithEvent('2027-03-21T12:00Z', 'Europe/Berlin');
 
   clients.clock.setNow(new Date('2027-03-30T12:00Z'));
   await alertService.syncAlerts();
@@ -52,7 +45,7 @@ test('a daylight-saving change reschedules nothing', async () => {
 });
 
 test('a time-zone change replaces the notification with one at the same local time', async () => {
-  const { alertService, clients, scheduler, listPending } = await launchAt('2027-03-14T12:00Z', 'Europe/Berlin');
+  const { alertService, clients, scheduler, listPending } = await launchWithEvent('2027-03-14T12:00Z', 'Europe/Berlin');
   const [original] = listPending();
 
   clients.deviceSettings.getTimeZone.mockReturnValue('Asia/Tokyo');

@@ -16,7 +16,7 @@ const loadMath = async () => {
 test('the launch schedules the stored alerts', async () => {
   const { listPending } = await loadMath();
 
-  expect(listPending()).toMatchObject([{ eventId: 'math', slot: 1, weekday: 1, minuteOfDay: parseTime('8:50') }]);
+  expect(listPending()).toMatchObject([{ trigger: { kind: 'weekly', weekday: 1, minuteOfDay: parseTime('8:50') } }]);
 });
 
 test('a restart changes nothing that is already pending', async () => {
@@ -40,7 +40,7 @@ test('an edit replaces the notification', async () => {
   editMath({ day: 2 });
   await waitForSyncs();
 
-  expect(listPending()).toMatchObject([{ weekday: 2 }]);
+  expect(listPending()).toMatchObject([{ trigger: { weekday: 2 } }]);
 });
 
 test('an edit makes no call to the scheduler before it returns', async () => {
@@ -59,6 +59,27 @@ test('an edit of the notes leaves the notification pending', async () => {
   await waitForSyncs();
 
   expect(scheduler.calls).toMatchObject({ scheduled: { length: 1 }, cancelledIds: [] });
+});
+
+test('an edit is not planned until the app is idle', async () => {
+  const { clients, editMath } = await loadMath();
+  jest.spyOn(clients.clock, 'waitUntilIdle').mockReturnValue(new Promise(() => {}));
+  const listPendingIds = jest.spyOn(clients.alertScheduler, 'listPendingIds');
+
+  editMath({ day: 2 });
+  await waitForSyncs();
+
+  expect(listPendingIds).not.toHaveBeenCalled();
+});
+
+test('an edit that cannot affect an alert starts no sync', async () => {
+  const { editMath, scheduler } = await loadMath();
+  const getPermissionStatus = jest.spyOn(scheduler, 'getPermissionStatus');
+
+  editMath({ notes: 'Bring a ruler' });
+  await waitForSyncs();
+
+  expect(getPermissionStatus).not.toHaveBeenCalled();
 });
 
 test('undo restores the notification', async () => {
@@ -90,7 +111,7 @@ test('a period rebuild moves the notification of a bound event', async () => {
   savePeriodPlan(editService, timetable, buildPeriodPlan({ firstStartMin: parseTime('8:30') }));
   await waitForSyncs();
 
-  expect(listPending()).toMatchObject([{ minuteOfDay: original.minuteOfDay + 30 }]);
+  expect(listPending()).toMatchObject([{ trigger: { minuteOfDay: original.trigger.minuteOfDay + 30 } }]);
 });
 
 test('the time format setting changes the text', async () => {
@@ -134,6 +155,6 @@ test('edits that arrive during a sync share one later sync', async () => {
   resumeSync();
   await waitForSyncs();
 
-  expect(scheduler.calls.scheduled.map(({ weekday }) => weekday)).toEqual([1, 2, 4]);
-  expect(listPending()).toMatchObject([{ weekday: 4 }]);
+  expect(scheduler.calls.scheduled.map(({ trigger }) => trigger.weekday)).toEqual([1, 2, 4]);
+  expect(listPending()).toMatchObject([{ trigger: { weekday: 4 } }]);
 });

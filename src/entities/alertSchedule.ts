@@ -1,0 +1,95 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { selectAlerts } from './alertCap';
+import { type AlertCheckpoint, includesFiring, listDeliveredFirings, toFiring } from './alertCheckpoint';
+import { type AlertNotification, createNotification, createReminder, parseDatedFiring } from './alertNotification';
+import { hasEnabledAlerts } from './alertPlan';
+import type { Timetable } from './timetable';
+import { listUpcomingAlerts, type UpcomingAlert } from './upcomingAlerts';
+import { getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from './wallClock';
+
+/** Android can deliver late, and a sync can run in the very minute of an alert. */
+const LATE_DELIVERY_MINUTES = 15;
+
+type ScheduleInputs = {
+  timetables: Timetable[];
+  timestamp: number;
+  timeZone: string;
+  hour24: boolean;
+  checkpoint: AlertCheckpoint | null;
+  maxPendingCount: number;
+  pendingIds: string[];
+  /** The pending notifications of timetables that could not be read. */
+  unreadableIds: string[];
+};
+
+/** `alert` is `null` for the reminder. */
+export type ScheduleEntry = { notification: AlertNotification; alert: UpcomingAlert | null };
+
+export type AlertSchedule = {
+  /** Of the timetables that have alerts and have them on. */
+  timetableIds: string[];
+  upcomingAlerts: UpcomingAlert[];
+  entries: ScheduleEntry[];
+  /** These stay pending without an entry. */
+  retainedIds: string[];
+  /** The omitted alerts of the next seven days. */
+  overCapAlerts: UpcomingAlert[];
+  checkpoint: AlertCheckpoint | null;
+};
+
+const isAwaitingDelivery = (pendingId: string, now: WallClockTime): boolean => {
+  const firing = parseDatedFiring(pendingId);
+  return firing !== null && firing.fireTime <= now && firing.fireTime > now - LATE_DELIVERY_MINUTES;
+};
+
+/** The notifications that should be pending. */
+export const createAlertSchedule = (inputs: ScheduleInputs): AlertSchedule => {
+  const { timetables, timestamp, timeZone, hour24, checkpoint, maxPendingCount, pendingIds, unreadableIds } = inputs;
+  const now = getWallClockTime(timestamp, timeZone);
+  const utcOffsetMin = now - Math.floor(timestamp / millisecondsInMinute);
+
+  // Twice the cap still includes the first omitted alert once the delivered ones are removed.
+  const candidates = listUpcomingAlerts(timetables, now, 2 * maxPendingCount);
+  const pendingFirings = pendingIds.flatMap((id) => parseDatedFiring(id) ?? []);
+  const datedCandidates = candidates.filter(({ isWeekly }) => !isWeekly);
+  const deliveredFirings = checkpoint
+    ? listDeliveredFirings(checkpoint, datedCandidates, { now, utcOffsetMin, pendingFirings })
+    : [];
+  const upcomingAlerts = candidates.filter(
+    (alert) => alert.isWeekly || !includesFiring(deliveredFirings, toFiring(alert)),
+  );
+
+  const retainedIds = pendingIds.filter((id) => unreadableIds.includes(id) || isAwaitingDelivery(id, now));
+  const capacity = Math.max(0, maxPendingCount - retainedIds.length);
+  const { selectedAlerts, omittedAlerts, reminderAlert } = selectAlerts(upcomingAlerts, now, capacity);
+
+  const timetableIds = timetables.filter(hasEnabledAlerts).map(({ id }) => id);
+  const includesTimetableName = unreadableIds.length > 0 || timetableIds.length > 1;
+  const options = { hour24, includesTimetableName, timeZone };
+  const entries = selectedAlerts.map((alert) => ({ alert, notification: createNotification(alert, options) }));
+  const reminders = reminderAlert ? [{ alert: null, notification: createReminder(reminderAlert, options) }] : [];
+
+  const lastFireTime = selectedAlerts.filter(({ isWeekly }) => !isWeekly).at(-1)?.fireTime;
+  const hasDatedAlerts = lastFireTime !== undefined || deliveredFirings.length > 0;
+  return {
+    timetableIds,
+    upcomingAlerts,
+    entries: [...entries, ...reminders],
+    retainedIds,
+    overCapAlerts: omittedAlerts.filter(({ fireTime }) => fireTime <= now + MINUTES_PER_WEEK),
+    checkpoint: hasDatedAlerts ? { utcOffsetMin, lastFireTime: lastFireTime ?? 0, deliveredFirings } : null,
+  };
+};
+
+export const diffSchedule = (
+  { entries, retainedIds }: AlertSchedule,
+  pendingIds: string[],
+): { obsoleteIds: string[]; missingEntries: ScheduleEntry[] } => {
+  const expectedIdSet = new Set([...retainedIds, ...entries.map(({ notification }) => notification.id)]);
+  const pendingIdSet = new Set(pendingIds);
+  return {
+    obsoleteIds: pendingIds.filter((id) => !expectedIdSet.has(id)),
+    missingEntries: entries.filter(({ notification }) => !pendingIdSet.has(notification.id)),
+  };
+};
