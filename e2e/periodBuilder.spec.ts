@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { US_SCHOOL_PLAN } from '../test/schoolSchedules';
 import { buildLesson, buildPeriodTimetable } from '../test/builders';
 import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -39,6 +40,36 @@ test('the day of a real school comes out to the minute', async ({ page, openApp 
     '13:36–14:30',
     '14:30–15:24',
   ]);
+});
+
+test('the block days of a real school come out to the minute', async ({ page, openApp }) => {
+  const events = [buildLesson(7, 7, { day: 4 }, US_SCHOOL_PLAN)];
+  await openApp({ timetables: [buildPeriodTimetable({ periodPlan: US_SCHOOL_PLAN, events })] });
+  await tapButton(page, 'Timetable settings');
+  await tapButton(page, /^Periods, /);
+
+  await tapButton(page, 'Different times on some days');
+  for (const name of ['Tuesday', 'Thursday', 'Period 2', 'Period 4', 'Period 6']) {
+    await page.getByRole('checkbox', { name }).tap();
+  }
+  await page.getByRole('textbox', { name: 'Length of every period' }).fill('90');
+  await pickTime(page, 'Period 3 start', '10', '15');
+  await pickTime(page, 'Period 5 start', '12', '32');
+  await pickTime(page, 'Period 7 start', '14', '09');
+  await tapButton(page, 'Done');
+
+  await expect(page.getByRole('button', { name: /^Tue, Thu, Period/ })).toContainText([
+    '8:30–10:00',
+    '10:15–11:45',
+    '12:32–14:02',
+    '14:09–15:39',
+  ]);
+
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Rebuild');
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Math, Thursday, 14:09 to 15:39' })).toBeVisible();
 });
 
 test.describe('a rebuild with 50-minute classes', () => {

@@ -50,3 +50,8 @@ export const SCHOOL_SCHEDULES = [
     expectedStarts: ['7:00', '8:00', '8:55', '10:00', '10:55', '11:50', '12:45', '13:40', '14:35', '15:30'],
   },
 ];
+
+const buildRegularPlan = ({ plan, overrides }: (typeof SCHOOL_SCHEDULES)[number]) => ({ ...plan, overrides });
+
+export const US_SCHOOL_PLAN = buildRegularPlan(SCHOOL_SCHEDULES[0]);
+export const AUSTRALIAN_SCHOOL_PLAN = buildRegularPlan(SCHOOL_SCHEDULES[1]);

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTimetable } from '../../builders';
+import { pressButton } from '../../editorDriver';
+import { pickDate } from '../../formDriver';
+import { renderApp } from '../../renderApp';
+
+const TERM = { termStartDate: '2027-03-01', termEndDate: '2027-03-26' };
+
+const openTerm = async (overrides = {}) => {
+  const app = await renderApp({ timetables: [buildTimetable(overrides)] });
+  await pressButton('Timetable settings');
+  await pressButton(/^Term, /);
+  return app;
+};
+
+const enterTerm = async () => {
+  await pickDate('First day', 'March 1');
+  await pickDate('Last day', 'March 26');
+  await pressButton('Save');
+};
+
+it('saves both dates and shows them in the timetable settings', async () => {
+  const { getOpenTimetable } = await openTerm();
+
+  await enterTerm();
+
+  expect(getOpenTimetable()).toMatchObject(TERM);
+  expect(screen.getByRole('button', { name: 'Term, 1–26 Mar' })).toBeOnTheScreen();
+});
+
+it('makes both dates one undo step', async () => {
+  const { getOpenTimetable } = await openTerm();
+  await enterTerm();
+  await pressButton('Back');
+
+  await pressButton('Undo');
+
+  expect(getOpenTimetable()).toMatchObject({ termStartDate: null, termEndDate: null });
+});
+
+it('clears one date and keeps the other', async () => {
+  const { getOpenTimetable } = await openTerm(TERM);
+
+  await pressButton(/^Last day, /);
+  await pressButton('Clear last day');
+  await pressButton('Save');
+
+  expect(getOpenTimetable()).toMatchObject({ ...TERM, termEndDate: null });
+});
+
+it('refuses a term that ends before it starts', async () => {
+  const { getOpenTimetable } = await openTerm(TERM);
+
+  await pickDate('First day', 'March 29');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('End on or after the first day');
+  expect(getOpenTimetable()).toMatchObject(TERM);
+});
+
+it('is read-only while the timetable is locked', async () => {
+  await openTerm({ locked: true });
+
+  expect(screen.getByRole('button', { name: 'First day, Not set' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
