@@ -1,4 +1,4 @@
-export type CommandFile = { name: string; text: string };
+type CommandFile = { name: string; text: string };
 
 /** The files that the app shares with its widgets and with Siri. */
 export type WidgetStorage = {

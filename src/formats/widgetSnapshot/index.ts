@@ -1,9 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 
 import type { Day } from '../../entities/day';
+import { getWeekFirstDate, shiftDate } from '../../entities/isoDate';
 import type { Timetable } from '../../entities/timetable';
-import { getIsoDate, getWeeklyTime, type WallClockTime } from '../../entities/wallClock';
-import { MINUTES_PER_DAY } from '../../entities/worklets/time';
+import { getIsoDate, type WallClockTime } from '../../entities/wallClock';
 import { createSnapshotTimetable } from './snapshotTimetable';
 import type { WidgetSnapshot } from './types';
 
@@ -13,10 +13,8 @@ export type SnapshotSource = Record<keyof WidgetSnapshot['timetableIds'], Timeta
 };
 
 /** The first day of the previous week, because travel to the west can take the local date back into that week. */
-export const getSnapshotFirstDate = (now: WallClockTime, weekStart: Day): string => {
-  const elapsedDayCount = (getWeeklyTime(now).weekday - weekStart + daysInWeek) % daysInWeek;
-  return getIsoDate(now - (elapsedDayCount + daysInWeek) * MINUTES_PER_DAY);
-};
+export const getSnapshotFirstDate = (now: WallClockTime, weekStart: Day): string =>
+  shiftDate(getWeekFirstDate(getIsoDate(now), weekStart), -daysInWeek);
 
 export const createWidgetSnapshot = ({
   week,

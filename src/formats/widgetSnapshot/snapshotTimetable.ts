@@ -2,12 +2,11 @@ import { daysInWeek } from 'date-fns/constants';
 
 import { createTimeAxis } from '../../entities/axisLayout';
 import type { TimetableEvent } from '../../entities/event';
+import { getDayOfDate, listDates, shiftDate } from '../../entities/isoDate';
 import { listOccurrences } from '../../entities/occurrences';
 import type { Timetable } from '../../entities/timetable';
 import { expandToAllEvents } from '../../entities/visibleEvents';
-import { getIsoDate, getWeeklyTime, toWallClockTime } from '../../entities/wallClock';
 import { hasSameItems } from '../../entities/weekLayout';
-import { MINUTES_PER_DAY } from '../../entities/worklets/time';
 import { createSnapshotDay, type DayContent } from './snapshotDay';
 import type { SnapshotTimetable } from './types';
 
@@ -16,20 +15,18 @@ const DATE_COUNT = 55 * daysInWeek;
 const LOOKAHEAD_DAY_COUNT = daysInWeek;
 
 const listDayContents = (timetable: Timetable, firstDate: string): DayContent[] => {
-  const getMidnight = (dateIndex: number) => toWallClockTime(firstDate, dateIndex * MINUTES_PER_DAY);
-  const dates = Array.from({ length: DATE_COUNT + LOOKAHEAD_DAY_COUNT }, (_, index) => getIsoDate(getMidnight(index)));
-
-  const eventsByDate = new Map<string, TimetableEvent[]>(dates.map((date) => [date, []]));
-  for (const { date, event } of listOccurrences(timetable, { firstDate, lastDate: dates.at(-1) ?? firstDate })) {
+  const dateRange = { firstDate, lastDate: shiftDate(firstDate, DATE_COUNT + LOOKAHEAD_DAY_COUNT - 1) };
+  const eventsByDate = new Map<string, TimetableEvent[]>(listDates(dateRange).map((date) => [date, []]));
+  for (const { date, event } of listOccurrences(timetable, dateRange)) {
     eventsByDate.get(date)?.push(event);
   }
   const eventLists = [...eventsByDate.values()];
 
-  return eventLists.slice(0, DATE_COUNT).map((events, dateIndex) => {
+  return [...eventsByDate].slice(0, DATE_COUNT).map(([date, events], dateIndex) => {
     const laterLists = eventLists.slice(dateIndex + 1, dateIndex + 1 + LOOKAHEAD_DAY_COUNT);
     const laterEvents = laterLists.find((list) => list.length > 0);
     return {
-      day: getWeeklyTime(getMidnight(dateIndex)).weekday,
+      day: getDayOfDate(date),
       events,
       later: laterEvents ? { events: laterEvents, dayCount: laterLists.indexOf(laterEvents) + 1 } : null,
     };

@@ -10,7 +10,7 @@ export const NO_EVENTS_MESSAGE = 'No events today';
 const NOTHING_LEFT_MESSAGE = 'Nothing left today';
 
 export type EventRow = { event: SnapshotEvent; detail: string; timeLabel: string; isNow: boolean };
-export type WeekColumn = { day: SnapshotDay; isToday: boolean };
+type WeekColumn = { day: SnapshotDay; isToday: boolean };
 
 export type WidgetState = {
   timetableName: string;

@@ -21,7 +21,11 @@ export const HelpSection = (): ReactElement =>
       />
     </ListSection>
   ) : (
-    <ListSection title="How to use them" footer={`Siri uses ${TIMETABLE_NOTE}`} isCard>
+    <ListSection
+      title="How to use them"
+      footer={`Siri uses ${TIMETABLE_NOTE} Widgets and Siri need iOS 17 or later.`}
+      isCard
+    >
       <ListRow
         icon="widgets"
         label="Add a widget"

@@ -8,6 +8,9 @@ import { NoTimetableCard, WidgetCard } from './WidgetCard';
 
 const MAX_ROW_COUNT = 2;
 
+/** Lets "Tomorrow 6:00 AM" wrap only after the day. */
+const keepTimeTogether = (label: string): string => label.replace(/ (?=[AP]M$)/, '\u00A0');
+
 const Row = ({ row: { event, detail, timeLabel, isNow } }: { row: EventRow }): ReactElement => (
   <View accessible style={styles.row}>
     <View style={[styles.colorBar, { backgroundColor: event.color }]} />
@@ -22,7 +25,7 @@ const Row = ({ row: { event, detail, timeLabel, isNow } }: { row: EventRow }): R
       )}
     </View>
     <Typography variant="label" weight="semiBold" color={isNow ? 'accent' : 'text'} isTabular style={styles.time}>
-      {timeLabel}
+      {keepTimeTogether(timeLabel)}
     </Typography>
   </View>
 );

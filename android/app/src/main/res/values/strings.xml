@@ -9,6 +9,5 @@
     <string name="widget_next_event">Next event</string>
     <string name="widget_next_event_description">What’s next, when and where</string>
     <string name="widget_next_time">Next · %1$s</string>
-    <string name="widget_no_events">No events today</string>
     <string name="widget_no_timetable">Choose a timetable in the app</string>
 </resources>

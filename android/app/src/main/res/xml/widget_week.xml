@@ -6,6 +6,7 @@
     android:minResizeHeight="110dp"
     android:minResizeWidth="250dp"
     android:minWidth="250dp"
+    android:previewImage="@drawable/widget_week_preview"
     android:resizeMode="horizontal|vertical"
     android:targetCellHeight="4"
     android:targetCellWidth="4"
