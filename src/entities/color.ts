@@ -48,3 +48,10 @@ export const findLeastUsedColor = (items: { color: string }[]): string => {
     countUses(color) < countUses(least) ? color : least,
   );
 };
+
+/** The opaque color that `color` gives at `opacity` over `backgroundColor`. */
+export const blendColors = (color: string, backgroundColor: string, opacity: number): string => {
+  const [top, bottom] = [colord(color).toRgb(), colord(backgroundColor).toRgb()];
+  const blendChannel = (channel: 'r' | 'g' | 'b'): number => top[channel] * opacity + bottom[channel] * (1 - opacity);
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') }).toHex();
+};

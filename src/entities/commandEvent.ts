@@ -1,7 +1,8 @@
 import { findLeastUsedColor } from './color';
 import type { TimetableEvent } from './event';
 import type { EventContent } from './eventDraft';
-import { listPeriods } from './periodPlan';
+import { listPeriodsOnDay } from './periodPlan';
+import { EVERY_WEEK } from './recurrence';
 import { createTitleIndex, findPrefillSource } from './suggestions';
 import type { Timetable } from './timetable';
 import { placeOnTimes } from './worklets/placement';
@@ -15,11 +16,12 @@ export const createCommandEvent = (
 ): EventContent => {
   const source = findPrefillSource(createTitleIndex(events), title);
   return {
-    ...placeOnTimes(day, { startMin, endMin }, periodPlan ? listPeriods(periodPlan) : []),
+    ...placeOnTimes(day, { startMin, endMin }, periodPlan ? listPeriodsOnDay(periodPlan, day) : []),
     title,
     color: source?.color ?? findLeastUsedColor(events),
     location: source?.location ?? '',
     notes: '',
     alerts: [],
+    ...EVERY_WEEK,
   };
 };

@@ -3,8 +3,11 @@ import { z } from 'zod';
 import { findLeastUsedColor } from './color';
 import { type Day, daySchema, getNextDay } from './day';
 import { eventSchema, type Placement, type TimetableEvent } from './event';
-import { eventTimingSchema, splitAtMidnight } from './eventTiming';
-import type { Recurrence } from './recurrence';
+import { moveRecurrence, shiftWeeks } from './eventMove';
+import { eventTimingSchema, splitAtMidnight, updatePeriodTimes } from './eventTiming';
+import { getDayOfDate } from './isoDate';
+import { EVERY_WEEK, type Recurrence, recurrenceSchema, shiftRecurrenceDates } from './recurrence';
+import type { Timetable } from './timetable';
 
 const { shape } = eventSchema;
 
@@ -17,22 +20,51 @@ export const eventDraftSchema = z.object({
   location: shape.location,
   notes: shape.notes,
   alerts: shape.alerts,
+  recurrence: recurrenceSchema.required(),
 });
 
 export type EventDraft = z.infer<typeof eventDraftSchema>;
-export type EventContent = Omit<TimetableEvent, 'id' | 'createdAt' | keyof Recurrence>;
+export type EventContent = Omit<TimetableEvent, 'id' | 'createdAt'>;
 
 export const toDraft = (content: EventContent): EventDraft => {
   const { title, color, day, startMin, endMin, startPeriod, endPeriod, location, notes, alerts } = content;
   const timing = { startMin, endMin, startPeriod, endPeriod, isSplit: false };
-  return { title, color, days: [day], timing, location, notes, alerts };
+  const { weeks, firstDate, lastDate, skippedDates } = content;
+  const recurrence = { weeks, firstDate, lastDate, skippedDates };
+  return { title, color, days: [day], timing, location, notes, alerts, recurrence };
 };
 
-export const createDraft = (placement: Placement, events: TimetableEvent[]): EventDraft =>
-  toDraft({ ...placement, title: '', color: findLeastUsedColor(events), location: '', notes: '', alerts: [] });
+export const createDraft = (
+  placement: Placement,
+  events: TimetableEvent[],
+  weeks: number[] | null = null,
+): EventDraft =>
+  toDraft({
+    ...placement,
+    ...EVERY_WEEK,
+    weeks,
+    title: '',
+    color: findLeastUsedColor(events),
+    location: '',
+    notes: '',
+    alerts: [],
+  });
 
-const listContentsForDay = ({ title, color, timing, location, notes, alerts }: EventDraft, day: Day): EventContent[] =>
-  splitAtMidnight(timing).map((range, partIndex) => ({
+/** The recurrence of the part of a draft that lies `dayOffset` days after its chosen `day`. */
+const getPartRecurrence = (timetable: Timetable, recurrence: Recurrence, day: Day, dayOffset: number): Recurrence => {
+  const { rotationStartDate, rotationWeekCount } = timetable;
+  const entersNextWeek =
+    dayOffset > 0 && rotationStartDate !== null && getDayOfDate(rotationStartDate) === getNextDay(day);
+  const skippedDates = recurrence.skippedDates.filter((date) => getDayOfDate(date) === day);
+  return {
+    weeks: shiftWeeks(recurrence.weeks, entersNextWeek ? 1 : 0, rotationWeekCount),
+    ...shiftRecurrenceDates({ ...recurrence, skippedDates }, dayOffset),
+  };
+};
+
+const listContentsForDay = (timetable: Timetable, draft: EventDraft, day: Day): EventContent[] => {
+  const { title, color, timing, location, notes, alerts, recurrence } = draft;
+  return splitAtMidnight(updatePeriodTimes(timing, timetable.periodPlan, day)).map((range, partIndex) => ({
     title,
     color,
     day: partIndex === 0 ? day : getNextDay(day),
@@ -42,17 +74,39 @@ const listContentsForDay = ({ title, color, timing, location, notes, alerts }: E
     location,
     notes,
     alerts: partIndex === 0 ? alerts : [],
+    ...getPartRecurrence(timetable, recurrence, day, partIndex),
   }));
+};
 
-/** The events that `draft` describes: one for each day, or two if it is split at midnight. */
-export const listEventContents = (draft: EventDraft): EventContent[] =>
-  draft.days.flatMap((day) => listContentsForDay(draft, day));
+/** The events that `draft` describes in `timetable`: one for each day, or two if it is split at midnight. */
+export const listEventContents = (timetable: Timetable, draft: EventDraft): EventContent[] =>
+  draft.days.flatMap((day) => listContentsForDay(timetable, draft, day));
 
 const isEqual = (first: unknown, second: unknown): boolean => JSON.stringify(first) === JSON.stringify(second);
 
+export const hasSameFields = (first: EventDraft, second: EventDraft, keys: (keyof EventDraft)[]): boolean =>
+  keys.every((key) => isEqual(first[key], second[key]));
+
+/**
+ * Whether saving `draft` over `event` leaves open which weeks it is for. A change of the weeks says so itself, and a
+ * date lies in one week anyway.
+ */
+export const needsWeekScope = (
+  timetable: Timetable,
+  weekFirstDate: string,
+  event: TimetableEvent,
+  draft: EventDraft,
+): boolean => {
+  const days = { fromDay: event.day, toDay: draft.days[0] ?? event.day };
+  return (
+    isEqual(draft.recurrence.weeks, moveRecurrence(timetable, weekFirstDate, event, days).weeks) &&
+    !hasSameFields(draft, toDraft(event), ['title', 'color', 'days', 'timing', 'location', 'notes', 'alerts'])
+  );
+};
+
 /**
  * Merges into `draft` a change of its event from `previous` to `current`, such as a drag or an undo. If both changed a
- * field, `current` wins for the day and the times, and `draft` wins for the rest.
+ * field, `current` wins for the day, the times and the recurrence, and `draft` wins for the rest.
  */
 export const rebaseDraft = (draft: EventDraft, previous: EventDraft, current: EventDraft): EventDraft => {
   const preferDraft = <Key extends keyof EventDraft>(key: Key): EventDraft[Key] =>
@@ -68,5 +122,6 @@ export const rebaseDraft = (draft: EventDraft, previous: EventDraft, current: Ev
     location: preferDraft('location'),
     notes: preferDraft('notes'),
     alerts: preferDraft('alerts'),
+    recurrence: preferCurrent('recurrence'),
   };
 };

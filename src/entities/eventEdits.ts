@@ -1,6 +1,9 @@
 import type { TimetableEvent } from './event';
 import type { Timetable } from './timetable';
 
+export const findEvent = (timetable: Timetable, eventId: string | null): TimetableEvent | undefined =>
+  timetable.events.find(({ id }) => id === eventId);
+
 export const addEvents = (timetable: Timetable, events: TimetableEvent[]): Timetable => ({
   ...timetable,
   events: [...timetable.events, ...events],

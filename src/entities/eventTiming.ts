@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import type { Day } from './day';
 import { eventSchema, SHORT_EVENT_MESSAGE } from './event';
 import { findBoundTimes } from './periodBinding';
-import { listPeriods, type Period, type PeriodPlan } from './periodPlan';
+import { listPeriodsOnDay, type Period, type PeriodPlan } from './periodPlan';
 import { MINUTES_PER_DAY, STEP_MINUTES, type TimeRange } from './worklets/time';
 
 const { shape } = eventSchema;
@@ -73,7 +74,7 @@ export const setEndPeriod = (timing: EventTiming, endPeriod: number, periods: Pe
 
 const findNearestPeriodIndex = (periods: Period[], edge: keyof TimeRange, minute: number): number => {
   const distances = periods.map((period) => Math.abs(period[edge] - minute));
-  return distances.indexOf(Math.min(...distances)) + 1;
+  return periods[distances.indexOf(Math.min(...distances))]?.index ?? 1;
 };
 
 export const bindNearestPeriods = (timing: EventTiming, periods: Period[]): EventTiming => {
@@ -82,8 +83,8 @@ export const bindNearestPeriods = (timing: EventTiming, periods: Period[]): Even
   return bindPeriods(timing, startPeriod, Math.max(startPeriod, endPeriod), periods);
 };
 
-/** Gives a bound `timing` the times of `plan`, which can be rebuilt while a draft is open. */
-export const updatePeriodTimes = (timing: EventTiming, plan: PeriodPlan | null): EventTiming => ({
+/** Gives a bound `timing` its times on `day` in `plan`, which can be rebuilt while a draft is open. */
+export const updatePeriodTimes = (timing: EventTiming, plan: PeriodPlan | null, day: Day): EventTiming => ({
   ...timing,
-  ...findBoundTimes(timing, plan ? listPeriods(plan) : []),
+  ...findBoundTimes(timing, plan ? listPeriodsOnDay(plan, day) : []),
 });

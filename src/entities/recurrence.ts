@@ -30,6 +30,9 @@ export const EVERY_WEEK: Recurrence = { weeks: null, firstDate: null, lastDate: 
 export const runsInRotationWeek = ({ weeks }: Pick<Recurrence, 'weeks'>, weekIndex: number): boolean =>
   weeks?.includes(weekIndex) ?? true;
 
+export const hasOwnDates = ({ firstDate, lastDate, skippedDates }: Recurrence): boolean =>
+  firstDate !== null || lastDate !== null || skippedDates.length > 0;
+
 /** Whether the event's own first, last and skipped dates allow `date`. */
 export const allowsDate = ({ firstDate, lastDate, skippedDates }: Recurrence, date: string): boolean =>
   isWithinBounds(date, firstDate, lastDate) && !skippedDates.includes(date);
@@ -40,3 +43,12 @@ export const shiftRecurrenceDates = (recurrence: Recurrence, dayCount: number): 
   lastDate: recurrence.lastDate && shiftDate(recurrence.lastDate, dayCount),
   skippedDates: recurrence.skippedDates.map((date) => shiftDate(date, dayCount)),
 });
+
+export const toggleSkippedDate = (recurrence: Recurrence, date: string): Recurrence => {
+  const { skippedDates } = recurrence;
+  const isSkipped = skippedDates.includes(date);
+  return {
+    ...recurrence,
+    skippedDates: isSkipped ? skippedDates.filter((other) => other !== date) : [...skippedDates, date].sort(),
+  };
+};

@@ -50,10 +50,10 @@ export const findBlock = ({ blocksByColumn }: WeekLayout, eventId: string | null
   eventId === null ? undefined : blocksByColumn.flat().find((block) => block.event.id === eventId);
 
 /** An hour above today's current or next block. If today has none left, an hour above the week's earliest block. */
-export const getInitialScrollOffset = ({ axis, framesByColumn }: GridGeometry, now: Date): number => {
+export const getInitialScrollOffset = ({ axis, framesByColumn }: GridGeometry, now: Date | null): number => {
   const frames = framesByColumn.flat();
   const frame =
-    frames.find(({ day, endMin }) => day === now.getDay() && endMin > getMinuteOfDay(now)) ??
+    frames.find(({ day, endMin }) => now && day === now.getDay() && endMin > getMinuteOfDay(now)) ??
     frames.sort((first, second) => first.top - second.top)[0];
   return frame ? getOffset(axis, frame.day, frame.startMin - MINUTES_PER_HOUR) : 0;
 };

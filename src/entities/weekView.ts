@@ -13,11 +13,15 @@ export type WeekView = {
   weekIndex: number;
   /** Holds only the events that run in the rotation week of their date. For display: edits need the whole timetable. */
   timetable: Timetable;
-  /** The events of `timetable` that the term, a day off or their own dates exclude in this week. */
+  /** The events of `timetable` that a day off or their own dates exclude in this week. */
   inactiveEventIds: ReadonlySet<string>;
 };
 
-const listVisibleDates = ({ days }: Timetable, firstDate: string): string[] =>
+/** The first dates of a year of weeks, beginning with `firstDate`. */
+export const listFollowingWeeks = (firstDate: string): string[] =>
+  Array.from({ length: 53 }, (_, weekCount) => shiftDate(firstDate, weekCount * 7));
+
+export const listVisibleDates = ({ days }: Timetable, firstDate: string): string[] =>
   days.map((day) => findDateOfDay(firstDate, day)).sort();
 
 /** The rotation week of `day` in the calendar week that begins on `firstDate`. */
@@ -35,7 +39,9 @@ export const createWeekView = (timetable: Timetable, firstDate: string): WeekVie
   const events = timetable.events.filter((event) =>
     runsInRotationWeek(event, getRotationWeek(findDateOfDay(firstDate, event.day))),
   );
-  const occurrences = listOccurrences(timetable, { firstDate, lastDate: shiftDate(firstDate, 6) });
+  // The term is left out, so that a timetable keeps its colors while it is drawn before the term.
+  const termlessTimetable = { ...timetable, termStartDate: null, termEndDate: null };
+  const occurrences = listOccurrences(termlessTimetable, { firstDate, lastDate: shiftDate(firstDate, 6) });
   const activeEvents = new Set(occurrences.map(({ event }) => event));
 
   return {
@@ -51,7 +57,7 @@ export const createWeekView = (timetable: Timetable, firstDate: string): WeekVie
  * `weekIndex` and is not wholly off. Returns `firstDate` if the next year has none.
  */
 export const findRotationWeekDate = (timetable: Timetable, firstDate: string, weekIndex: number): string =>
-  Array.from({ length: 53 }, (_, weekCount) => shiftDate(firstDate, weekCount * 7)).find(
+  listFollowingWeeks(firstDate).find(
     (candidate) =>
       getMainWeekIndex(timetable, candidate) === weekIndex &&
       listVisibleDates(timetable, candidate).some((date) => !findDaysOff(timetable, date)),

@@ -10,7 +10,6 @@ import type { PersistedStores } from './persistedStores';
 import { createSerialRunner } from './serialRunner';
 import type { StorageService } from './storageService';
 import { selectTimetable } from './timetableStore';
-import { EVERY_WEEK } from '../entities/recurrence';
 
 type CommandState = {
   /** The last command that added an event, until a screen has announced it. */
@@ -58,7 +57,6 @@ export const createCommandService = ({
       addEvents(timetable, [
         {
           id: eventId,
-          ...EVERY_WEEK,
           ...createCommandEvent(timetable, command),
           createdAt: clock.getNow().toISOString(),
         },

@@ -1,28 +1,44 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { Clock } from '../clients/clock';
-import type { TimetableEvent } from '../entities/event';
-import { type EventContent, type EventDraft, eventDraftSchema, listEventContents } from '../entities/eventDraft';
-import { addEvents, removeEvent, updateEvent } from '../entities/eventEdits';
-import { updatePeriodTimes } from '../entities/eventTiming';
+import { createDraftSchema } from '../entities/draftValidation';
+import type { Placement, TimetableEvent } from '../entities/event';
+import { type EventContent, type EventDraft, listEventContents } from '../entities/eventDraft';
+import { addEvents, findEvent, removeEvent, updateEvent } from '../entities/eventEdits';
+import { moveEvent } from '../entities/eventMove';
 import { applyGroupChange } from '../entities/group';
-import { EVERY_WEEK } from '../entities/recurrence';
 import type { Timetable } from '../entities/timetable';
+import { applyWeekScope, getSingleWeek, type WeekScope } from '../entities/weekScope';
 import type { EditService } from './editService';
 import type { PresetService } from './presetService';
-import type { Result } from './result';
-import type { TimetableStore } from './timetableStore';
+import { MISSING_REFUSAL, type Result } from './result';
+import { selectTimetable, type TimetableStore } from './timetableStore';
 
-/** Each operation is one undo step. Those that take a draft record its title and color as a preset. */
+/**
+ * Each operation is one undo step. Those that take a draft record its title and color as a preset. Without a `scope`,
+ * an operation applies to all weeks of the event.
+ */
 export type EventService = {
   /** Replaces the event `eventId` with `draft`. Adds `draft` instead if `eventId` is `null` or no longer exists. */
-  saveDraft: (timetableId: string, eventId: string | null, draft: EventDraft) => Result;
+  saveDraft: (timetableId: string, eventId: string | null, draft: EventDraft, scope?: WeekScope) => Result;
   /** Saves `draft` and adds a copy of it. Returns the id of the copy. */
-  duplicateEvent: (timetableId: string, eventId: string, draft: EventDraft) => Result<string>;
+  duplicateEvent: (timetableId: string, eventId: string, draft: EventDraft, scope?: WeekScope) => Result<string>;
   /** Gives the events `selectedIds` the title and color of `draft`, and saves its other fields to `event`. */
-  applyToGroup: (timetableId: string, event: TimetableEvent, draft: EventDraft, selectedIds: string[]) => Result;
+  applyToGroup: (
+    timetableId: string,
+    event: TimetableEvent,
+    draft: EventDraft,
+    selectedIds: string[],
+    scope?: WeekScope,
+  ) => Result;
+  /** Moves or resizes the event. `label` names the undo step. */
+  placeEvent: (timetableId: string, label: string, eventId: string, placement: Placement, scope: WeekScope) => Result;
   /** The returned `restoreEvent` reverts this deletion and keeps any later edit. */
-  deleteEvent: (timetableId: string, event: TimetableEvent) => Result<{ restoreEvent: () => Result<unknown> }>;
+  deleteEvent: (
+    timetableId: string,
+    event: TimetableEvent,
+    scope?: WeekScope,
+  ) => Result<{ restoreEvent: () => Result<unknown> }>;
 };
 
 type Dependencies = {
@@ -32,8 +48,6 @@ type Dependencies = {
   clock: Clock;
 };
 
-const hasEvent = (timetable: Timetable, eventId: string): boolean => timetable.events.some(({ id }) => id === eventId);
-
 export const createEventService = ({
   timetableStore,
   editService,
@@ -42,28 +56,34 @@ export const createEventService = ({
 }: Dependencies): EventService => {
   const createEvent = (content: EventContent, id: string): TimetableEvent => ({
     id,
-    ...EVERY_WEEK,
     ...content,
     createdAt: clock.getNow().toISOString(),
   });
 
   /** Stores the first event of `draft` under `eventId`, and the others under new ids. */
-  const writeDraft = (timetable: Timetable, eventId: string, draft: EventDraft): Timetable =>
-    listEventContents({ ...draft, timing: updatePeriodTimes(draft.timing, timetable.periodPlan) }).reduce(
+  const writeDraft = (timetable: Timetable, eventId: string, draft: EventDraft, scope?: WeekScope): Timetable => {
+    const [day] = draft.days;
+    const isSingleWeek = scope?.isSingleWeek && day !== undefined;
+    const weeks = isSingleWeek ? getSingleWeek(timetable, scope.weekFirstDate, day) : draft.recurrence.weeks;
+
+    return listEventContents(timetable, { ...draft, recurrence: { ...draft.recurrence, weeks } }).reduce(
       (edited, content, index) => {
         const id = index === 0 ? eventId : createUuid();
-        return hasEvent(edited, id) ? updateEvent(edited, id, content) : addEvents(edited, [createEvent(content, id)]);
+        return findEvent(edited, id) ? updateEvent(edited, id, content) : addEvents(edited, [createEvent(content, id)]);
       },
-      timetable,
+      applyWeekScope(timetable, eventId, scope, createUuid()),
     );
+  };
 
   const applyDraftEdit = (
     timetableId: string,
     label: string,
-    draft: EventDraft,
+    { eventId, draft }: { eventId: string | null; draft: EventDraft },
     edit: (timetable: Timetable, parsedDraft: EventDraft) => Timetable,
   ): Result => {
-    const parsed = eventDraftSchema.safeParse(draft);
+    const current = selectTimetable(timetableStore.getState(), timetableId);
+    if (!current) return MISSING_REFUSAL;
+    const parsed = createDraftSchema(current, findEvent(current, eventId)).safeParse(draft);
     if (!parsed.success) return { ok: false, message: parsed.error.issues.map(({ message }) => message).join('. ') };
 
     const result = editService.applyEdit(timetableId, label, (timetable) => edit(timetable, parsed.data));
@@ -74,31 +94,39 @@ export const createEventService = ({
   const getLastStep = () => timetableStore.getState().history.undoStack.at(-1);
 
   return {
-    saveDraft: (timetableId, eventId, draft) =>
-      applyDraftEdit(timetableId, eventId ? 'Edit event' : 'Add event', draft, (timetable, parsedDraft) =>
-        writeDraft(timetable, eventId ?? createUuid(), parsedDraft),
+    saveDraft: (timetableId, eventId, draft, scope) =>
+      applyDraftEdit(timetableId, eventId ? 'Edit event' : 'Add event', { eventId, draft }, (timetable, parsedDraft) =>
+        writeDraft(timetable, eventId ?? createUuid(), parsedDraft, scope),
       ),
 
-    duplicateEvent: (timetableId, eventId, draft) => {
+    duplicateEvent: (timetableId, eventId, draft, scope) => {
       const copyId = createUuid();
-      const result = applyDraftEdit(timetableId, 'Duplicate event', draft, (timetable, parsedDraft) =>
-        writeDraft(writeDraft(timetable, eventId, parsedDraft), copyId, parsedDraft),
+      const result = applyDraftEdit(timetableId, 'Duplicate event', { eventId, draft }, (timetable, parsedDraft) =>
+        writeDraft(writeDraft(timetable, eventId, parsedDraft, scope), copyId, parsedDraft, scope),
       );
       return result.ok ? { ok: true, value: copyId } : result;
     },
 
-    applyToGroup: (timetableId, event, draft, selectedIds) =>
-      applyDraftEdit(timetableId, 'Apply to group', draft, (timetable, parsedDraft) => {
+    applyToGroup: (timetableId, event, draft, selectedIds, scope) =>
+      applyDraftEdit(timetableId, 'Apply to group', { eventId: event.id, draft }, (timetable, parsedDraft) => {
         const { title, color } = selectedIds.includes(event.id) ? parsedDraft : event;
-        const saved = writeDraft(timetable, event.id, { ...parsedDraft, title, color });
-        return applyGroupChange(saved, selectedIds, parsedDraft);
+        const changed = applyGroupChange(timetable, selectedIds, parsedDraft);
+        return writeDraft(changed, event.id, { ...parsedDraft, title, color }, scope);
       }),
 
-    deleteEvent: (timetableId, event) => {
+    placeEvent: (timetableId, label, eventId, placement, scope) =>
+      editService.applyEdit(timetableId, label, (timetable) =>
+        moveEvent(applyWeekScope(timetable, eventId, scope, createUuid()), eventId, placement, scope.weekFirstDate),
+      ),
+
+    deleteEvent: (timetableId, event, scope) => {
       const previousStep = getLastStep();
-      const result = editService.applyEdit(timetableId, 'Delete event', (timetable) =>
-        removeEvent(timetable, event.id),
-      );
+      let deletedEvent = event;
+      const result = editService.applyEdit(timetableId, 'Delete event', (timetable) => {
+        const scoped = applyWeekScope(timetable, event.id, scope, createUuid());
+        deletedEvent = findEvent(scoped, event.id) ?? event;
+        return removeEvent(scoped, event.id);
+      });
       if (!result.ok) return result;
 
       const deletionStep = getLastStep();
@@ -106,7 +134,7 @@ export const createEventService = ({
         deletionStep !== previousStep && getLastStep() === deletionStep
           ? editService.undo()
           : editService.applyEdit(timetableId, 'Restore event', (timetable) =>
-              hasEvent(timetable, event.id) ? timetable : addEvents(timetable, [event]),
+              findEvent(timetable, event.id) ? timetable : addEvents(timetable, [deletedEvent]),
             );
       return { ok: true, value: { restoreEvent } };
     },

@@ -15,6 +15,8 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A second way to confirm. It stacks the buttons, with the cancel button last. */
+  alternative?: { label: string; onPress: () => void };
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -26,6 +28,7 @@ export const ConfirmDialog = ({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive,
+  alternative,
   onConfirm,
   onCancel,
 }: Props): ReactElement => {
@@ -44,14 +47,20 @@ export const ConfirmDialog = ({
           {title}
         </Typography>
         <Typography color="secondaryText">{message}</Typography>
-        <View style={styles.actions}>
-          <Button variant="tonal" label={cancelLabel} onPress={onCancel} style={styles.action} />
+        <View style={[styles.actions, !alternative && styles.inline]}>
+          {!alternative && <Button variant="tonal" label={cancelLabel} onPress={onCancel} style={styles.action} />}
           <Button
             variant={isDestructive ? 'danger' : 'filled'}
             label={confirmLabel}
             onPress={onConfirm}
             style={styles.action}
           />
+          {alternative && (
+            <>
+              <Button variant={isDestructive ? 'danger' : 'tonal'} {...alternative} />
+              <Button variant="secondaryText" label={cancelLabel} onPress={onCancel} />
+            </>
+          )}
         </View>
       </ScrollView>
     </Modal>
@@ -64,6 +73,7 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', padding: spacing.screenMargin },
   dialog: { width: '100%', maxWidth: 360, maxHeight: '100%', borderRadius: radii.card },
   content: { gap: spacing.sm, padding: spacing.screenMargin },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+  inline: { flexDirection: 'row', flexWrap: 'wrap' },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -15,16 +15,27 @@ type Props = {
   onClear?: () => void;
   /** The range of which `value` is one end. */
   range: Record<keyof DateRange, string | null>;
+  /** Shown while `value` is `null`. */
+  emptyText?: string;
   error?: string;
   isDisabled?: boolean;
 };
 
-export const DateRow = ({ label, value, onChange, onClear, range, error, isDisabled }: Props): ReactElement => {
+export const DateRow = ({
+  label,
+  value,
+  onChange,
+  onClear,
+  range,
+  emptyText = 'Not set',
+  error,
+  isDisabled,
+}: Props): ReactElement => {
   const now = useServices().clock.getNow();
   const shownDate = value ?? range.firstDate ?? toIsoDate(now);
 
   return (
-    <PickerRow label={label} text={value ? formatLongDate(value) : 'Not set'} error={error} isDisabled={isDisabled}>
+    <PickerRow label={label} text={value ? formatLongDate(value) : emptyText} error={error} isDisabled={isDisabled}>
       <DatePicker
         value={shownDate}
         onChange={onChange}

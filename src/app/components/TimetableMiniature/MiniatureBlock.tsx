@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Rect, Text } from 'react-native-svg';
 
-import { getTextColor } from '../../../entities/color';
 import type { TitleAndColor } from '../../../entities/preset';
 import type { BlockFrame } from '../../../entities/worklets/gridGeometry';
 import { clamp } from '../../../entities/worklets/time';
+import { useTheme } from '../../contexts/ThemeContext';
 import { fontFamilies } from '../../styles/theme';
+import { getBlockColors } from '../WeekGrid/blockColors';
 import { listTitleLines } from './titleLines';
 
 const CORNER_RADIUS = 4;
@@ -14,9 +15,11 @@ const LINE_HEIGHT_RATIO = 1.25;
 
 type Props = {
   block: { event: TitleAndColor; frame: Pick<BlockFrame, 'left' | 'top' | 'width' | 'height'> };
+  isDimmed?: boolean;
 };
 
-export const MiniatureBlock = ({ block: { event, frame } }: Props): ReactElement => {
+export const MiniatureBlock = ({ block: { event, frame }, isDimmed = false }: Props): ReactElement => {
+  const { fillColor, textColor } = getBlockColors(event.color, isDimmed, useTheme().colors);
   const { left, top, width, height } = frame;
   const fontSize = clamp(Math.floor(width / 6), 8, 11);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
@@ -31,7 +34,7 @@ export const MiniatureBlock = ({ block: { event, frame } }: Props): ReactElement
         width={width}
         height={height}
         rx={Math.min(CORNER_RADIUS, width / 2, height / 2)}
-        fill={event.color}
+        fill={fillColor}
       />
       {lines.map((line, index) => (
         <Text
@@ -40,7 +43,7 @@ export const MiniatureBlock = ({ block: { event, frame } }: Props): ReactElement
           y={textTop + index * lineHeight + fontSize}
           fontFamily={fontFamilies.semiBold}
           fontSize={fontSize}
-          fill={getTextColor(event.color)}
+          fill={textColor}
         >
           {line}
         </Text>

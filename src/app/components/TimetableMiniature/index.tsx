@@ -5,8 +5,11 @@ import { createTimeAxis } from '../../../entities/axisLayout';
 import { sortDays } from '../../../entities/day';
 import { listEventsOnDay } from '../../../entities/event';
 import { layoutBlocks, layoutColumns } from '../../../entities/gridLayout';
+import { getWeekFirstDate, toIsoDate } from '../../../entities/isoDate';
 import { listPeriods } from '../../../entities/periodPlan';
 import type { Timetable } from '../../../entities/timetable';
+import { createWeekView } from '../../../entities/weekView';
+import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
 import { MiniatureBlock } from './MiniatureBlock';
 import { getGutterWidth, MiniatureFrame } from './MiniatureFrame';
@@ -15,15 +18,19 @@ const HEADER_HEIGHT = 20;
 
 type Props = { timetable: Timetable; width: number; height: number };
 
-/** A decorative picture of the timetable in its current display. */
+/** A decorative picture of the current week, in the timetable's display. */
 export const TimetableMiniature = ({ timetable, width, height }: Props): ReactElement | null => {
   const { weekStart } = useSettings();
+  const { clock } = useServices();
   if (height <= HEADER_HEIGHT) return null;
 
-  const axis = createTimeAxis(timetable, height - HEADER_HEIGHT);
+  const view = createWeekView(timetable, getWeekFirstDate(toIsoDate(clock.getNow()), weekStart));
+  const axis = createTimeAxis(view.timetable, height - HEADER_HEIGHT);
   const periods = axis.isPeriodDisplay && timetable.periodPlan ? listPeriods(timetable.periodPlan) : [];
   const columns = layoutColumns(sortDays(timetable.days, weekStart), getGutterWidth(periods), width);
-  const blocks = columns.flatMap((column) => layoutBlocks(listEventsOnDay(timetable.events, column.day), column, axis));
+  const blocks = columns.flatMap((column) =>
+    layoutBlocks(listEventsOnDay(view.timetable.events, column.day), column, axis),
+  );
 
   return (
     <Svg
@@ -35,7 +42,7 @@ export const TimetableMiniature = ({ timetable, width, height }: Props): ReactEl
     >
       <MiniatureFrame axis={axis} columns={columns} width={width} periods={periods} />
       {blocks.map((block) => (
-        <MiniatureBlock key={block.event.id} block={block} />
+        <MiniatureBlock key={block.event.id} block={block} isDimmed={view.inactiveEventIds.has(block.event.id)} />
       ))}
     </Svg>
   );

@@ -1,7 +1,9 @@
+import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { type Day, formatDay } from '../../../entities/day';
+import { findDateOfDay, formatShortDate } from '../../../entities/isoDate';
 import type { Column } from '../../../entities/worklets/gridGeometry';
 import { useTheme } from '../../contexts/ThemeContext';
 import { opacities, radii, sizes, spacing } from '../../styles/theme';
@@ -9,26 +11,47 @@ import { GridText } from './GridText';
 
 export const DAY_HEADER_HEIGHT = 36;
 const MIN_SHORT_NAME_WIDTH = 36;
+const PILL_WIDTH = 50;
+const DAY_NUMBER_WIDTH = 16;
+
+/** "Mon" or "M", with the day of the month if there is a `date` and room for it. */
+const formatColumnName = (day: Day, date: string | undefined, width: number): string => {
+  if (!date || width < MIN_SHORT_NAME_WIDTH) return formatDay(day, width < MIN_SHORT_NAME_WIDTH ? 'narrow' : 'short');
+  const name = formatDay(day, width < MIN_SHORT_NAME_WIDTH + DAY_NUMBER_WIDTH ? 'narrow' : 'short');
+  return `${name} ${parseISO(date).getDate()}`;
+};
 
 type Props = {
   columns: Column[];
   fontScale: number;
   height?: number;
   today?: Day;
+  /** Adds the dates of the week that begins on it. */
+  weekFirstDate?: string;
   widenedDay?: Day | null;
   /** Makes the days buttons. */
   onDayPress?: (day: Day) => void;
 };
 
 export const DayHeader = memo(
-  ({ columns, fontScale, height = DAY_HEADER_HEIGHT, today, widenedDay, onDayPress }: Props) => {
+  ({ columns, fontScale, height = DAY_HEADER_HEIGHT, today, weekFirstDate, widenedDay, onDayPress }: Props) => {
     const { colors } = useTheme();
+
+    const pillWidth = weekFirstDate ? PILL_WIDTH + DAY_NUMBER_WIDTH : PILL_WIDTH;
+    const findDate = (day: Day) => weekFirstDate && findDateOfDay(weekFirstDate, day);
+
+    const describeDay = (day: Day) => {
+      const date = findDate(day);
+      return [formatDay(day, 'long'), date && formatShortDate(date), day === today && 'today']
+        .filter(Boolean)
+        .join(', ');
+    };
 
     const renderName = ({ day, width }: Column) => (
       <View
         style={[
           styles.pill,
-          { width: Math.min(width - 2, 50 * fontScale) },
+          { width: Math.min(width - 2, pillWidth * fontScale) },
           day === widenedDay && { backgroundColor: colors.field },
           day === today && { backgroundColor: colors.accent },
         ]}
@@ -38,7 +61,7 @@ export const DayHeader = memo(
           weight={day === today ? 'semiBold' : 'medium'}
           color={day === today ? 'onAccent' : 'secondaryText'}
         >
-          {formatDay(day, width < MIN_SHORT_NAME_WIDTH * fontScale ? 'narrow' : 'short')}
+          {formatColumnName(day, findDate(day), width / fontScale)}
         </GridText>
       </View>
     );
@@ -51,7 +74,7 @@ export const DayHeader = memo(
             <Pressable
               key={day}
               role="button"
-              aria-label={day === today ? `${formatDay(day, 'long')}, today` : formatDay(day, 'long')}
+              aria-label={describeDay(day)}
               aria-expanded={day === widenedDay}
               accessibilityHint="Widens or narrows this column"
               hitSlop={{ top: sizes.touchTarget - height }}

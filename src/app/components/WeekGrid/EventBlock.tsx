@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { getTextColor } from '../../../entities/color';
 import type { Block } from '../../../entities/gridLayout';
 import { isUnassigned } from '../../../entities/periodBinding';
-import type { PeriodPlan } from '../../../entities/periodPlan';
+import { findDaySchedule, type PeriodPlan } from '../../../entities/periodPlan';
+import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../styles/theme';
+import { getBlockColors } from './blockColors';
 import { BlockLabel } from './BlockLabel';
 import { layoutBlockText } from './blockText';
 
@@ -19,34 +20,36 @@ export type BlockOptions = {
   /** For a block that cannot be opened to read its end. */
   hasEndTime?: boolean;
   /** Adds props, such as accessibility actions, to a block's view. */
-  getViewProps?: (block: Block) => ViewProps;
+  getViewProps?: (block: Block, isInactive: boolean) => ViewProps;
 };
 
-type Props = { block: Block; options: BlockOptions };
+type Props = { block: Block; isInactive: boolean; options: BlockOptions };
 
-const EventBlockView = ({ block, options }: Props): ReactElement => {
+const EventBlockView = ({ block, isInactive, options }: Props): ReactElement => {
   const { event, frame } = block;
   const { left, top, width, height } = frame;
   const isFlagged = isUnassigned(event, options.periodPlan);
+  const { fillColor, textColor } = getBlockColors(event.color, isInactive, useTheme().colors);
   const text = layoutBlockText(event, frame, {
     hour24: options.hour24,
     fontScale: options.fontScale,
     hasStartTime: !options.isPeriodDisplay || event.startPeriod === null || isFlagged,
     hasEndTime: options.hasEndTime,
+    hasOwnTimes: options.isPeriodDisplay && !!options.periodPlan && !!findDaySchedule(options.periodPlan, event.day),
     isUnassigned: isFlagged,
   });
 
   return (
     <View
-      {...options.getViewProps?.(block)}
+      {...options.getViewProps?.(block, isInactive)}
       style={[
         styles.block,
-        { left, top, width, height, backgroundColor: event.color },
+        { left, top, width, height, backgroundColor: fillColor },
         text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop },
       ]}
     >
-      {isFlagged && <View style={[styles.unassignedBorder, { borderColor: getTextColor(event.color) }]} />}
-      {text && <BlockLabel text={text} color={getTextColor(event.color)} />}
+      {isFlagged && <View style={[styles.unassignedBorder, { borderColor: textColor }]} />}
+      {text && <BlockLabel text={text} color={textColor} />}
     </View>
   );
 };
@@ -55,6 +58,7 @@ export const EventBlock = memo(
   EventBlockView,
   (previous, next) =>
     previous.options === next.options &&
+    previous.isInactive === next.isInactive &&
     previous.block.event === next.block.event &&
     shallow(previous.block.frame, next.block.frame),
 );

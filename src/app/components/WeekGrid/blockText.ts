@@ -17,6 +17,8 @@ export type BlockTextOptions = {
   hasStartTime: boolean;
   /** Adds the end to the start time where it fits. */
   hasEndTime?: boolean;
+  /** The gutter's times do not apply to the block's day, so its times come before its location. */
+  hasOwnTimes?: boolean;
   isUnassigned: boolean;
 };
 
@@ -47,7 +49,7 @@ const fitTime = (time: string, fontSize: number, width: number): string =>
 export const layoutBlockText = (
   event: TimetableEvent,
   size: Pick<Rectangle, 'width' | 'height'>,
-  { hour24, fontScale, hasStartTime, hasEndTime, isUnassigned }: BlockTextOptions,
+  { hour24, fontScale, hasStartTime, hasEndTime, hasOwnTimes, isUnassigned }: BlockTextOptions,
 ): BlockText | null => {
   const smallFontSize = SMALL_FONT_SIZE * fontScale;
   const paddingLeft = clamp(Math.floor(size.width / 12), 2, 7);
@@ -75,11 +77,12 @@ export const layoutBlockText = (
     freeLineCount -= lineCount;
   };
   if (isUnassigned) addDetail('Unassigned period', wrapText('Unassigned period', detailFontSize, width).length);
-  addDetail(event.location, 1);
-  if (hasStartTime) {
-    const timeRange = hasEndTime && fitTime(formatTimeRange(event, hour24), detailFontSize, width);
+  if (!hasOwnTimes) addDetail(event.location, 1);
+  if (hasStartTime || hasOwnTimes) {
+    const timeRange = (hasEndTime || hasOwnTimes) && fitTime(formatTimeRange(event, hour24), detailFontSize, width);
     addDetail(timeRange || fitTime(formatTime(event.startMin, hour24), detailFontSize, width), 1);
   }
+  if (hasOwnTimes) addDetail(event.location, 1);
 
   const paddingTop = clamp((size.height - (totalLineCount - freeLineCount) * lineHeight) / 2, 0, paddingLeft);
   return { title, details, titleFontSize, detailFontSize, lineHeight, paddingLeft, paddingTop, width };

@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { describeNowOrNext } from '../../../entities/nowAndNext';
 import type { Timetable } from '../../../entities/timetable';
@@ -10,11 +10,13 @@ import { useNow } from '../../hooks/useNow';
 
 type Props = {
   timetable: Timetable;
+  /** Placed before the buttons. */
+  accessory: ReactNode;
   /** Guards the drawer, whose rows close this timetable and with it an open editor. */
   requestLeave: (leave: () => void) => void;
 };
 
-export const GridAppBar = ({ timetable, requestLeave }: Props): ReactElement => {
+export const GridAppBar = ({ timetable, accessory, requestLeave }: Props): ReactElement => {
   const navigation = useNavigation();
   const now = useNow();
   const hour24 = useHour24();
@@ -32,6 +34,7 @@ export const GridAppBar = ({ timetable, requestLeave }: Props): ReactElement => 
       }
       right={
         <>
+          {accessory}
           <IconButton icon="share" label="Share" onPress={() => navigation.navigate('Share')} />
           <IconButton icon="tune" label="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />
         </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import type { Timetable } from '../../../entities/timetable';
+import type { WeekView } from '../../../entities/weekView';
 import type { Result } from '../../../usecases/result';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -13,13 +13,14 @@ import { ZoomButton } from './ZoomSheet/ZoomButton';
 const announceStep = (verb: string, result: Result<string>): void =>
   AccessibilityInfo.announceForAccessibility(result.ok ? `${verb}: ${result.value}` : result.message);
 
-type Props = { timetable: Timetable; onAdd: () => void };
+type Props = { view: WeekView; onAdd: () => void };
 
-export const GridToolbar = ({ timetable, onAdd }: Props): ReactElement => {
+export const GridToolbar = ({ view, onAdd }: Props): ReactElement => {
   const { colors } = useTheme();
   const { editService } = useServices();
   const canUndo = useTimetableStore((state) => state.history.undoStack.length > 0);
   const canRedo = useTimetableStore((state) => state.history.redoStack.length > 0);
+  const { timetable } = view;
   const { id, locked } = timetable;
 
   return (
@@ -43,7 +44,7 @@ export const GridToolbar = ({ timetable, onAdd }: Props): ReactElement => {
         onPress={() => editService.setOptions(id, { locked: !locked })}
       />
       <DisplayToggle timetable={timetable} />
-      <ZoomButton timetable={timetable} />
+      <ZoomButton view={view} />
       <ToolbarButton icon="add" label="Add" isDisabled={locked} onPress={onAdd} />
     </View>
   );

@@ -1,21 +1,22 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
-import type { Timetable } from '../../../entities/timetable';
 import { expandToAllEvents, listHiddenEvents } from '../../../entities/visibleEvents';
 import { Banner } from '../../components/Banner';
 import type { EditorTarget } from './editorTarget';
 import { InteractiveGrid } from './InteractiveGrid';
+import type { ShownWeek } from './useShownWeek';
 
 const describeHiddenEvents = (count: number, isExpanded: boolean): string => {
   if (isExpanded) return `Showing ${count === 1 ? '1 event' : `${count} events`} outside this view`;
   return `${count === 1 ? '1 event is' : `${count} events are`} outside this view`;
 };
 
-type Props = { timetable: Timetable; editorTarget: EditorTarget | null; onOpenEditor: (target: EditorTarget) => void };
+type Props = { week: ShownWeek; editorTarget: EditorTarget | null; onOpenEditor: (target: EditorTarget) => void };
 
 /** Fills the free space with the grid. "Show" extends the view without editing the timetable, so it works when locked. */
-export const GridViewport = ({ timetable, editorTarget, onOpenEditor }: Props): ReactElement => {
+export const GridViewport = ({ week, editorTarget, onOpenEditor }: Props): ReactElement => {
+  const { timetable } = week.view;
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = listHiddenEvents(timetable).length;
@@ -42,6 +43,7 @@ export const GridViewport = ({ timetable, editorTarget, onOpenEditor }: Props): 
         {size && (
           <InteractiveGrid
             timetable={shownTimetable}
+            week={week}
             width={size.width}
             height={size.height}
             editorTarget={editorTarget}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDay } from '../../../entities/day';
 import { getDefaultPlacement } from '../../../entities/defaultPlacement';
@@ -8,31 +8,54 @@ import { selectOpenTimetable } from '../../../usecases/timetableStore';
 import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
+import { useSettings } from '../../hooks/useSettings';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { AlertBanner } from './AlertBanner';
+import type { EditorTarget } from './editorTarget';
 import { EventEditor } from './EventEditor';
 import { useEditorController } from './EventEditor/useEditorController';
 import { GridAppBar } from './GridAppBar';
 import { GridToolbar } from './GridToolbar';
 import { GridViewport } from './GridViewport';
 import { useEditorDestination } from './useEditorDestination';
+import { useShownWeek } from './useShownWeek';
+import { WeekSwitch } from './WeekSwitch';
 
 const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { clock } = useServices();
-  const editor = useEditorController();
-  const addEvent = () =>
-    editor.requestOpen({ kind: 'new', placement: getDefaultPlacement(timetable, getDay(clock.getNow())) });
-  useEditorDestination(editor.requestOpen, addEvent);
+  const { weekStart } = useSettings();
+  const { width, height } = useWindowDimensions();
+  const week = useShownWeek(timetable);
+  const editor = useEditorController(week.view.firstDate);
+
+  const addEvent = () => {
+    const day = week.isCurrent ? getDay(clock.getNow()) : weekStart;
+    editor.requestOpen({ kind: 'new', placement: getDefaultPlacement(week.view.timetable, day) });
+  };
+  const openInOwnWeek = (target: EditorTarget) => {
+    if (target.kind === 'existing') week.showNearestOccurrence(target.eventId);
+    editor.requestOpen(target);
+  };
+  useEditorDestination(openInOwnWeek, addEvent);
+
+  // In landscape, the switch goes into the app bar and takes no height from the grid.
+  const isLandscape = width > height;
+  const weekSwitch = week.hasSwitch && <WeekSwitch week={week} />;
 
   return (
     <View style={styles.row}>
-      <Screen appBar={<GridAppBar timetable={timetable} requestLeave={editor.requestClose} />}>
+      <Screen
+        appBar={
+          <GridAppBar timetable={timetable} accessory={isLandscape && weekSwitch} requestLeave={editor.requestClose} />
+        }
+      >
         <LockedBanner timetable={timetable} />
         <AlertBanner timetable={timetable} />
-        <GridViewport timetable={timetable} editorTarget={editor.target} onOpenEditor={editor.requestOpen} />
-        <GridToolbar timetable={timetable} onAdd={addEvent} />
+        {!isLandscape && weekSwitch}
+        <GridViewport week={week} editorTarget={editor.target} onOpenEditor={editor.requestOpen} />
+        <GridToolbar view={week.view} onAdd={addEvent} />
       </Screen>
-      <EventEditor timetable={timetable} controller={editor} />
+      <EventEditor timetable={timetable} week={week} controller={editor} />
     </View>
   );
 };

@@ -4,10 +4,13 @@ import { FormProvider } from 'react-hook-form';
 
 import type { TimetableEvent } from '../../../../entities/event';
 import { toDraft } from '../../../../entities/eventDraft';
+import { findEvent } from '../../../../entities/eventEdits';
 import { createTitleIndex } from '../../../../entities/suggestions';
 import type { Timetable } from '../../../../entities/timetable';
+import { findEventWeekDate } from '../../../../entities/weekNavigation';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { useDraftRegistration } from '../../../hooks/useDraftRegistration';
+import type { ShownWeek } from '../useShownWeek';
 import { DraftFields } from './DraftFields';
 import { EditorFrame } from './EditorFrame';
 import { EditorNotice } from './EditorNotice';
@@ -24,18 +27,20 @@ const getFormTitle = (event: TimetableEvent | undefined, isCopy: boolean): strin
   return isCopy ? 'Edit copy' : 'Edit event';
 };
 
-type Props = { timetable: Timetable; session: EditorSession; controller: EditorController };
+type Props = { timetable: Timetable; week: ShownWeek; session: EditorSession; controller: EditorController };
 
 /** Holds the draft above the frame, so that it survives a switch between the sheet and the pane. */
-export const DraftEditor = ({ timetable, session, controller }: Props): ReactElement => {
+export const DraftEditor = ({ timetable, week, session, controller }: Props): ReactElement => {
   const { target, initialDraft, isCopy, isOpen } = session;
   const { closeEditor, requestClose, setHasChanges } = controller;
-  const event = target.kind === 'existing' ? timetable.events.find(({ id }) => id === target.eventId) : undefined;
+  const event = target.kind === 'existing' ? findEvent(timetable, target.eventId) : undefined;
+  // Beside the side pane, the grid can be on a week that does not hold the event.
+  const weekFirstDate = event ? findEventWeekDate(timetable, event, week.view.firstDate) : week.view.firstDate;
   const titleIndex = useMemo(() => createTitleIndex(isOpen ? timetable.events : []), [isOpen, timetable.events]);
 
-  const form = useDraftForm(initialDraft, event);
+  const form = useDraftForm(timetable, initialDraft, event);
   const prefill = usePrefill(form, event ? toDraft(event) : initialDraft, titleIndex);
-  const actions = useEditorActions(timetable, form, controller);
+  const actions = useEditorActions(timetable, form, controller, { weekFirstDate, revealEvent: week.revealEvent });
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   const { isDirty } = form.formState;
@@ -72,10 +77,16 @@ export const DraftEditor = ({ timetable, session, controller }: Props): ReactEle
     <>
       <EditorFrame isOpen={isOpen} label={title} header={header} onRequestClose={() => requestClose()}>
         {isReadOnly ? (
-          <EventDetails event={event} periodPlan={timetable.periodPlan} />
+          <EventDetails event={event} timetable={timetable} />
         ) : (
           <FormProvider {...form}>
-            <DraftFields timetable={timetable} event={event} titleIndex={titleIndex} prefill={prefill} />
+            <DraftFields
+              timetable={timetable}
+              weekFirstDate={weekFirstDate}
+              event={event}
+              titleIndex={titleIndex}
+              prefill={prefill}
+            />
             {event && (
               <EventActions
                 event={event}
@@ -98,6 +109,7 @@ export const DraftEditor = ({ timetable, session, controller }: Props): ReactEle
           onClose={() => setIsReviewOpen(false)}
         />
       )}
+      {actions.scopeDialog}
     </>
   );
 };

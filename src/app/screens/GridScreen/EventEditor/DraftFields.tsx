@@ -10,16 +10,24 @@ import { ColorPicker } from '../../../components/ColorPicker';
 import { ListSection } from '../../../components/ListSection';
 import { spacing } from '../../../styles/theme';
 import { AlertFields } from './AlertFields';
+import { DatesField } from './DatesField';
 import { DaysField } from './DaysField';
 import { LocationField } from './LocationField';
 import { NotesField } from './NotesField';
 import { TimingField } from './TimingField';
 import { TitleField } from './TitleField';
 import type { Prefill } from './usePrefill';
+import { WeeksField } from './WeeksField';
 
-type Props = { timetable: Timetable; event: TimetableEvent | undefined; titleIndex: TitleIndex; prefill: Prefill };
+type Props = {
+  timetable: Timetable;
+  weekFirstDate: string;
+  event: TimetableEvent | undefined;
+  titleIndex: TitleIndex;
+  prefill: Prefill;
+};
 
-export const DraftFields = ({ timetable, event, titleIndex, prefill }: Props): ReactElement => {
+export const DraftFields = ({ timetable, weekFirstDate, event, titleIndex, prefill }: Props): ReactElement => {
   const color = useController<EventDraft, 'color'>({ name: 'color' });
 
   const changeColor = (value: string) => {
@@ -31,11 +39,13 @@ export const DraftFields = ({ timetable, event, titleIndex, prefill }: Props): R
     <View style={styles.fields}>
       <TitleField event={event} titleIndex={titleIndex} prefill={prefill} />
       <ColorPicker value={color.field.value} onChange={changeColor} error={color.fieldState.error?.message} />
-      <DaysField isSingleSelect={!!event} />
+      <DaysField timetable={timetable} weekFirstDate={weekFirstDate} isSingleSelect={!!event} />
+      {timetable.rotationWeekCount > 1 && <WeeksField weekCount={timetable.rotationWeekCount} />}
       <ListSection>
         <TimingField periodPlan={timetable.periodPlan} />
         <LocationField onEdit={() => prefill.markAsSet('location')} />
         <AlertFields timetable={timetable} eventId={event?.id} />
+        <DatesField weekFirstDate={event ? weekFirstDate : null} />
         <NotesField />
       </ListSection>
     </View>

@@ -5,7 +5,9 @@ import { describeAlert } from '../../../../entities/alert';
 import { formatDay } from '../../../../entities/day';
 import type { TimetableEvent } from '../../../../entities/event';
 import { isUnassigned } from '../../../../entities/periodBinding';
-import { listPeriods, type PeriodPlan } from '../../../../entities/periodPlan';
+import { listPeriodsOnDay, type PeriodPlan } from '../../../../entities/periodPlan';
+import type { Timetable } from '../../../../entities/timetable';
+import { describeOwnDates, describeWeeks } from '../../../../entities/weekText';
 import { formatTimeRange } from '../../../../entities/worklets/time';
 import { ColorDot } from '../../../components/ColorDot';
 import { ListRow } from '../../../components/ListRow';
@@ -15,18 +17,19 @@ import { useHour24 } from '../../../hooks/useHour24';
 import { spacing } from '../../../styles/theme';
 import { UnassignedBanner } from './UnassignedBanner';
 
-const formatPeriods = ({ startPeriod, endPeriod }: TimetableEvent, plan: PeriodPlan): string | undefined => {
-  const labels = listPeriods(plan)
+const formatPeriods = ({ day, startPeriod, endPeriod }: TimetableEvent, plan: PeriodPlan): string | undefined => {
+  const labels = listPeriodsOnDay(plan, day)
     .filter(({ index }) => index === startPeriod || index === endPeriod)
     .map(({ label }) => label);
   if (labels.length === 0) return undefined;
   return `${labels.length === 1 ? 'Period' : 'Periods'} ${labels.join('–')}`;
 };
 
-type Props = { event: TimetableEvent; periodPlan: PeriodPlan | null };
+type Props = { event: TimetableEvent; timetable: Timetable };
 
 /** The read-only view of an event in a locked timetable. */
-export const EventDetails = ({ event, periodPlan }: Props): ReactElement => {
+export const EventDetails = ({ event, timetable }: Props): ReactElement => {
+  const { periodPlan, rotationWeekCount } = timetable;
   const hour24 = useHour24();
   const hasMissingPeriod = isUnassigned(event, periodPlan);
   const periodsText = periodPlan && !hasMissingPeriod ? formatPeriods(event, periodPlan) : undefined;
@@ -41,7 +44,12 @@ export const EventDetails = ({ event, periodPlan }: Props): ReactElement => {
       </View>
       {hasMissingPeriod && <UnassignedBanner />}
       <ListSection>
-        <ListRow icon="calendar" label={formatDay(event.day, 'long')} />
+        <ListRow
+          icon="calendar"
+          label={formatDay(event.day, 'long')}
+          description={describeOwnDates(event)}
+          value={rotationWeekCount > 1 ? describeWeeks(event.weeks) : undefined}
+        />
         <ListRow icon="clock" label={formatTimeRange(event, hour24)} value={periodsText} />
         {!!event.location && <ListRow icon="location" label={event.location} />}
         {event.alerts.map((alert) => (

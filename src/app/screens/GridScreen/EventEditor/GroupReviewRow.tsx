@@ -5,6 +5,7 @@ import { getColorName, getTextColor } from '../../../../entities/color';
 import { formatDay } from '../../../../entities/day';
 import type { TimetableEvent } from '../../../../entities/event';
 import type { TitleAndColor } from '../../../../entities/preset';
+import { describeOwnDates, describeWeeks } from '../../../../entities/weekText';
 import { formatTimeRange } from '../../../../entities/worklets/time';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -27,7 +28,13 @@ type Props = { event: TimetableEvent; change: TitleAndColor; isSelected: boolean
 
 export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): ReactElement => {
   const { colors } = useTheme();
-  const timeText = formatTimeRange(event, useHour24());
+  const timeText = [
+    formatTimeRange(event, useHour24()),
+    event.weeks && describeWeeks(event.weeks),
+    describeOwnDates(event),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const outcomeText = isSelected ? `becomes ${describePair(change)}` : 'stays unchanged';
   const selectedMarkStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
 

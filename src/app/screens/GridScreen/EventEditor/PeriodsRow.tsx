@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { type EventTiming, setEndPeriod, setStartPeriod } from '../../../../entities/eventTiming';
 import type { Period } from '../../../../entities/periodPlan';
 import { formatTimeRange } from '../../../../entities/worklets/time';
+import { FieldError } from '../../../components/FieldError';
 import { RangeRow } from '../../../components/RangeRow';
 import { Select } from '../../../components/Select';
 import { useHour24 } from '../../../hooks/useHour24';
@@ -10,9 +12,15 @@ import { useHour24 } from '../../../hooks/useHour24';
 /** A picker without its value would show another period as selected. */
 const MISSING_PERIOD_OPTION = { value: 0, label: 'Choose a period' };
 
-type Props = { timing: EventTiming; periods: Period[]; onChange: (timing: EventTiming) => void };
+type Props = {
+  timing: EventTiming;
+  periods: Period[];
+  description: string;
+  error?: string;
+  onChange: (timing: EventTiming) => void;
+};
 
-export const PeriodsRow = ({ timing, periods, onChange }: Props): ReactElement => {
+export const PeriodsRow = ({ timing, periods, description, error, onChange }: Props): ReactElement => {
   const hour24 = useHour24();
   const options = periods.map((period) => ({
     value: period.index,
@@ -33,12 +41,15 @@ export const PeriodsRow = ({ timing, periods, onChange }: Props): ReactElement =
   };
 
   return (
-    <RangeRow
-      icon="numberedList"
-      label="Period"
-      description={formatTimeRange(timing, hour24)}
-      start={createEdge('Start period', timing.startPeriod, setStartPeriod)}
-      end={createEdge('End period', timing.endPeriod, setEndPeriod)}
-    />
+    <View>
+      <RangeRow
+        icon="numberedList"
+        label="Period"
+        description={description}
+        start={createEdge('Start period', timing.startPeriod, setStartPeriod)}
+        end={createEdge('End period', timing.endPeriod, setEndPeriod)}
+      />
+      <FieldError message={error} />
+    </View>
   );
 };

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { sortDays } from '../../../../entities/day';
+import { describeBoundTimes, findIdlePeriodError, listSharedPeriods } from '../../../../entities/draftPeriods';
 import type { EventDraft } from '../../../../entities/eventDraft';
 import {
   bindNearestPeriods,
@@ -10,8 +12,10 @@ import {
   updatePeriodTimes,
 } from '../../../../entities/eventTiming';
 import { isUnassigned } from '../../../../entities/periodBinding';
-import { listPeriods, type PeriodPlan } from '../../../../entities/periodPlan';
+import type { PeriodPlan } from '../../../../entities/periodPlan';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useHour24 } from '../../../hooks/useHour24';
+import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../styles/theme';
 import { ClockTimesRow } from './ClockTimesRow';
 import { PeriodsRow } from './PeriodsRow';
@@ -23,10 +27,13 @@ const MODE_OPTIONS = [
 ];
 
 export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): ReactElement => {
-  const { trigger, getValues } = useFormContext<EventDraft>();
+  const { trigger } = useFormContext<EventDraft>();
   const { field, fieldState } = useController<EventDraft, 'timing'>({ name: 'timing' });
-  const timing = updatePeriodTimes(field.value, periodPlan);
-  const periods = periodPlan ? listPeriods(periodPlan) : [];
+  const hour24 = useHour24();
+  const days = sortDays(useWatch<EventDraft, 'days'>({ name: 'days' }), useSettings().weekStart);
+  const timing = days[0] === undefined ? field.value : updatePeriodTimes(field.value, periodPlan, days[0]);
+  const periods = periodPlan ? listSharedPeriods(periodPlan, days) : [];
+  const idlePeriodError = findIdlePeriodError(periodPlan, timing, days);
   const isBound = periodPlan !== null && timing.startPeriod !== null;
 
   // Unlike text, a picked time is complete, so it is validated at once.
@@ -42,9 +49,15 @@ export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): 
   return (
     <View style={styles.field}>
       {periodPlan && <SegmentedControl label="Time by" options={MODE_OPTIONS} value={isBound} onChange={changeMode} />}
-      {getValues('days').some((day) => isUnassigned({ ...timing, day }, periodPlan)) && <UnassignedBanner />}
+      {!idlePeriodError && days.some((day) => isUnassigned({ ...timing, day }, periodPlan)) && <UnassignedBanner />}
       {isBound ? (
-        <PeriodsRow timing={timing} periods={periods} onChange={changeTiming} />
+        <PeriodsRow
+          timing={timing}
+          periods={periods}
+          description={describeBoundTimes(periodPlan, timing, days, hour24)}
+          error={idlePeriodError ?? undefined}
+          onChange={changeTiming}
+        />
       ) : (
         <ClockTimesRow timing={timing} error={fieldState.error?.message} onChange={changeTiming} />
       )}

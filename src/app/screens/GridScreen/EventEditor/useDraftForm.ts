@@ -2,15 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { createDraftSchema } from '../../../../entities/draftValidation';
 import type { TimetableEvent } from '../../../../entities/event';
-import { type EventDraft, eventDraftSchema, rebaseDraft, toDraft } from '../../../../entities/eventDraft';
+import { type EventDraft, rebaseDraft, toDraft } from '../../../../entities/eventDraft';
+import type { Timetable } from '../../../../entities/timetable';
 
 /** The form of a draft. It follows `event`, which a drag or an undo can change while the side pane is open. */
 export const useDraftForm = (
+  timetable: Timetable,
   initialDraft: EventDraft,
   event: TimetableEvent | undefined,
 ): UseFormReturn<EventDraft> => {
-  const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(eventDraftSchema) });
+  const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(createDraftSchema(timetable, event)) });
   const baseEventRef = useRef(event);
 
   useEffect(() => {

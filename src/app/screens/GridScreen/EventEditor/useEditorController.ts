@@ -1,7 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 
 import { createDraft, type EventDraft, toDraft } from '../../../../entities/eventDraft';
+import { findEvent } from '../../../../entities/eventEdits';
 import type { Timetable } from '../../../../entities/timetable';
+import { getSingleWeek } from '../../../../entities/weekScope';
 import { selectOpenTimetable } from '../../../../usecases/timetableStore';
 import { useServices } from '../../../contexts/ServiceContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -30,14 +32,21 @@ export type EditorController = {
   discardDialog: ReactElement;
 };
 
-const createInitialDraft = ({ events }: Timetable, target: EditorTarget): EventDraft | undefined => {
-  if (target.kind === 'new') return createDraft(target.placement, events);
-  const event = events.find(({ id }) => id === target.eventId);
+const createInitialDraft = (
+  timetable: Timetable,
+  weekFirstDate: string,
+  target: EditorTarget,
+): EventDraft | undefined => {
+  if (target.kind === 'new') {
+    const { placement } = target;
+    return createDraft(placement, timetable.events, getSingleWeek(timetable, weekFirstDate, placement.day));
+  }
+  const event = findEvent(timetable, target.eventId);
   return event && toDraft(event);
 };
 
 /** Decides what the editor shows. The draft is not part of this state, so typing does not render the caller. */
-export const useEditorController = (): EditorController => {
+export const useEditorController = (weekFirstDate: string): EditorController => {
   const { timetableStore } = useServices();
   const [session, setSession] = useState<EditorSession | null>(null);
   const hasChangesRef = useRef(false);
@@ -46,7 +55,7 @@ export const useEditorController = (): EditorController => {
 
   const openEditor = (nextTarget: EditorTarget, isCopy = false) => {
     const timetable = selectOpenTimetable(timetableStore.getState());
-    const initialDraft = timetable && createInitialDraft(timetable, nextTarget);
+    const initialDraft = timetable && createInitialDraft(timetable, weekFirstDate, nextTarget);
     if (!initialDraft) return;
     setSession((previous) => ({ id: (previous?.id ?? 0) + 1, target: nextTarget, initialDraft, isCopy, isOpen: true }));
   };

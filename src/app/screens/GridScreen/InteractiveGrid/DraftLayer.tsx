@@ -8,7 +8,7 @@ import { getGhostStyle } from './ghostStyle';
 
 type Props = Pick<GridGeometry, 'axis' | 'columns'> & { placement: Placement };
 
-/** Marks where the new event in the editor was drawn. */
+/** Marks a placement that is not saved yet, such as that of the new event in the editor. */
 export const DraftLayer = ({ axis, columns, placement }: Props): ReactElement => {
   const { colors } = useTheme();
 

@@ -7,6 +7,7 @@ import { getMinimumAxisHeight } from '../../../../entities/axisLayout';
 import { getDay } from '../../../../entities/day';
 import type { Timetable } from '../../../../entities/timetable';
 import { findBlock, getInitialScrollOffset } from '../../../../entities/weekLayout';
+import type { WeekView } from '../../../../entities/weekView';
 import type { Column } from '../../../../entities/worklets/gridGeometry';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
@@ -16,6 +17,7 @@ import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer'
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
 import { NowLineLayer } from '../../../components/WeekGrid/NowLineLayer';
 import type { EditorTarget } from '../editorTarget';
+import { useScopeDialog } from '../useScopeDialog';
 import { DraftLayer } from './DraftLayer';
 import { DragLayer } from './DragLayer';
 import { GridHints } from './GridHints';
@@ -29,9 +31,11 @@ import { useWeekLayout } from './useWeekLayout';
 
 type Props = {
   timetable: Timetable;
+  view: WeekView;
   columns: Column[];
   height: number;
-  now: Date;
+  /** `null` outside the current week. */
+  now: Date | null;
   hour24: boolean;
   fontScale: number;
   editorTarget: EditorTarget | null;
@@ -40,17 +44,18 @@ type Props = {
 
 /** The scrolling area below the day header: the layers, and the gestures that act on them. */
 export const GridBody = (props: Props): ReactElement => {
-  const { timetable, columns, height, now, hour24, fontScale, editorTarget, onOpenEditor } = props;
+  const { timetable, view, columns, height, now, hour24, fontScale, editorTarget, onOpenEditor } = props;
   const isLocked = timetable.locked;
   const layout = useWeekLayout(timetable, columns, Math.max(height, getMinimumAxisHeight(timetable)));
   const { geometry } = layout;
   const { axis } = geometry;
 
-  const { droppedEventId, handleTap, handleDrop, openEvent, adjustEvent } = useGridActions(
-    timetable,
-    geometry,
+  const { requestScope, pendingPlacement, scopeDialog } = useScopeDialog(timetable, view.firstDate);
+  const draftPlacement = pendingPlacement ?? (editorTarget?.kind === 'new' ? editorTarget.placement : undefined);
+  const { droppedEventId, handleTap, handleDrop, openEvent, adjustEvent } = useGridActions(timetable, geometry, {
     onOpenEditor,
-  );
+    requestScope,
+  });
   const editedEventId = editorTarget?.kind === 'existing' ? editorTarget.eventId : null;
   const selectedFrame = findBlock(layout, droppedEventId ?? editedEventId)?.frame ?? null;
 
@@ -79,15 +84,17 @@ export const GridBody = (props: Props): ReactElement => {
             onScroll={scroll.handleScroll}
           >
             <GridFrame axis={axis}>
-              <ColumnsLayer columns={columns} today={getDay(now)} />
+              <ColumnsLayer columns={columns} today={now ? getDay(now) : undefined} />
               <IdlePeriodsLayer axis={axis} columns={columns} />
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
               <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
-              <NowLineLayer axis={axis} columns={columns} now={now} />
-              <BlocksLayer blocksByColumn={layout.blocksByColumn} options={blockOptions} />
-              {editorTarget?.kind === 'new' && (
-                <DraftLayer axis={axis} columns={columns} placement={editorTarget.placement} />
-              )}
+              {now && <NowLineLayer axis={axis} columns={columns} now={now} />}
+              <BlocksLayer
+                blocksByColumn={layout.blocksByColumn}
+                inactiveEventIds={view.inactiveEventIds}
+                options={blockOptions}
+              />
+              {draftPlacement && <DraftLayer axis={axis} columns={columns} placement={draftPlacement} />}
               {selectedFrame && !activeTarget && <SelectionLayer frame={selectedFrame} hasHandles={!isLocked} />}
               {activeTarget && (
                 <DragLayer
@@ -104,8 +111,13 @@ export const GridBody = (props: Props): ReactElement => {
         </View>
       </GestureDetector>
       {!isLocked && !activeTarget && !editorTarget && (
-        <GridHints isEmpty={timetable.events.length === 0} isScrollable={scroll.isScrollable} />
+        <GridHints
+          hasRotation={timetable.rotationWeekCount > 1}
+          isEmpty={timetable.events.length === 0}
+          isScrollable={scroll.isScrollable}
+        />
       )}
+      {scopeDialog}
     </View>
   );
 };

@@ -9,10 +9,10 @@ import { useTheme } from '../../../contexts/ThemeContext';
 import { useSettings } from '../../../hooks/useSettings';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
-type Props = { isEmpty: boolean; isScrollable: boolean };
+type Props = { hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
 
 /** Floats over the grid, so that showing or hiding a hint does not resize the rows. */
-export const GridHints = ({ isEmpty, isScrollable }: Props): ReactElement => {
+export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactElement => {
   const { colors } = useTheme();
   const { settingsService } = useServices();
   const { isHoldHintDismissed } = useSettings();
@@ -26,7 +26,7 @@ export const GridHints = ({ isEmpty, isScrollable }: Props): ReactElement => {
           <View style={[styles.card, floatingStyle]}>
             <Icon name="touch" size={32} color={colors.accent} />
             <Typography weight="medium" style={styles.text}>
-              Drag on the grid to add your first event
+              {`Drag on the grid to add ${hasRotation ? 'an event to this week' : 'your first event'}`}
             </Typography>
           </View>
         )}

@@ -2,26 +2,38 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Day, getDay, sortDays } from '../../../../entities/day';
+import { layoutDaysOffBands } from '../../../../entities/daysOffBands';
 import { layoutColumns } from '../../../../entities/gridLayout';
 import { isPeriodDisplay, type Timetable } from '../../../../entities/timetable';
 import { DAY_HEADER_HEIGHT, DayHeader } from '../../../components/WeekGrid/DayHeader';
+import { DaysOffRow, getDaysOffRowHeight } from '../../../components/WeekGrid/DaysOffRow';
 import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth } from '../../../components/WeekGrid/GutterLayer';
 import { useHour24 } from '../../../hooks/useHour24';
 import { useNow } from '../../../hooks/useNow';
 import { useSettings } from '../../../hooks/useSettings';
 import type { EditorTarget } from '../editorTarget';
+import type { ShownWeek } from '../useShownWeek';
 import { GridBody } from './GridBody';
 
 type Props = {
+  /** Holds the events of `week`. */
   timetable: Timetable;
+  week: ShownWeek;
   width: number;
   height: number;
   editorTarget: EditorTarget | null;
   onOpenEditor: (target: EditorTarget) => void;
 };
 
-export const InteractiveGrid = ({ timetable, width, height, editorTarget, onOpenEditor }: Props): ReactElement => {
+export const InteractiveGrid = ({
+  timetable,
+  week,
+  width,
+  height,
+  editorTarget,
+  onOpenEditor,
+}: Props): ReactElement => {
   const { weekStart } = useSettings();
   const hour24 = useHour24();
   const now = useNow();
@@ -34,21 +46,26 @@ export const InteractiveGrid = ({ timetable, width, height, editorTarget, onOpen
     () => layoutColumns(sortDays(timetable.days, weekStart), gutterWidth, width, widenedDay),
     [timetable.days, weekStart, gutterWidth, width, widenedDay],
   );
+  const daysOffBands = layoutDaysOffBands(timetable, week.view.firstDate, columns);
+  const daysOffRowHeight = getDaysOffRowHeight(daysOffBands, fontScale);
 
   return (
     <>
       <DayHeader
         columns={columns}
         fontScale={fontScale}
-        today={getDay(now)}
+        today={week.isCurrent ? getDay(now) : undefined}
+        weekFirstDate={week.hasSwitch ? week.view.firstDate : undefined}
         widenedDay={widenedDay}
         onDayPress={toggleWidenedDay}
       />
+      {daysOffBands.length > 0 && <DaysOffRow bands={daysOffBands} height={daysOffRowHeight} />}
       <GridBody
         timetable={timetable}
+        view={week.view}
         columns={columns}
-        height={height - DAY_HEADER_HEIGHT}
-        now={now}
+        height={height - DAY_HEADER_HEIGHT - daysOffRowHeight}
+        now={week.isCurrent ? now : null}
         hour24={hour24}
         fontScale={fontScale}
         editorTarget={editorTarget}

@@ -40,10 +40,10 @@ export const useBlockOptions = (
       fontScale,
       periodPlan,
       isPeriodDisplay: hasPeriodRows,
-      getViewProps: ({ event }) => ({
+      getViewProps: ({ event }, isInactive) => ({
         accessible: true,
         role: 'button',
-        'aria-label': describeEvent(event, periodPlan, hour24),
+        'aria-label': describeEvent(event, periodPlan, hour24) + (isInactive ? ', Not on this date' : ''),
         // iOS does not perform the `activate` action on a double tap.
         onAccessibilityTap: () => onOpen(event.id),
         accessibilityActions: locked ? READ_ONLY_ACTIONS : EDITING_ACTIONS,

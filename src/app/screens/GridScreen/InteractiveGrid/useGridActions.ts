@@ -5,8 +5,10 @@ import useLatestCallback from 'use-latest-callback';
 import { type Adjustment, adjustPlacement } from '../../../../entities/adjustment';
 import type { Placement, TimetableEvent } from '../../../../entities/event';
 import { describeEvent } from '../../../../entities/eventDescription';
-import { updateEvent } from '../../../../entities/eventEdits';
+import { findEvent } from '../../../../entities/eventEdits';
+import { hasPlacement } from '../../../../entities/eventMove';
 import type { Timetable } from '../../../../entities/timetable';
+import type { WeekScope } from '../../../../entities/weekScope';
 import { getTapPlacement } from '../../../../entities/worklets/drag';
 import type { GridGeometry, Point } from '../../../../entities/worklets/gridGeometry';
 import { findTouchTarget, type TouchTarget } from '../../../../entities/worklets/hitTest';
@@ -14,6 +16,7 @@ import { useServices } from '../../../contexts/ServiceContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useHour24 } from '../../../hooks/useHour24';
 import type { EditorTarget } from '../editorTarget';
+import type { ScopeRequest } from '../useScopeDialog';
 
 /** The handlers keep their identity. */
 type GridActions = {
@@ -25,13 +28,15 @@ type GridActions = {
   adjustEvent: (event: TimetableEvent, adjustment: Adjustment) => void;
 };
 
+type Callbacks = { onOpenEditor: (target: EditorTarget) => void; requestScope: (request: ScopeRequest) => void };
+
 /** Turns gestures and accessibility actions into edits and requests for the editor. */
 export const useGridActions = (
   timetable: Timetable,
   geometry: GridGeometry,
-  onOpenEditor: (target: EditorTarget) => void,
+  { onOpenEditor, requestScope }: Callbacks,
 ): GridActions => {
-  const { editService } = useServices();
+  const { eventService } = useServices();
   const { showSnackbar } = useSnackbar();
   const hour24 = useHour24();
   const [lastDroppedId, setLastDroppedId] = useState<string | null>(null);
@@ -43,10 +48,13 @@ export const useGridActions = (
     onOpenEditor(target);
   };
 
-  const placeEvent = (eventId: string, placement: Placement, label: string): boolean => {
-    const result = editService.applyEdit(timetable.id, label, (current) => updateEvent(current, eventId, placement));
-    if (!result.ok) showSnackbar({ text: result.message });
-    return result.ok;
+  const placeEvent = (event: TimetableEvent, placement: Placement, verb: 'Move' | 'Resize', onPlaced?: () => void) => {
+    const onChoose = (scope: WeekScope) => {
+      const result = eventService.placeEvent(timetable.id, `${verb} event`, event.id, placement, scope);
+      if (result.ok) onPlaced?.();
+      else showSnackbar({ text: result.message });
+    };
+    if (!hasPlacement(event, placement)) requestScope({ event, verb, placement, onChoose });
   };
 
   const openEvent = useLatestCallback((eventId: string) => openEditor({ kind: 'existing', eventId }));
@@ -63,17 +71,18 @@ export const useGridActions = (
   const handleDrop = useLatestCallback((target: TouchTarget, placement: Placement) => {
     if (target.kind === 'empty') return openEditor({ kind: 'new', placement });
     setLastDroppedId(target.frame.eventId);
-    placeEvent(target.frame.eventId, placement, target.kind === 'block' ? 'Move event' : 'Resize event');
+    const event = findEvent(timetable, target.frame.eventId);
+    if (event) placeEvent(event, placement, target.kind === 'block' ? 'Move' : 'Resize');
   });
 
   const adjustEvent = useLatestCallback((event: TimetableEvent, adjustment: Adjustment) => {
     const placement = adjustPlacement(geometry, event, adjustment);
     if (!placement) return AccessibilityInfo.announceForAccessibility('No room for that change');
-    if (placeEvent(event.id, placement, adjustment.startsWith('move') ? 'Move event' : 'Resize event')) {
+    placeEvent(event, placement, adjustment.startsWith('move') ? 'Move' : 'Resize', () =>
       AccessibilityInfo.announceForAccessibility(
         describeEvent({ ...event, ...placement }, timetable.periodPlan, hour24),
-      );
-    }
+      ),
+    );
   });
 
   return { droppedEventId, handleTap, handleDrop, openEvent, adjustEvent };

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Timetable } from '../../../../entities/timetable';
+import type { WeekView } from '../../../../entities/weekView';
 import { ToolbarButton } from '../ToolbarButton';
 import { ZoomSheet } from '.';
 
-export const ZoomButton = ({ timetable }: { timetable: Timetable }): ReactElement => {
+export const ZoomButton = ({ view }: { view: WeekView }): ReactElement => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isZoomed = timetable.zoomRanges.length > 0;
+  const isZoomed = view.timetable.zoomRanges.length > 0;
 
   return (
     <>
@@ -17,7 +17,7 @@ export const ZoomButton = ({ timetable }: { timetable: Timetable }): ReactElemen
         valueText={isZoomed ? 'On' : 'Off'}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ZoomSheet isOpen={isSheetOpen} timetable={timetable} onClose={() => setIsSheetOpen(false)} />
+      <ZoomSheet isOpen={isSheetOpen} view={view} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 };

@@ -5,7 +5,7 @@ import { createTimeAxis } from '../../../../entities/axisLayout';
 import { sortDays } from '../../../../entities/day';
 import { listEventsOnDay } from '../../../../entities/event';
 import { layoutBlocks, layoutColumns } from '../../../../entities/gridLayout';
-import type { Timetable } from '../../../../entities/timetable';
+import type { WeekView } from '../../../../entities/weekView';
 import { clamp } from '../../../../entities/worklets/time';
 import type { AxisRow, TimeAxis } from '../../../../entities/worklets/timeAxis';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
@@ -13,6 +13,7 @@ import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
 import { GridFrame } from '../../../components/WeekGrid/GridFrame';
 import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth, GutterLayer } from '../../../components/WeekGrid/GutterLayer';
+import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useHour24 } from '../../../hooks/useHour24';
@@ -36,7 +37,10 @@ const listLabeledRows = ({ rows, height }: TimeAxis, labelHeight: number): AxisR
 };
 
 /** The whole week at a fixed height, with the proportions that `timetable.zoomRanges` give it. */
-export const ZoomPreview = ({ timetable }: { timetable: Timetable }): ReactElement => {
+export const ZoomPreview = ({
+  timetable,
+  inactiveEventIds,
+}: Pick<WeekView, 'timetable' | 'inactiveEventIds'>): ReactElement => {
   const { colors } = useTheme();
   const { weekStart } = useSettings();
   const hour24 = useHour24();
@@ -58,12 +62,14 @@ export const ZoomPreview = ({ timetable }: { timetable: Timetable }): ReactEleme
             <>
               <ZoomedRowsLayer axis={axis} zoomRanges={timetable.zoomRanges} />
               <ColumnsLayer columns={columns} />
+              <IdlePeriodsLayer axis={axis} columns={columns} />
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
               <GutterLayer axis={gutterAxis} columns={columns} hour24={hour24} fontScale={fontScale} />
               <BlocksLayer
                 blocksByColumn={columns.map((column) =>
                   layoutBlocks(listEventsOnDay(timetable.events, column.day), column, axis),
                 )}
+                inactiveEventIds={inactiveEventIds}
                 options={{ hour24, fontScale, isPeriodDisplay, periodPlan: timetable.periodPlan }}
               />
             </>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { Timetable } from '../../../../entities/timetable';
+import type { WeekView } from '../../../../entities/weekView';
 import { zoomFormSchema } from '../../../../entities/zoomRange';
 import { FieldError } from '../../../components/FieldError';
 import { FormSheet } from '../../../components/FormSheet';
@@ -10,9 +10,10 @@ import { useServices } from '../../../contexts/ServiceContext';
 import { RangeList } from './RangeList';
 import { ZoomPreview } from './ZoomPreview';
 
-type Props = { isOpen: boolean; timetable: Timetable; onClose: () => void };
+type Props = { isOpen: boolean; view: WeekView; onClose: () => void };
 
-export const ZoomSheet = ({ isOpen, timetable, onClose }: Props): ReactElement => {
+export const ZoomSheet = ({ isOpen, view, onClose }: Props): ReactElement => {
+  const { timetable, inactiveEventIds } = view;
   const { editService } = useServices();
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(zoomFormSchema),
@@ -47,7 +48,7 @@ export const ZoomSheet = ({ isOpen, timetable, onClose }: Props): ReactElement =
       onClose={discardRanges}
     >
       <FieldError message={errors.root?.message} />
-      <ZoomPreview timetable={draft} />
+      <ZoomPreview timetable={draft} inactiveEventIds={inactiveEventIds} />
       <RangeList
         timetable={draft}
         errorMessages={field.value.map((_, index) => errors.zoomRanges?.[index]?.endMin?.message)}

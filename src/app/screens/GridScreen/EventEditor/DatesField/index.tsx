@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { EventDraft } from '../../../../../entities/eventDraft';
+import { findDateOfDay, isWithinBounds } from '../../../../../entities/isoDate';
+import { type Recurrence, toggleSkippedDate } from '../../../../../entities/recurrence';
+import { describeOwnDates } from '../../../../../entities/weekText';
+import { FieldError } from '../../../../components/FieldError';
+import { Icon } from '../../../../components/Icon';
+import { ListRow } from '../../../../components/ListRow';
+import { Touchable } from '../../../../components/Touchable';
+import { useTheme } from '../../../../contexts/ThemeContext';
+import { spacing } from '../../../../styles/theme';
+import { DateRows } from './DateRows';
+import { SkipDateButton } from './SkipDateButton';
+
+type Props = {
+  /** The week in which a saved event offers "Skip this date". `null` for a new event. */
+  weekFirstDate: string | null;
+};
+
+/** One row that sums up the event's own dates, and expands to edit them. */
+export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const { trigger } = useFormContext<EventDraft>();
+  const { field, fieldState } = useController<EventDraft, 'recurrence'>({ name: 'recurrence' });
+  const days = useWatch<EventDraft, 'days'>({ name: 'days' });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const recurrence = field.value;
+  const summary = describeOwnDates(recurrence) || 'No start or end';
+  const shownDate = weekFirstDate && days[0] !== undefined ? findDateOfDay(weekFirstDate, days[0]) : null;
+
+  const changeRecurrence = (nextRecurrence: Recurrence) => {
+    field.onChange(nextRecurrence);
+    void trigger('recurrence');
+  };
+
+  const toggleRows = () => {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  };
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={`Dates, ${summary}`}
+          aria-expanded={isExpanded}
+          onPress={toggleRows}
+          style={styles.summary}
+        >
+          <ListRow icon="calendar" label="Dates" description={summary}>
+            <View style={isExpanded && styles.flipped}>
+              <Icon name="chevronDown" size={20} color={colors.secondaryText} />
+            </View>
+          </ListRow>
+        </Touchable>
+        {shownDate && isWithinBounds(shownDate, recurrence.firstDate, recurrence.lastDate) && (
+          <SkipDateButton
+            date={shownDate}
+            isSkipped={recurrence.skippedDates.includes(shownDate)}
+            onPress={() => changeRecurrence(toggleSkippedDate(recurrence, shownDate))}
+          />
+        )}
+      </View>
+      <FieldError message={fieldState.error?.message} />
+      {isExpanded && <DateRows recurrence={recurrence} days={days} onChange={changeRecurrence} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1 },
+  flipped: { transform: [{ rotate: '180deg' }] },
+});

@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Placement, TimetableEvent } from '../../../entities/event';
+import { formatRotationWeek } from '../../../entities/rotation';
+import type { Timetable } from '../../../entities/timetable';
+import { runsInSeveralWeeks, type WeekScope } from '../../../entities/weekScope';
+import { getWeekIndexOfDay } from '../../../entities/weekView';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+
+export type ScopeRequest = {
+  event: TimetableEvent;
+  verb: 'Move' | 'Resize' | 'Change' | 'Delete';
+  /** Where a move or a resize puts the event. */
+  placement?: Placement;
+  onChoose: (scope: WeekScope) => void;
+};
+
+type ScopeDialog = {
+  /** Calls `onChoose` at once if the event runs in one rotation week or the lock refuses it anyway, otherwise after the user has chosen. */
+  requestScope: (request: ScopeRequest) => void;
+  pendingPlacement: Placement | undefined;
+  /** The caller renders it. */
+  scopeDialog: ReactElement;
+};
+
+const describeRequest = ({ event, verb }: ScopeRequest, weekName: string): string => {
+  const weeksText = event.weeks ? `in weeks ${event.weeks.map(formatRotationWeek).join(', ')}` : 'every week';
+  return `“${event.title}” runs ${weeksText}. ${verb} it in every week ${weekName}, or in all its weeks?`;
+};
+
+export const useScopeDialog = (timetable: Timetable, shownFirstDate: string): ScopeDialog => {
+  // The week is kept with the request, because the week shown changes at midnight.
+  const [pending, setPending] = useState<(ScopeRequest & { weekFirstDate: string }) | null>(null);
+  const weekName = pending
+    ? formatRotationWeek(getWeekIndexOfDay(timetable, pending.weekFirstDate, pending.event.day))
+    : '';
+
+  const chooseScope = (isSingleWeek: boolean) => {
+    setPending(null);
+    pending?.onChoose({ weekFirstDate: pending.weekFirstDate, isSingleWeek });
+  };
+
+  return {
+    requestScope: (request) =>
+      runsInSeveralWeeks(timetable, request.event) && !timetable.locked
+        ? setPending({ ...request, weekFirstDate: shownFirstDate })
+        : request.onChoose({ weekFirstDate: shownFirstDate, isSingleWeek: false }),
+    pendingPlacement: pending?.placement,
+    scopeDialog: (
+      <ConfirmDialog
+        isOpen={pending !== null}
+        title="This week or all weeks?"
+        message={pending ? describeRequest(pending, weekName) : ''}
+        confirmLabel={`Only week ${weekName}`}
+        alternative={{ label: 'All weeks', onPress: () => chooseScope(false) }}
+        isDestructive={pending?.verb === 'Delete'}
+        onConfirm={() => chooseScope(true)}
+        onCancel={() => setPending(null)}
+      />
+    ),
+  };
+};

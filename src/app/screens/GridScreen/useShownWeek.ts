@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+
+import type { TimetableEvent } from '../../../entities/event';
+import { findEvent } from '../../../entities/eventEdits';
+import { getWeekFirstDate, shiftDate, toIsoDate } from '../../../entities/isoDate';
+import type { Timetable } from '../../../entities/timetable';
+import { findEventWeekDate, findNearestOccurrenceDate, hasDistinctWeeks } from '../../../entities/weekNavigation';
+import { createWeekView, findRotationWeekDate, type WeekView } from '../../../entities/weekView';
+import { useNow } from '../../hooks/useNow';
+import { useSettings } from '../../hooks/useSettings';
+
+export type ShownWeek = {
+  view: WeekView;
+  isCurrent: boolean;
+  /** Without a switch, the current week is always shown. */
+  hasSwitch: boolean;
+  showCurrentWeek: () => void;
+  showAdjacentWeek: (offset: -1 | 1) => void;
+  showRotationWeek: (weekIndex: number) => void;
+  /** Stays on the week shown if its view holds `event`. */
+  revealEvent: (event: Pick<TimetableEvent, 'day' | 'weeks'>) => void;
+  showNearestOccurrence: (eventId: string) => void;
+};
+
+/**
+ * Both are dates in the middle of a week, which stay in it when the first day of the week changes. `null` follows
+ * today. Rotation weeks are searched from `originDate`, so that A, B, A returns to the same week.
+ */
+type Selection = { shownDate: string | null; originDate: string | null };
+
+export const useShownWeek = (timetable: Timetable): ShownWeek => {
+  const { weekStart } = useSettings();
+  const today = toIsoDate(useNow());
+  const [{ shownDate, originDate }, setSelection] = useState<Selection>({ shownDate: null, originDate: null });
+
+  const hasSwitch = hasDistinctWeeks(timetable);
+  if (!hasSwitch && shownDate !== null) setSelection({ shownDate: null, originDate: null });
+  const currentFirstDate = getWeekFirstDate(today, weekStart);
+  const firstDate = getWeekFirstDate(shownDate ?? today, weekStart);
+  const view = useMemo(() => createWeekView(timetable, firstDate), [timetable, firstDate]);
+
+  const toSelectedDate = (weekFirstDate: string) =>
+    weekFirstDate === currentFirstDate ? null : shiftDate(weekFirstDate, 3);
+  const showWeek = (weekFirstDate: string) =>
+    setSelection({ shownDate: toSelectedDate(weekFirstDate), originDate: toSelectedDate(weekFirstDate) });
+  const showFromOrigin = (findWeek: (originFirstDate: string) => string) =>
+    setSelection({ shownDate: toSelectedDate(findWeek(getWeekFirstDate(originDate ?? today, weekStart))), originDate });
+
+  const revealEvent: ShownWeek['revealEvent'] = (event) => {
+    if (findEventWeekDate(timetable, event, firstDate) === firstDate) return;
+    showFromOrigin((originFirstDate) => findEventWeekDate(timetable, event, originFirstDate));
+  };
+
+  return {
+    view,
+    isCurrent: firstDate === currentFirstDate,
+    hasSwitch,
+    showCurrentWeek: () => showWeek(currentFirstDate),
+    showAdjacentWeek: (offset) => showWeek(shiftDate(firstDate, offset * 7)),
+    showRotationWeek: (weekIndex) => {
+      if (weekIndex === view.weekIndex) return;
+      showFromOrigin((originFirstDate) => findRotationWeekDate(timetable, originFirstDate, weekIndex));
+    },
+    revealEvent,
+    showNearestOccurrence: (eventId) => {
+      const event = findEvent(timetable, eventId);
+      const date = event && findNearestOccurrenceDate(timetable, event, today);
+      if (date) showWeek(getWeekFirstDate(date, weekStart));
+      else if (event) revealEvent(event);
+    },
+  };
+};
