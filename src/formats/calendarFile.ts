@@ -7,6 +7,7 @@ import { type CalendarExportOptions, type ExportedEvent, listExportedEvents } fr
 import { toIsoDate } from '../entities/isoDate';
 import type { Timetable } from '../entities/timetable';
 import { formatTime, MINUTES_PER_DAY } from '../entities/worklets/time';
+import { loadIcal } from './ical';
 
 /** The JSON form of iCalendar (RFC 7265), which ical.js serializes. */
 type Property = [name: string, parameters: object, type: string, value: unknown];
@@ -70,8 +71,7 @@ const createRotation = ({ rotationWeekCount, rotationStartDate }: Timetable): Pr
 
 /** The text of an iCalendar file with one weekly event for each event that takes place within the dates. */
 export const writeCalendarFile = (timetable: Timetable, options: CalendarExportOptions, now: Date): string => {
-  // Required here so that the library is not evaluated at start-up.
-  const ICAL: typeof import('ical.js').default = require('ical.js');
+  const ICAL = loadIcal();
   ICAL.foldLength = FOLD_LENGTH;
 
   const calendar: Component = [

@@ -1,3 +1,4 @@
+import { loadIcal } from '../ical';
 import type { Task } from './timeSlices';
 
 /** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
@@ -12,9 +13,6 @@ type ParsedLine = [name: string, parameters: { tzid?: string; range?: string }, 
 const NAME_PATTERN = /^[\w-]+(?=[:;])/;
 /** These are always direct children of the calendar, even after a sibling that lacks its END line. */
 const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
-
-/** Required here so that the library is not evaluated at start-up. */
-export const loadIcal = (): typeof import('ical.js').default => require('ical.js');
 
 /** Joins folded lines and skips empty ones. ical.js does that only for a whole file, which it cannot pause in. */
 function* listContentLines(text: string): Generator<{ line: string; endIndex: number }> {

@@ -2,7 +2,8 @@ import { secondsInMinute } from 'date-fns/constants';
 
 import { toWallClockTime, type WallClockTime } from '../../entities/wallClock';
 import { MINUTES_PER_DAY, STEP_MINUTES } from '../../entities/worklets/time';
-import { type Component, findProperty, getText, listProperties, loadIcal } from './components';
+import { loadIcal } from '../ical';
+import { type Component, findProperty, getText, listProperties } from './components';
 import { type DateTime, parseDateTime } from './dateTime';
 import { type EpochDay, getEpochDay } from './epochDay';
 import type { SchoolClock } from './schoolClock';

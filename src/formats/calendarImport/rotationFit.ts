@@ -23,7 +23,7 @@ const listGapDays = (series: Series): EpochDay[] => {
   return listWeeklyDays(getFirstDay(series), getLastListedDay(series), 1).filter((day) => !days.has(day));
 };
 
-/** Whether the rule of `series` comes round to the same weeks in each cycle of the rotation. */
+/** Whether the rule of `series` falls in the same weeks in each cycle of the rotation. */
 export const fitsInterval = ({ weekInterval }: Series, weekCount: number): boolean =>
   weekCount % (weekInterval ?? 1) === 0;
 

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, type TimeRange } from '../../entities/worklets/time';
-import { type EpochDay } from './epochDay';
+import type { EpochDay } from './epochDay';
 
 export type EntryTexts = { title: string; location: string; notes: string };
 
