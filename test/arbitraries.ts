@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { PALETTE } from '../src/entities/color';
 import { ALL_DAYS } from '../src/entities/day';
+import { findDateOfDay, listDates, shiftDate } from '../src/entities/isoDate';
 import { periodPlanSchema } from '../src/entities/periodPlan';
 import { buildEvent, buildLesson, buildPeriodPlan, buildTimetable } from './builders';
 
@@ -120,4 +121,56 @@ export const detailedTimetableArbitrary = fc
     ...fields,
     periodPlan: timetable.periodPlan && { ...timetable.periodPlan, ...planDetails },
     events: timetable.events.map((event, index) => ({ ...event, ...eventDetails[index % eventDetails.length] })),
+  }));
+
+/** The dates of `datedTimetableArbitrary` are in this range or just after it. It includes a daylight saving change. */
+export const DATED_RANGE = { firstDate: '2027-02-01', lastDate: '2027-05-23' };
+
+const dateArbitrary = fc.constantFrom(...listDates(DATED_RANGE));
+
+/** A first and a last date in order. `null` is an open end. */
+const boundsArbitrary = fc
+  .tuple(fc.option(dateArbitrary, { freq: 2 }), fc.option(dateArbitrary, { freq: 2 }))
+  .map((dates) => (dates.includes(null) ? dates : dates.sort()));
+
+const daysOffArbitrary = fc
+  .tuple(requiredTextArbitrary(40), dateArbitrary, fc.constantFrom(1, 3, 9, 16))
+  .map(([name, firstDate, dayCount]) => ({ name, firstDate, lastDate: shiftDate(firstDate, dayCount - 1) }));
+
+const recurrenceArbitrary = fc.record({
+  weeks: fc.option(fc.subarray([0, 1, 2, 3], { minLength: 1 }), { freq: 3 }),
+  bounds: boundsArbitrary,
+  skippedDates: fc.array(dateArbitrary, { maxLength: 3 }),
+});
+
+const applyRecurrence = (event, { weeks, bounds: [firstDate, lastDate], skippedDates }, rotationWeekCount) => {
+  const existingWeeks = weeks && [...new Set(weeks.map((week) => week % rotationWeekCount))].sort();
+  return {
+    ...event,
+    weeks: existingWeeks?.length < rotationWeekCount ? existingWeeks : null,
+    firstDate,
+    lastDate,
+    skippedDates: [...new Set(skippedDates.map((date) => findDateOfDay(date, event.day)))].sort(),
+  };
+};
+
+/** `detailedTimetableArbitrary` with any rotation, term and days off, and events that have their own weeks and dates. */
+export const datedTimetableArbitrary = fc
+  .record({
+    timetable: detailedTimetableArbitrary,
+    rotationWeekCount: fc.integer({ min: 1, max: 4 }),
+    rotationStartDate: dateArbitrary,
+    pausesRotation: fc.boolean(),
+    term: boundsArbitrary,
+    daysOff: fc.array(daysOffArbitrary, { maxLength: 3 }),
+    recurrences: fc.array(recurrenceArbitrary, { minLength: 1 }),
+  })
+  .map(({ timetable, term: [termStartDate, termEndDate], recurrences, ...fields }) => ({
+    ...timetable,
+    ...fields,
+    termStartDate,
+    termEndDate,
+    events: timetable.events.map((event, index) =>
+      applyRecurrence(event, recurrences[index % recurrences.length], fields.rotationWeekCount),
+    ),
   }));

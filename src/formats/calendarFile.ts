@@ -1,11 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-import { daysInWeek } from 'date-fns/constants';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { parseISO } from 'date-fns/parseISO';
-
 import { type CalendarExportOptions, type ExportedEvent, listExportedEvents } from '../entities/calendarEntry';
-import { toIsoDate } from '../entities/isoDate';
+import { shiftDate } from '../entities/isoDate';
 import type { Timetable } from '../entities/timetable';
+import { toWeeklyRule } from '../entities/weeklyRule';
 import { formatTime, MINUTES_PER_DAY } from '../entities/worklets/time';
 import { loadIcal } from './ical';
 
@@ -30,7 +26,7 @@ const createText = (name: string, text: string): Property => [
 
 /** A time without a zone, so 9:00 is 9:00 on both sides of a daylight saving change. */
 const createLocalTime = (name: string, date: string, minute: number): Property => {
-  const day = minute === MINUTES_PER_DAY ? toIsoDate(addDays(parseISO(date), 1)) : date;
+  const day = minute === MINUTES_PER_DAY ? shiftDate(date, 1) : date;
   return [name, {}, 'date-time', `${day}T${formatTime(minute % MINUTES_PER_DAY, true).padStart(5, '0')}:00`];
 };
 
@@ -40,24 +36,27 @@ const createAlarm = (title: string, offsetMin: number): Component => [
   [],
 ];
 
-/** Every week from the first of `dates` to the last, except the weeks that `dates` lacks. */
-const createRecurrence = (dates: ExportedEvent['dates'], startMin: number): Property[] => {
-  const interval = { start: parseISO(dates[0]), end: parseISO(dates.at(-1) ?? dates[0]) };
-  const weeklyDates = eachDayOfInterval(interval, { step: daysInWeek }).map(toIsoDate);
+const createRecurrence = ({ event, dates }: ExportedEvent, rotationWeekCount: number): Property[] => {
+  const { weekInterval, occurrenceCount, excludedDates } = toWeeklyRule(dates, event.weeks ? rotationWeekCount : 1);
   return [
-    ['rrule', {}, 'recur', { freq: 'WEEKLY', count: weeklyDates.length }],
-    ...weeklyDates.filter((date) => !dates.includes(date)).map((date) => createLocalTime('exdate', date, startMin)),
+    [
+      'rrule',
+      {},
+      'recur',
+      { freq: 'WEEKLY', ...(weekInterval > 1 && { interval: weekInterval }), count: occurrenceCount },
+    ],
+    ...excludedDates.map((date) => createLocalTime('exdate', date, event.startMin)),
   ];
 };
 
-const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Component => [
+const createEvent = ({ event, entry, dates }: ExportedEvent, recurrence: Property[], now: Date): Component => [
   'vevent',
   [
     createText('uid', `${event.id}@sketchweek`),
     ['dtstamp', {}, 'date-time', now.toISOString().replace(/\.\d+/, '')],
     createLocalTime('dtstart', dates[0], entry.startMin),
     createLocalTime('dtend', dates[0], entry.endMin),
-    ...createRecurrence(dates, entry.startMin),
+    ...recurrence,
     createText('summary', entry.title),
     ...(entry.location ? [createText('location', entry.location)] : []),
     createText('description', entry.notes),
@@ -69,7 +68,7 @@ const createEvent = ({ event, entry, dates }: ExportedEvent, now: Date): Compone
 const createRotation = ({ rotationWeekCount, rotationStartDate }: Timetable): Property[] =>
   rotationWeekCount > 1 ? [[ROTATION_PROPERTY, {}, 'unknown', `${rotationWeekCount}/${rotationStartDate}`]] : [];
 
-/** The text of an iCalendar file with one weekly event for each event that takes place within the dates. */
+/** The text of an iCalendar file with one recurring event for each event that takes place within the dates. */
 export const writeCalendarFile = (timetable: Timetable, options: CalendarExportOptions, now: Date): string => {
   const ICAL = loadIcal();
   ICAL.foldLength = FOLD_LENGTH;
@@ -77,7 +76,9 @@ export const writeCalendarFile = (timetable: Timetable, options: CalendarExportO
   const calendar: Component = [
     'vcalendar',
     [createText('version', '2.0'), createText('prodid', '-//Sketchweek//Sketchweek//EN'), ...createRotation(timetable)],
-    listExportedEvents(timetable, options).map((exportedEvent) => createEvent(exportedEvent, now)),
+    listExportedEvents(timetable, options).map((exportedEvent) =>
+      createEvent(exportedEvent, createRecurrence(exportedEvent, timetable.rotationWeekCount), now),
+    ),
   ];
   return ICAL.stringify(calendar);
 };

@@ -1,27 +1,17 @@
 /** @jest-environment <rootDir>/test/newYorkEnvironment.js */
 import fc from 'fast-check';
-import ICAL from 'ical.js';
 
 import { listOccurrences } from '../../src/entities/occurrences';
 import { writeCalendarFile } from '../../src/formats/calendarFile';
 import { detailedTimetableArbitrary } from '../arbitraries';
 import { buildEvent, buildTimetable, parseRange } from '../builders';
+import { listStarts, parseEvents } from '../calendarFiles';
 
 const MARCH = { firstDate: '2027-03-08', lastDate: '2027-03-15', includeAlerts: false };
 const NOW = new Date('2027-03-01T12:00:00Z');
 
 const writeEvents = (events, options = {}) =>
   writeCalendarFile(buildTimetable({ id: 'spring', events }), { ...MARCH, ...options }, NOW);
-
-const parseEvents = (text) =>
-  new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
-
-const listStarts = (event) => {
-  const iterator = event.iterator();
-  const starts = [];
-  for (let start = iterator.next(); start; start = iterator.next()) starts.push(start);
-  return starts;
-};
 
 const listStartTexts = (text) => parseEvents(text).flatMap(listStarts).map(String);
 
@@ -54,6 +44,47 @@ test('a week in which the event does not take place is excluded', () => {
   const text = writeEvents([buildEvent({ skippedDates: ['2027-03-15'] })], { lastDate: '2027-03-22' });
 
   expect(listStartTexts(text)).toEqual(['2027-03-08T09:00:00', '2027-03-22T09:00:00']);
+});
+
+describe('in a rotation', () => {
+  const WEEK_OFF = { name: 'Spring break', firstDate: '2027-03-22', lastDate: '2027-03-26' };
+
+  /** The rule lines of a Monday event over the eight weeks from 8 March, which begins a week A. */
+  const listRuleLines = (weeks, schoolYear = {}) => {
+    const rotation = { rotationWeekCount: 2, rotationStartDate: '2027-03-08' };
+    const timetable = buildTimetable({ events: [buildEvent({ weeks })], ...rotation, ...schoolYear });
+    return writeCalendarFile(timetable, { ...MARCH, lastDate: '2027-05-02' }, NOW).match(/(DTSTART|RRULE|EXDATE):.*/g);
+  };
+
+  test('an event of week B starts in that week and has an interval', () => {
+    expect(listRuleLines([1])).toEqual(['DTSTART:20270315T090000', 'RRULE:FREQ=WEEKLY;INTERVAL=2;COUNT=4']);
+  });
+
+  test('an event of every week has no interval', () => {
+    expect(listRuleLines(null)).toEqual(['DTSTART:20270308T090000', 'RRULE:FREQ=WEEKLY;COUNT=8']);
+  });
+
+  test('weeks A and C of four have an interval of two', () => {
+    expect(listRuleLines([0, 2], { rotationWeekCount: 4 })).toContain('RRULE:FREQ=WEEKLY;INTERVAL=2;COUNT=4');
+  });
+
+  test('a week off is excluded and the interval stays', () => {
+    expect(listRuleLines([0], { daysOff: [WEEK_OFF] })).toEqual([
+      'DTSTART:20270308T090000',
+      'RRULE:FREQ=WEEKLY;INTERVAL=2;COUNT=4',
+      'EXDATE:20270322T090000',
+    ]);
+  });
+
+  test('a pause that shifts the phase gives a weekly rule with the other weeks excluded', () => {
+    expect(listRuleLines([0], { daysOff: [WEEK_OFF], pausesRotation: true, termEndDate: '2027-04-16' })).toEqual([
+      'DTSTART:20270308T090000',
+      'RRULE:FREQ=WEEKLY;COUNT=6',
+      'EXDATE:20270315T090000',
+      'EXDATE:20270322T090000',
+      'EXDATE:20270405T090000',
+    ]);
+  });
 });
 
 test('23:00–24:00 ends at the next midnight', () => {

@@ -1,0 +1,31 @@
+import { daysInWeek } from 'date-fns/constants';
+
+import { countDaysBetween, shiftDate } from './isoDate';
+
+/** `occurrenceCount` dates that are `weekInterval` weeks apart. */
+export type WeeklyRule = { firstDate: string; weekInterval: number; occurrenceCount: number };
+
+/** The date of the occurrence with this index, from 0. */
+export const getRuleDate = ({ firstDate, weekInterval }: WeeklyRule, index: number): string =>
+  shiftDate(firstDate, index * weekInterval * daysInWeek);
+
+export const listRuleDates = (rule: WeeklyRule): string[] =>
+  Array.from({ length: rule.occurrenceCount }, (_, index) => getRuleDate(rule, index));
+
+const getGreatestCommonDivisor = (first: number, second: number): number =>
+  second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+
+/**
+ * One rule that gives the ascending `dates` once its `excludedDates` are left out. The interval is the longest divisor
+ * of `cycleWeekCount` that reaches every date, so it is shorter if a paused rotation has shifted the phase.
+ */
+export const toWeeklyRule = (
+  dates: [string, ...string[]],
+  cycleWeekCount: number,
+): WeeklyRule & { excludedDates: string[] } => {
+  const [firstDate] = dates;
+  const weekOffsets = dates.map((date) => countDaysBetween(firstDate, date) / daysInWeek);
+  const weekInterval = weekOffsets.reduce(getGreatestCommonDivisor, cycleWeekCount);
+  const rule = { firstDate, weekInterval, occurrenceCount: Math.max(...weekOffsets) / weekInterval + 1 };
+  return { ...rule, excludedDates: listRuleDates(rule).filter((date) => !dates.includes(date)) };
+};
