@@ -25,7 +25,11 @@ const planFieldsSchema = z.object({
   firstStartMin: minuteSchema,
   classLen: minuteSchema.min(STEP_MINUTES, 'Enter at least 5 minutes'),
   breakLen: minuteSchema,
-  count: z.int().min(1, 'Enter at least 1 period').max(MAX_PERIOD_COUNT, `Enter at most ${MAX_PERIOD_COUNT} periods`),
+  // Without `abort`, the plan's refinement would list the periods of any count that a file holds.
+  count: z
+    .int()
+    .min(1, 'Enter at least 1 period')
+    .max(MAX_PERIOD_COUNT, { error: `Enter at most ${MAX_PERIOD_COUNT} periods`, abort: true }),
   lunchAfter: periodIndexSchema.nullable(),
   lunchLen: minuteSchema,
   overrides: z.array(periodTimesSchema),

@@ -77,6 +77,7 @@ describe('an invalid file', () => {
     [{ event: { title: undefined } }, 'Event 1, “title”: Missing'],
     [{ event: { color: 'blue' } }, 'Event 1, “color”: Enter a color like #1B74CF'],
     [{ timetable: { name: 'x'.repeat(41) } }, '“name”: Use at most 40 characters'],
+    [{ periodPlan: { count: 1e15 } }, '“periodPlan.count”: Enter at most 15 periods'],
     [{ periodPlan: null }, '“periodPlan”: Missing'],
     [{ periodPlan: { firstStartMin: 1400 } }, '“periodPlan”: Period 1 would end after midnight'],
   ])('with %j has the cause %j', (overrides, cause) => {

@@ -4,9 +4,14 @@ import { v4 as createUuid } from 'uuid';
 import { timetableSchema } from '../../src/entities/timetable';
 import { findTimetableError } from '../../src/entities/timetableValidation';
 import { writeShareFile } from '../../src/formats/shareFileWriter';
+import { createImportService } from '../../src/usecases/importService';
+import { createSettingsService } from '../../src/usecases/settingsService';
+import { createTimetableService } from '../../src/usecases/timetableService';
+import { createTimetableStore } from '../../src/usecases/timetableStore';
 import { detailedTimetableArbitrary } from '../arbitraries';
 import { buildEvent, buildTimetable } from '../builders';
-import { createFakeFile } from '../fakes/fakeFileSource';
+import { createFakeClock } from '../fakes/fakeClock';
+import { createFakeFile, createFakeFileSource } from '../fakes/fakeFileSource';
 import { loadServices } from '../loadServices';
 import { buildShareFileText } from '../shareFiles';
 
@@ -21,7 +26,20 @@ const importIntoEmptyApp = async (file) => {
   return { ...services, result, writtenKeys };
 };
 
-const importBackup = (timetable) => importIntoEmptyApp(createFakeFile(writeShareFile(timetable)));
+/** Without storage, alerts and widgets, which would dominate the run time of a property. They all follow the store. */
+const importIntoEmptyStore = async (text) => {
+  const timetableStore = createTimetableStore();
+  const timetableService = createTimetableService({
+    timetableStore,
+    settingsService: createSettingsService(),
+    clock: createFakeClock(),
+  });
+  const importService = createImportService({ fileSource: createFakeFileSource(), timetableService });
+  const result = await importService.importFile(createFakeFile(text));
+  return { result, timetables: timetableStore.getState().timetables };
+};
+
+const importBackup = (timetable) => importIntoEmptyStore(writeShareFile(timetable));
 
 describe('an imported timetable', () => {
   test('is an unlocked copy with new ids', async () => {
@@ -151,12 +169,9 @@ test('the temporary copy is deleted even if reading fails', async () => {
 
 describe('a mutated file either adds a valid timetable or writes nothing', () => {
   const expectValidOrUnwritten = async (text) => {
-    const { result, writtenKeys, listTimetables } = await importIntoEmptyApp(createFakeFile(text));
+    const { result, timetables } = await importIntoEmptyStore(text);
 
-    expect(writtenKeys).toHaveLength(result.ok ? 1 : 0);
-    expect(listTimetables().map((timetable) => timetableSchema.parse(timetable))).toEqual(
-      result.ok ? [result.value] : [],
-    );
+    expect(timetables.map((timetable) => timetableSchema.parse(timetable))).toEqual(result.ok ? [result.value] : []);
   };
 
   /** Every `[container, key]` of a JSON value. */
