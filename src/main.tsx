@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { App } from './app/App';
 import { addUncaughtErrorListener } from './infrastructures/addUncaughtErrorListener';
+import { emitLaunchUrl, registerBackgroundRefresh } from './infrastructures/backgroundRefresh';
 import { createAsyncStorageStore } from './infrastructures/createAsyncStorageStore';
 import { createNativeDeviceCalendar } from './infrastructures/createNativeDeviceCalendar';
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
@@ -17,6 +18,7 @@ import { createNotifyKitScheduler } from './infrastructures/createNotifyKitSched
 import { createSystemClock } from './infrastructures/createSystemClock';
 import { reportUnhandledRejections } from './infrastructures/reportUnhandledRejections';
 import { NativeWidgetStorage } from './infrastructures/specs/NativeWidgetStorage';
+import { runBackgroundRefresh } from './usecases/backgroundRefresh';
 import { createServices } from './usecases/createServices';
 
 // This runs as index.js loads, which registers the handler of background notification events before any arrives.
@@ -42,5 +44,10 @@ addUncaughtErrorListener(async (error) => {
   await services.storageService.waitUntilSaved();
 });
 reportUnhandledRejections();
+registerBackgroundRefresh(() => runBackgroundRefresh(services));
 
-export const Main = (): ReactElement => <App services={services} />;
+export const Main = (): ReactElement => {
+  // This runs after the effects in App, which add the URL listeners.
+  useEffect(emitLaunchUrl, []);
+  return <App services={services} />;
+};

@@ -21,6 +21,7 @@ export const AppContent = (): ReactElement => {
     linkService,
     storageService,
     timetableService,
+    widgetService,
   } = useServices();
   const loadStatus = useStore(storageService.store, (state) => state.loadStatus);
 
@@ -35,6 +36,13 @@ export const AppContent = (): ReactElement => {
   useEffect(() => {
     void storageService.loadAll();
   }, [storageService]);
+
+  // A background refresh may have loaded the data hours ago. Before the load, these calls do nothing.
+  useEffect(() => {
+    void commandService.applyCommands();
+    void alertService.syncAlerts();
+    void widgetService.syncWidgets();
+  }, [alertService, commandService, widgetService]);
 
   // Outside the error boundary, whose reset would otherwise report the file or link that launched the app again.
   useEffect(() => importService.watchOpenedFiles(), [importService]);
