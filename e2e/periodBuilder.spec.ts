@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { US_SCHOOL_PLAN } from '../test/schoolSchedules';
 import { buildLesson, buildPeriodTimetable } from '../test/builders';
+import { US_SCHOOL_PLAN } from '../test/schoolSchedules';
 import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 

@@ -7,11 +7,12 @@ export const removeDaysOff = (timetable: Timetable, removed: DaysOff): Timetable
   daysOff: timetable.daysOff.filter((entry) => entry !== removed),
 });
 
-/** Stores `saved` in place of `replaced`, or adds it. The list stays in date order. */
+/** Stores `saved` in place of `replaced`, or adds it if the list lacks `replaced`. The list stays in date order. */
 export const saveDaysOff = (timetable: Timetable, saved: DaysOff, replaced?: DaysOff): Timetable => {
-  const entries = replaced
-    ? timetable.daysOff.map((entry) => (entry === replaced ? saved : entry))
-    : [...timetable.daysOff, saved];
+  const entries =
+    replaced && timetable.daysOff.includes(replaced)
+      ? timetable.daysOff.map((entry) => (entry === replaced ? saved : entry))
+      : [...timetable.daysOff, saved];
   return {
     ...timetable,
     daysOff: entries.sort((first, second) => countDaysBetween(second.firstDate, first.firstDate)),

@@ -37,7 +37,7 @@ export const DateRow = ({
   return (
     <PickerRow label={label} text={value ? formatLongDate(value) : emptyText} error={error} isDisabled={isDisabled}>
       <DatePicker
-        value={shownDate}
+        value={value}
         onChange={onChange}
         selectableRange={getSelectableRange(now)}
         highlightedRange={{ firstDate: range.firstDate ?? shownDate, lastDate: range.lastDate ?? shownDate }}

@@ -39,6 +39,14 @@ it('makes both dates one undo step', async () => {
   expect(getOpenTimetable()).toMatchObject({ termStartDate: null, termEndDate: null });
 });
 
+it('marks no date as chosen while none is set', async () => {
+  await openTerm();
+
+  await pressButton('First day, Not set');
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
 it('clears one date and keeps the other', async () => {
   const { getOpenTimetable } = await openTerm(TERM);
 

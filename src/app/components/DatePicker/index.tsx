@@ -14,21 +14,21 @@ import { MonthHeader } from './MonthHeader';
 
 /** Dates are `yyyy-MM-dd`. */
 type Props = {
-  value: string;
+  value: string | null;
   onChange: (date: string) => void;
   selectableRange: DateRange;
   /** The range of which `value` is one end. It is tinted. */
   highlightedRange: DateRange;
 };
 
-/** A month grid that opens on the month of `value`. */
+/** A month grid that opens on the month of `value` or, without one, on the first month of `highlightedRange`. */
 export const DatePicker = ({ value, onChange, selectableRange, highlightedRange }: Props): ReactElement => {
   const { weekStart } = useSettings();
-  const [month, setMonth] = useState(() => startOfMonth(parseISO(value)));
+  const [month, setMonth] = useState(() => startOfMonth(parseISO(value ?? highlightedRange.firstDate)));
   const pickDate = (date?: Date) => date && onChange(toIsoDate(date));
   const { calendars } = useCalendars(
     useDatePickerState({
-      selectedDates: [parseISO(value)],
+      selectedDates: value ? [parseISO(value)] : [],
       onDatesChange: ([date]) => pickDate(date),
       offsetDate: month,
       onOffsetChange: setMonth,

@@ -11,6 +11,7 @@ import { DayPicker } from '../../components/DayPicker';
 import { FieldError } from '../../components/FieldError';
 import { FormSheet } from '../../components/FormSheet';
 import { ListSection } from '../../components/ListSection';
+import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../styles/theme';
 import { PeriodToggles } from './PeriodToggles';
@@ -30,6 +31,7 @@ type Props = {
 
 export const DayScheduleSheet = ({ isOpen, plan, schedule, regularDays, onSubmit, onClose }: Props): ReactElement => {
   const { weekStart } = useSettings();
+  const { showSnackbar } = useSnackbar();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createScheduleSchema(plan)),
     defaultValues: schedule ?? createDaySchedule(plan),
@@ -42,11 +44,17 @@ export const DayScheduleSheet = ({ isOpen, plan, schedule, regularDays, onSubmit
     onChange: (changed: DaySchedule) => periods.field.onChange(changed.periods),
   };
 
+  // In a long sheet, the field with the error can be scrolled out of view.
+  const submitSchedule = handleSubmit(
+    (submitted) => onSubmit(submitted),
+    (errors) => showSnackbar({ text: errors.days ? 'Choose the days for these times' : 'These times don’t fit yet' }),
+  );
+
   return (
     <FormSheet
       isOpen={isOpen}
       title="Different times"
-      confirm={{ label: 'Done', onPress: handleSubmit((submitted) => onSubmit(submitted)) }}
+      confirm={{ label: 'Done', onPress: submitSchedule }}
       hasChanges={formState.isDirty}
       onClose={onClose}
     >
