@@ -10,6 +10,8 @@ export type ParsedFile = { calendars: Component[]; invalidLines: string[] };
 
 type ParsedLine = [name: string, parameters: { tzid?: string; range?: string }, type: string, ...values: unknown[]];
 
+/** ical.js takes quadratic time in the number of a line's parameters, and cannot pause within a line. */
+const MAX_LINE_LENGTH = 100_000;
 const NAME_PATTERN = /^[\w-]+(?=[:;])/;
 /** These are always direct children of the calendar, even after a sibling that lacks its END line. */
 const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
@@ -67,7 +69,7 @@ export function* parseFile(text: string): Task<ParsedFile> {
         component.isComplete = true;
         openComponents.pop();
       }
-    } else if (name) {
+    } else if (name && line.length <= MAX_LINE_LENGTH) {
       openComponents.at(-1)?.properties.push(parseProperty(name, line));
     } else if (line !== '' && openComponents.length > 0) {
       invalidLines.push(line);

@@ -11,6 +11,8 @@ import { UnusableEntryError } from './unusableEntryError';
 
 /** A rule is listed this far past today, its start and its exceptions. */
 const HORIZON_DAY_COUNT = 2 * 366;
+/** Bounds the work on one entry, during which the reader cannot pause. */
+const MAX_LISTED_DATE_COUNT = 5000;
 
 export type EntryContext = {
   clock: SchoolClock;
@@ -36,6 +38,11 @@ const checkEntry = (entry: Component): void => {
   if (!entry.isComplete) throw new UnusableEntryError('The file has only part of it');
   if (getText(entry, 'status').toUpperCase() === 'CANCELLED') throw new UnusableEntryError('It’s cancelled');
   if (findProperty(entry, 'exrule')) throw new UnusableEntryError('It skips dates in a pattern that can’t be read');
+
+  const listedDates = [...listProperties(entry, 'rdate'), ...listProperties(entry, 'exdate')].flatMap(
+    ({ values }) => values,
+  );
+  if (listedDates.length > MAX_LISTED_DATE_COUNT) throw new UnusableEntryError('It lists more than 5,000 dates');
 };
 
 /** The occurrences of `entry`, as at least one series. Throws `UnusableEntryError` if it has none. */

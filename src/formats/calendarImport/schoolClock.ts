@@ -13,6 +13,8 @@ export type SchoolClock = {
   convertTime: (value: DateTime, zoneName: string | null) => WallClockTime;
 };
 
+/** Bounds the search for the school's zone, in which each unknown name costs a formatter. */
+const MAX_ZONE_COUNT = 10;
 const UTC_NAME_PATTERN = /^(Etc\/)?(UTC|GMT|Z)$/i;
 const getUtcOffset: OffsetLookup = () => 0;
 
@@ -63,9 +65,12 @@ export const createSchoolClock = (calendars: Component[], deviceTimeZone: string
   };
 
   const schoolZoneName = [
-    ...rankByFrequency(components.flatMap((component) => findProperty(component, 'dtstart')?.zoneName ?? [])),
+    ...rankByFrequency(components.flatMap((component) => findProperty(component, 'dtstart')?.zoneName ?? [])).slice(
+      0,
+      MAX_ZONE_COUNT,
+    ),
     ...calendars.map((calendar) => getText(calendar, 'x-wr-timezone')),
-    ...definitions.keys(),
+    ...[...definitions.keys()].slice(0, MAX_ZONE_COUNT),
   ].find((zoneName) => zoneName !== '' && !UTC_NAME_PATTERN.test(zoneName) && findZone(zoneName));
   const getSchoolOffset = (schoolZoneName && findZone(schoolZoneName)) || createIanaLookup(deviceTimeZone);
   const getZone = (zoneName: string | null): OffsetLookup => (zoneName && findZone(zoneName)) || getSchoolOffset;

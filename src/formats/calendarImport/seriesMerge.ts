@@ -6,51 +6,60 @@ import type { Task } from './timeSlices';
 /** `variedTitles` are those of the series whose occurrences differed in location or notes. */
 export type MergedSeries = { seriesList: Series[]; variedTitles: string[] };
 
-type Group = [Series, ...Series[]];
+/** `host` is the first of `members`, and `days` are the days of all of them. */
+type Group = { host: Series; members: Series[]; days: Set<EpochDay> };
 
-/** Rules stay apart if their texts differ, as with one room in week A and another in week B. */
-const canJoin = (host: Series, series: Series): boolean => {
-  if (series.weekInterval !== null) {
-    return (
-      host.continuesUntil === null &&
-      series.continuesUntil === null &&
-      host.weekInterval === series.weekInterval &&
-      host.location === series.location &&
-      host.notes === series.notes
-    );
-  }
-  const day = getFirstDay(series);
+const getSlotKey = (series: Series): string =>
+  [getWeekday(getFirstDay(series)), series.startMin, series.endMin, series.title].join();
+
+/** Rules stay apart if they continue differently, or if their texts differ, as with a room for each rotation week. */
+const getRuleKey = (series: Series): string => {
+  const { weekInterval, location, notes, continuesUntil } = series;
+  const continuation = continuesUntil === null ? '' : `${getLastListedDay(series)} ${continuesUntil}`;
+  return JSON.stringify([getSlotKey(series), weekInterval, location, notes, continuation]);
+};
+
+const canIncludeDay = ({ host }: Group, day: EpochDay): boolean => {
   const isInPhase = (day - getFirstDay(host)) % ((host.weekInterval ?? 1) * 7) === 0;
   return isInPhase && (host.continuesUntil === null || day <= getLastListedDay(host));
 };
 
-const findUsualText = (group: Group, field: 'location' | 'notes'): string =>
-  rankByFrequency(group.flatMap((series) => series.days.map(() => series[field])))[0] ?? '';
-
-const combineGroup = (group: Group): Series => {
-  const [host] = group;
-  if (group.length === 1) return host;
-
-  const days: EpochDay[] = [...new Set(group.flatMap((series) => series.days))].sort((first, second) => first - second);
-  return { ...host, days, location: findUsualText(group, 'location'), notes: findUsualText(group, 'notes') };
+const findGroupOfSingle = (slotGroups: Group[], single: Series): Group | undefined => {
+  const groups = slotGroups.filter((group) => canIncludeDay(group, getFirstDay(single)));
+  return groups.find(({ host }) => host.location === single.location) ?? groups[0];
 };
+
+const findUsualText = ({ host, members }: Group, field: 'location' | 'notes'): string =>
+  host.weekInterval === null ? (rankByFrequency(members.map((series) => series[field]))[0] ?? '') : host[field];
+
+const combineGroup = (group: Group): Series => ({
+  ...group.host,
+  days: [...group.days].sort((first, second) => first - second),
+  location: findUsualText(group, 'location'),
+  notes: findUsualText(group, 'notes'),
+});
 
 /** Joins the series that have the same title, weekday and times. */
 export function* mergeSeries(seriesList: Series[]): Task<MergedSeries> {
   const groupsBySlot = new Map<string, Group[]>();
+  const groupByRule = new Map<string, Group>();
   // Rules come first, so that a single occurrence finds the rule that it belongs to.
   const orderedSeries = [
     ...seriesList.filter(({ weekInterval }) => weekInterval !== null),
     ...seriesList.filter(({ weekInterval }) => weekInterval === null),
   ];
   for (const [index, series] of orderedSeries.entries()) {
-    const slot = [getWeekday(getFirstDay(series)), series.startMin, series.endMin, series.title].join();
-    const groups = groupsBySlot.get(slot) ?? [];
-    const joinableGroups = groups.filter(([host]) => canJoin(host, series));
-    const group = joinableGroups.find(([host]) => host.location === series.location) ?? joinableGroups[0];
-    if (group) group.push(series);
-    else groups.push([series]);
-    groupsBySlot.set(slot, groups);
+    const slotGroups = groupsBySlot.get(getSlotKey(series)) ?? [];
+    const ruleKey = series.weekInterval === null ? undefined : getRuleKey(series);
+    let group = ruleKey ? groupByRule.get(ruleKey) : findGroupOfSingle(slotGroups, series);
+    if (!group) {
+      group = { host: series, members: [], days: new Set() };
+      slotGroups.push(group);
+      groupsBySlot.set(getSlotKey(series), slotGroups);
+      if (ruleKey) groupByRule.set(ruleKey, group);
+    }
+    group.members.push(series);
+    for (const day of series.days) group.days.add(day);
     yield index / seriesList.length;
   }
 
@@ -58,7 +67,7 @@ export function* mergeSeries(seriesList: Series[]): Task<MergedSeries> {
   for (const group of [...groupsBySlot.values()].flat()) {
     const combined = combineGroup(group);
     merged.seriesList.push(combined);
-    if (group.some(({ location, notes }) => location !== combined.location || notes !== combined.notes)) {
+    if (group.members.some(({ location, notes }) => location !== combined.location || notes !== combined.notes)) {
       merged.variedTitles.push(combined.title);
     }
     yield 1;

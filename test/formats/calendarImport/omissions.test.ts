@@ -44,6 +44,12 @@ test('an event that skips more weeks than can be stored is left out', async () =
   expect(omissions).toMatchObject([{ reason: 'It skips more than 520 weeks' }]);
 });
 
+test('an entry that lists more than 5,000 dates is left out', async () => {
+  const { omissions } = await readSchedule(buildEntry(`RDATE:${Array(5001).fill('20270308T090000')}`), ART_ENTRY);
+
+  expect(omissions).toMatchObject([{ reason: 'It lists more than 5,000 dates' }]);
+});
+
 test('one-offs are the first to be left out above 1,000 events', async () => {
   const oneOffs = Array.from({ length: 1000 }, (_, index) => buildEntry(`SUMMARY:Talk ${index}`));
 
@@ -85,6 +91,12 @@ test('a line that is not a property is skipped, with a notice', async () => {
   const { notices } = await readSchedule(buildEntry('DESCRIPTION:Bring\na ruler'), ART_ENTRY);
 
   expect(notices).toEqual(['Lines that can’t be read were skipped: “a ruler”.']);
+});
+
+test('a line of more than 100,000 characters is skipped, with a notice', async () => {
+  const { notices } = await readSchedule(buildEntry(`ATTACH${';A=b'.repeat(25_000)}:data`), ART_ENTRY);
+
+  expect(notices).toEqual([expect.stringContaining('Lines that can’t be read were skipped: “ATTACH')]);
 });
 
 test('the duration and description of an alarm are not those of its event', async () => {
