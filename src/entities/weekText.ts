@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type DateRange, formatShortDate } from './isoDate';
+import { type DateRange, formatDateRange, formatShortDate } from './isoDate';
 import type { Recurrence } from './recurrence';
 import { formatRotationWeek } from './rotation';
 import { findDaysOff, type SchoolYear } from './schoolYear';
@@ -12,19 +12,12 @@ const formatMonth = (date: string): string => format(parseISO(date), 'MMM');
 export const formatMonths = ({ firstDate, lastDate }: DateRange): string =>
   [...new Set([firstDate, lastDate].map(formatMonth))].join('–');
 
-/** "8 Mar", "8–12 Mar" or "29 Mar–2 Apr". */
-export const formatShortRange = ({ firstDate, lastDate }: DateRange): string => {
-  if (firstDate === lastDate) return formatShortDate(firstDate);
-  const isOneMonth = firstDate.startsWith(lastDate.slice(0, 'yyyy-MM'.length));
-  return `${isOneMonth ? parseISO(firstDate).getDate() : formatShortDate(firstDate)}–${formatShortDate(lastDate)}`;
-};
-
 /** "Every week", "Week A" or "Weeks A, C". */
 export const describeWeeks = (weeks: number[] | null): string =>
   weeks ? `${weeks.length === 1 ? 'Week' : 'Weeks'} ${weeks.map(formatRotationWeek).join(', ')}` : 'Every week';
 
 const describeBounds = ({ firstDate, lastDate }: Recurrence): string | null => {
-  if (firstDate && lastDate) return formatShortRange({ firstDate, lastDate });
+  if (firstDate && lastDate) return formatDateRange({ firstDate, lastDate }, firstDate);
   if (firstDate) return `From ${formatShortDate(firstDate)}`;
   return lastDate && `Until ${formatShortDate(lastDate)}`;
 };

@@ -6,6 +6,7 @@ import { listTitleLines } from '../../../src/app/components/TimetableMiniature/t
 import type { Timetable } from '../../../src/entities/timetable';
 import { buildEvent, buildPeriodPlan, buildPeriodTimetable, buildTimetable, type StoredData } from '../../builders';
 import { renderComponent } from '../../renderComponent';
+import { buildRotatingTimetable } from '../../weekBuilders';
 
 const renderMiniature = (timetable: Timetable, storedData?: StoredData) =>
   renderComponent(<TimetableMiniature timetable={timetable} width={300} height={420} />, storedData);
@@ -15,6 +16,13 @@ const listTexts = () => screen.UNSAFE_getAllByType(Text).map((text) => text.prop
 describe('TimetableMiniature', () => {
   it('draws a block in the color of each visible event', async () => {
     await renderMiniature(buildTimetable({ events: [buildEvent({ color: '#D5384E' }), buildEvent({ day: 6 })] }));
+
+    expect(screen.UNSAFE_getAllByType(Rect).map((block) => block.props.fill)).toEqual(['#D5384E']);
+  });
+
+  it('draws only the events of the current rotation week', async () => {
+    const events = [buildEvent({ color: '#D5384E', weeks: [0] }), buildEvent({ weeks: [1] })];
+    await renderMiniature(buildRotatingTimetable({ events }));
 
     expect(screen.UNSAFE_getAllByType(Rect).map((block) => block.props.fill)).toEqual(['#D5384E']);
   });

@@ -1,5 +1,6 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { describeNowOrNext } from '../../../entities/nowAndNext';
 import type { Timetable } from '../../../entities/timetable';
@@ -34,7 +35,7 @@ export const GridAppBar = ({ timetable, accessory, requestLeave }: Props): React
       }
       right={
         <>
-          {accessory}
+          {accessory && <View style={styles.accessory}>{accessory}</View>}
           <IconButton icon="share" label="Share" onPress={() => navigation.navigate('Share')} />
           <IconButton icon="tune" label="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />
         </>
@@ -42,3 +43,7 @@ export const GridAppBar = ({ timetable, accessory, requestLeave }: Props): React
     />
   );
 };
+
+const styles = StyleSheet.create({
+  accessory: { maxWidth: '60%' },
+});

@@ -25,7 +25,7 @@ type ScopeDialog = {
 
 const describeRequest = ({ event, verb }: ScopeRequest, weekName: string): string => {
   const weeksText = event.weeks ? `in weeks ${event.weeks.map(formatRotationWeek).join(', ')}` : 'every week';
-  return `“${event.title}” runs ${weeksText}. ${verb} it in every week ${weekName}, or in all its weeks?`;
+  return `“${event.title}” runs ${weeksText}. ${verb} it in ${weekName} weeks only, or in all of them?`;
 };
 
 export const useScopeDialog = (timetable: Timetable, shownFirstDate: string): ScopeDialog => {

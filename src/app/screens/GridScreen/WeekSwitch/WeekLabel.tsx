@@ -1,35 +1,40 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { formatMonths, formatShortRange } from '../../../../entities/weekText';
+import { formatDateRange } from '../../../../entities/isoDate';
+import { formatMonths } from '../../../../entities/weekText';
 import { listVisibleDates } from '../../../../entities/weekView';
 import { GridText } from '../../../components/WeekGrid/GridText';
-import { opacities, sizes } from '../../../styles/theme';
+import { estimateTextWidth } from '../../../components/WeekGrid/textMetrics';
+import { opacities, sizes, typography } from '../../../styles/theme';
 import type { ShownWeek } from '../useShownWeek';
 
 const PREFERRED_WIDTH = 120;
-/** A narrower label names only the months. The day header has the day numbers. */
-const MIN_RANGE_WIDTH = 90;
+const CURRENT_CAPTION = { full: 'This week', short: 'Now' };
+const RETURN_CAPTION = { full: 'Back to today', short: 'Today' };
 
 /** The dates of the week shown. In any other than the current week, it is the button that returns to it. */
 export const WeekLabel = ({ week: { view, isCurrent, showCurrentWeek } }: { week: ShownWeek }): ReactElement => {
-  const [isNarrow, setIsNarrow] = useState(false);
+  const [width, setWidth] = useState(PREFERRED_WIDTH);
   const dates = listVisibleDates(view.timetable, view.firstDate);
   const range = { firstDate: dates[0] ?? view.firstDate, lastDate: dates.at(-1) ?? view.firstDate };
-  const returnText = isNarrow ? 'Today' : 'Back to today';
+  const rangeText = formatDateRange(range, range.firstDate);
+  // The day header has the day numbers, so a narrow label can do with the months.
+  const titleText = estimateTextWidth(rangeText, typography.label.fontSize) <= width ? rangeText : formatMonths(range);
+  const caption = isCurrent ? CURRENT_CAPTION : RETURN_CAPTION;
 
   return (
     <Pressable
       role="button"
-      aria-label={`${formatShortRange(range)}, ${isCurrent ? 'This week' : 'Back to today'}`}
+      aria-label={`${rangeText}, ${caption.full}`}
       aria-live="polite"
       disabled={isCurrent}
       onPress={showCurrentWeek}
-      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_RANGE_WIDTH)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={({ pressed }) => [styles.label, pressed && { opacity: opacities.pressed }]}
     >
       <GridText variant="label" weight="semiBold" color="text" adjustsFontSizeToFit>
-        {isNarrow ? formatMonths(range) : formatShortRange(range)}
+        {titleText}
       </GridText>
       <GridText
         variant="micro"
@@ -37,7 +42,7 @@ export const WeekLabel = ({ week: { view, isCurrent, showCurrentWeek } }: { week
         color={isCurrent ? 'secondaryText' : 'accent'}
         adjustsFontSizeToFit
       >
-        {isCurrent ? 'This week' : returnText}
+        {estimateTextWidth(caption.full, typography.micro.fontSize) <= width ? caption.full : caption.short}
       </GridText>
     </Pressable>
   );

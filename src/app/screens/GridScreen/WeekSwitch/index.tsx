@@ -26,7 +26,7 @@ export const WeekSwitch = ({ week }: { week: ShownWeek }): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.xs, paddingRight: spacing.sm },
   spread: { justifyContent: 'space-between' },
   stepper: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 });

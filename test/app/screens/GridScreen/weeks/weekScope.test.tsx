@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { buildEvent } from '../../../../builders';
+import * as blockText from '../../../../../src/app/components/WeekGrid/blockText';
+import { buildEvent, parseRange } from '../../../../builders';
 import {
   enterText,
   getButton,
@@ -91,6 +92,17 @@ it('asks before an accessibility action resizes an event of every week', async (
   await act(async () => performBlockAction(/^Math/, 'lengthen'));
 
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+});
+
+it('renders no other block when an event moves', async () => {
+  const dimmedEvent = buildEvent({ title: 'Art', skippedDates: ['2027-03-08'], ...parseRange('13:00-14:00') });
+  const movedEvent = buildEvent({ weeks: [0] });
+  await renderRotation(movedEvent, { events: [movedEvent, dimmedEvent, buildEvent({ title: 'PE', day: 4 })] });
+  const layoutSpy = jest.spyOn(blockText, 'layoutBlockText');
+
+  await dragToDay(2);
+
+  expect(new Set(layoutSpy.mock.calls.map(([event]) => event.title))).toEqual(new Set(['Math']));
 });
 
 describe('in the editor', () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { changeAppState } from '../../../../appState';
@@ -107,6 +107,18 @@ it('shows the week of a pressed notification’s event', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByRole('tab', { name: 'Week B' })).toBeSelected();
+});
+
+it('previews the week shown in the zoom sheet', async () => {
+  await renderRotation();
+  await pressTab('Week B');
+
+  await pressButton('Zoom');
+  const preview = screen.getByTestId('zoom-preview', { includeHiddenElements: true });
+  fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 700 } } });
+
+  expect(preview).toHaveTextContent(/Art/);
+  expect(preview).not.toHaveTextContent(/Math/);
 });
 
 describe('a day off', () => {
