@@ -23,7 +23,7 @@ test('an event drawn into week B stays out of week A after a reload', async ({ p
 test('a weekly event dragged in week A only keeps its day in week B', async ({ page, openApp, touch }) => {
   await openApp({ timetables: [buildRotatingTimetable({ events: [buildEvent()] })] });
 
-  await touch.drag(await getGridPoint(page, 1, '9:30'), await getGridPoint(page, 3, '9:30'));
+  await touch.holdAndDrag(await getGridPoint(page, 1, '9:30'), await getGridPoint(page, 3, '9:30'));
   await getButton(page, 'Only week A').tap();
   await expect(getButton(page, 'Math, Wednesday, 9:00 to 10:00')).toBeVisible();
 

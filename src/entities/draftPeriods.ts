@@ -1,15 +1,13 @@
 import { type Day, formatDay } from './day';
 import { type EventTiming, updatePeriodTimes } from './eventTiming';
+import { runsOnDay } from './periodBinding';
 import { listPeriods, listPeriodsOnDay, type Period, type PeriodPlan } from './periodPlan';
 import { formatTimeRange } from './worklets/time';
-
-const runsOnDay = (plan: PeriodPlan, period: Period, day: Day): boolean =>
-  listPeriodsOnDay(plan, day).some(({ index }) => index === period.index);
 
 /** The periods that run on all of `days`, with the times of the first. If they share none, those of the first. */
 export const listSharedPeriods = (plan: PeriodPlan, days: Day[]): Period[] => {
   const periods = days[0] === undefined ? listPeriods(plan) : listPeriodsOnDay(plan, days[0]);
-  const sharedPeriods = periods.filter((period) => days.every((day) => runsOnDay(plan, period, day)));
+  const sharedPeriods = periods.filter((period) => days.every((day) => runsOnDay(plan, day, period.index)));
   return sharedPeriods.length > 0 ? sharedPeriods : periods;
 };
 
@@ -20,7 +18,7 @@ export const findIdlePeriodError = (plan: PeriodPlan | null, timing: EventTiming
     ({ index }) => index === timing.startPeriod || index === timing.endPeriod,
   );
   for (const period of edgePeriods) {
-    const dayNames = days.filter((day) => !runsOnDay(plan, period, day)).map((day) => formatDay(day, 'long'));
+    const dayNames = days.filter((day) => !runsOnDay(plan, day, period.index)).map((day) => formatDay(day, 'long'));
     if (dayNames.length > 0) {
       return `Period ${period.label} doesn’t run on ${dayNames.join(' or ')}. Choose another period or day`;
     }

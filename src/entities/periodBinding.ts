@@ -14,7 +14,7 @@ export const findBoundTimes = ({ startPeriod, endPeriod }: PeriodRange, periods:
   return first && last ? { startMin: first.startMin, endMin: last.endMin } : null;
 };
 
-const runsOnDay = (plan: PeriodPlan | null, day: Day, periodIndex: number): boolean =>
+export const runsOnDay = (plan: PeriodPlan | null, day: Day, periodIndex: number): boolean =>
   plan !== null &&
   periodIndex <= plan.count &&
   (findDaySchedule(plan, day)?.periods.some(({ index }) => index === periodIndex) ?? true);

@@ -43,7 +43,9 @@ export const DraftEditor = ({ timetable, week, session, controller }: Props): Re
   const actions = useEditorActions(timetable, form, controller, { weekFirstDate, revealEvent: week.revealEvent });
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitted, errors } = form.formState;
+  // The Dates row can be far below the Save button.
+  const datesError = isSubmitted ? errors.recurrence?.message : undefined;
   const isEventRemoved = target.kind === 'existing' && !event;
   // Locking keeps a changed draft on screen.
   const isReadOnly = !!event && timetable.locked && !isDirty;
@@ -67,7 +69,7 @@ export const DraftEditor = ({ timetable, week, session, controller }: Props): Re
       <EditorNotice
         isLocked={timetable.locked}
         isEventRemoved={isEventRemoved}
-        refusal={actions.refusal}
+        refusal={actions.refusal ?? datesError ?? null}
         onUnlock={actions.unlockTimetable}
       />
     </>

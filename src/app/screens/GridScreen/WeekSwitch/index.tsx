@@ -26,7 +26,13 @@ export const WeekSwitch = ({ week }: { week: ShownWeek }): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+  },
   spread: { justifyContent: 'space-between' },
   stepper: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 });

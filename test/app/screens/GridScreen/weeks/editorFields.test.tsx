@@ -118,13 +118,13 @@ describe('dates', () => {
     expect(screen.getByRole('alert', { name: 'This event doesn’t run on Tuesdays' })).toBeOnTheScreen();
   });
 
-  it('are refused if they leave no occurrence', async () => {
+  it('are refused, at the row and below the header, if they leave no occurrence', async () => {
     const listEvents = await renderDatedEditor({ firstDate: '2027-03-08', lastDate: '2027-03-08' });
 
     await pressButton(/^Skip this date/);
     await pressButton('Save');
 
-    expect(screen.getByRole('alert', { name: /^These dates leave no Monday/ })).toBeOnTheScreen();
+    expect(screen.getAllByRole('alert', { name: /^These dates leave no Monday/ })).toHaveLength(2);
     expect(listEvents()).toMatchObject([{ skippedDates: [] }]);
   });
 
