@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { TimetableEvent } from './event';
@@ -6,13 +5,13 @@ import { type DateRange } from './isoDate';
 import { getMinuteOfDay } from './minute';
 import { listOccurrences } from './occurrences';
 import type { Timetable } from './timetable';
+import { splitIntoWeeklyRules, type WeeklyRule } from './weeklyRule';
 import type { TimeRange } from './worklets/time';
 
 /** What a calendar shows for an event, in local wall-clock time. `alertOffsets` are minutes before the start. */
 export type CalendarEntry = TimeRange & { title: string; location: string; notes: string; alertOffsets: number[] };
 
-/** `entry` on `firstDate` and in each following week, `weekCount` times in all. */
-export type WeeklySeries = { entry: CalendarEntry; firstDate: string; weekCount: number };
+export type WeeklySeries = WeeklyRule & { entry: CalendarEntry };
 
 export type CalendarExportOptions = DateRange & { includeAlerts: boolean };
 
@@ -60,18 +59,9 @@ export const toLocalInstant = (date: string, minute: number): Date => {
   return instant;
 };
 
-/** Covers the ascending `dates` with as few series as possible. */
+/** Covers the ascending `dates` with separate series, because the device calendar's library cannot exclude a date. */
 export const toWeeklySeries = (entry: CalendarEntry, dates: string[]): WeeklySeries[] => {
   // A device calendar repeats the local time of the first occurrence, so a skipped time cannot begin a longer series.
-  const canExtend = ({ firstDate, weekCount }: WeeklySeries, date: string): boolean =>
-    differenceInCalendarDays(parseISO(date), parseISO(firstDate)) === weekCount * 7 &&
-    getMinuteOfDay(toLocalInstant(firstDate, entry.startMin)) === entry.startMin;
-
-  const seriesList: WeeklySeries[] = [];
-  for (const date of dates) {
-    const lastSeries = seriesList.at(-1);
-    if (lastSeries && canExtend(lastSeries, date)) lastSeries.weekCount++;
-    else seriesList.push({ entry, firstDate: date, weekCount: 1 });
-  }
-  return seriesList;
+  const hasStartTime = (date: string) => getMinuteOfDay(toLocalInstant(date, entry.startMin)) === entry.startMin;
+  return splitIntoWeeklyRules(dates, hasStartTime).map((rule) => ({ entry, ...rule }));
 };

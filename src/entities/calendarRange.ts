@@ -5,9 +5,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { CalendarExportOptions } from './calendarEntry';
-import { type DateRange, toIsoDate } from './isoDate';
+import { containsDate, type DateRange, shiftDate, toIsoDate } from './isoDate';
+import { DATE_ORDER_MESSAGE } from './schoolYear';
+import type { Term } from './term';
 
-const DEFAULT_WEEK_COUNT = 16;
+const DEFAULT_DAY_COUNT = 16 * 7;
 
 /** The dates that an export made at `now` may cover. */
 export const getSelectableRange = (now: Date): DateRange => ({
@@ -31,17 +33,33 @@ export const calendarExportOptionsSchema = z
   .object({ firstDate: z.iso.date(), lastDate: z.iso.date(), includeAlerts: z.boolean() })
   .refine(({ firstDate, lastDate }) => lastDate >= firstDate, {
     path: ['lastDate'],
-    error: 'End on or after the first day',
+    error: DATE_ORDER_MESSAGE,
   })
   .refine(({ firstDate, lastDate }) => lastDate <= getLastDateOfYear(firstDate), {
     path: ['lastDate'],
     error: 'Choose at most one year',
   });
 
-/** About one term from today. Alerts are left out because the app delivers its own. */
-export const getDefaultExportOptions = (now: Date): CalendarExportOptions => ({
-  firstDate: toIsoDate(now),
-  lastDate: toIsoDate(add(now, { weeks: DEFAULT_WEEK_COUNT, days: -1 })),
+/** An export outside the selectable range could not be found again to be replaced or removed. */
+const isExportable = (range: DateRange, now: Date): boolean =>
+  calendarExportOptionsSchema.safeParse({ ...range, includeAlerts: false }).success &&
+  [range.firstDate, range.lastDate].every((date) => containsDate(getSelectableRange(now), date));
+
+const getDefaultRange = ({ termStartDate, termEndDate }: Term, now: Date): DateRange => {
+  const today = toIsoDate(now);
+  const upcomingDate = termStartDate && termStartDate > today ? termStartDate : today;
+  const lastDate = termEndDate ?? shiftDate(upcomingDate, DEFAULT_DAY_COUNT - 1);
+  const yearLastDate = getLastDateOfYear(upcomingDate);
+
+  const wholeTerm = { firstDate: termStartDate ?? today, lastDate };
+  const remainingTerm = { firstDate: upcomingDate, lastDate: lastDate < yearLastDate ? lastDate : yearLastDate };
+  const nextWeeks = { firstDate: today, lastDate: shiftDate(today, DEFAULT_DAY_COUNT - 1) };
+  return [wholeTerm, remainingTerm].find((range) => isExportable(range, now)) ?? nextWeeks;
+};
+
+/** The term, or without one 16 weeks from today. Alerts are left out because the app delivers its own. */
+export const getDefaultExportOptions = (term: Term, now: Date): CalendarExportOptions => ({
+  ...getDefaultRange(term, now),
   includeAlerts: false,
 });
 

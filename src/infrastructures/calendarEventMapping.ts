@@ -14,7 +14,11 @@ export const toLibraryEvent = (calendarId: string, series: WeeklySeries): Calend
   // Every week inherits the duration, so it must not include a change of the clocks on the first date.
   const durationMin = endMin - startMin;
   const details = { calendarId, location, startDate: start.toISOString() };
-  const recurrenceRule = { frequency: 'weekly', interval: 1, occurrence: series.weekCount } as const;
+  const recurrenceRule = {
+    frequency: 'weekly',
+    interval: series.weekInterval,
+    occurrence: series.occurrenceCount,
+  } as const;
 
   if (Platform.OS === 'ios') {
     const alarms = alertOffsets.map((offsetMin) => ({ date: 0 - offsetMin }));
@@ -37,7 +41,7 @@ export const fromLibraryEvent = (event: CalendarEventReadable): CalendarOccurren
   const alertOffsets = (event.alarms ?? []).map(({ date }) => (date ? Math.abs(differenceInMinutes(start, date)) : 0));
 
   return {
-    // On Android, an occurrence that the user edited is an event of its own, which is removed with its series.
+    // An occurrence that the user edited is an event of its own, which is removed with its series.
     seriesId: event.originalId ?? event.id,
     calendarId: event.calendar?.id ?? '',
     date: toIsoDate(start),

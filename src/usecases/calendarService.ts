@@ -10,6 +10,7 @@ import {
 import { getSearchRange } from '../entities/calendarRange';
 import type { TimetableEvent } from '../entities/event';
 import {
+  countExportedEvents,
   type ExportedSeries,
   hasOccurrenceIn,
   listExportedSeries,
@@ -34,9 +35,10 @@ type ExportRequest = {
   onProgress: (finishedCount: number, eventCount: number) => void;
 };
 
-/** `unreplacedCount` is the number of earlier series that are still within the dates. */
+/** `unreplacedCount` is the number of earlier events that are still within the dates. */
 export type ExportReport = { addedCount: number; failedEvents: TimetableEvent[]; unreplacedCount: number };
 
+/** Both are numbers of events. */
 type RemovalReport = { removedCount: number; failedCount: number };
 
 export type CalendarService = Pick<DeviceCalendar, 'openSettings'> & {
@@ -61,12 +63,12 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
     diagnosticsService.recordError('calendar.write', error),
   );
 
-  /** Resolves with the number of series that could not be replaced by what `listRemainder` returns for them. */
+  /** Resolves with the number of events with a series that could not be replaced by what `listRemainder` returns for them. */
   const replaceSeries = async (
     exportedSeries: ExportedSeries[],
     listRemainder: (series: ExportedSeries) => WeeklySeries[],
   ): Promise<number> => {
-    let failedCount = 0;
+    const failedSeries: ExportedSeries[] = [];
     for (const series of exportedSeries) {
       const { calendarId, seriesId } = series;
       const isReplaced = await applyChange({
@@ -74,9 +76,9 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
         addedSeries: listRemainder(series),
         removedSeriesId: seriesId,
       });
-      if (!isReplaced) failedCount++;
+      if (!isReplaced) failedSeries.push(series);
     }
-    return failedCount;
+    return countExportedEvents(failedSeries);
   };
 
   return {
@@ -107,14 +109,14 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
 
       const unreplacedCount =
         failedEvents.length > 0
-          ? replacedSeries.length
+          ? countExportedEvents(replacedSeries)
           : await replaceSeries(replacedSeries, (series) => listSeriesOutside(series, options));
       return { addedCount: exportedEvents.length - failedEvents.length, failedEvents, unreplacedCount };
     },
 
     removeSeries: async (exportedSeries) => {
       const failedCount = await replaceSeries(exportedSeries, () => []);
-      return { removedCount: exportedSeries.length - failedCount, failedCount };
+      return { removedCount: countExportedEvents(exportedSeries) - failedCount, failedCount };
     },
 
     shareCalendarFile: async (timetable, options) =>

@@ -8,7 +8,7 @@ const exportEntry = (fields) =>
   listExportedEvents(buildTimetable({ id: 'spring', events: [buildEvent(fields)] }), OPTIONS)[0].entry;
 
 const listSeriesShapes = (range, dates) =>
-  toWeeklySeries(parseRange(range), dates).map(({ firstDate, weekCount }) => [firstDate, weekCount]);
+  toWeeklySeries(parseRange(range), dates).map(({ firstDate, occurrenceCount }) => [firstDate, occurrenceCount]);
 
 test('an entry is marked with its own timetable even if its notes quote another marker', () => {
   expect(findMarkedTimetableId(exportEntry({ notes: '[Sketchweek autumn]' }))).toBe('spring');

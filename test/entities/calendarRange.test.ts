@@ -1,4 +1,9 @@
-import { calendarExportOptionsSchema, getAdjustedLastDate, getSearchRange } from '../../src/entities/calendarRange';
+import {
+  calendarExportOptionsSchema,
+  getAdjustedLastDate,
+  getDefaultExportOptions,
+  getSearchRange,
+} from '../../src/entities/calendarRange';
 
 const findRangeError = (firstDate, lastDate) =>
   calendarExportOptionsSchema.safeParse({ firstDate, lastDate, includeAlerts: false }).error?.issues[0].message;
@@ -34,4 +39,17 @@ test('the search covers every date that could be chosen since the timetable was 
     firstDate: '2023-06-01',
     lastDate: '2029-03-10',
   });
+});
+
+test.each([
+  ['no term', [null, null], ['2027-03-10', '2027-06-29']],
+  ['a current term', ['2027-01-11', '2027-05-28'], ['2027-01-11', '2027-05-28']],
+  ['only an end', [null, '2027-05-28'], ['2027-03-10', '2027-05-28']],
+  ['only a start', ['2027-09-06', null], ['2027-09-06', '2027-12-26']],
+  ['a term of two years', ['2026-09-07', '2028-06-30'], ['2027-03-10', '2028-03-09']],
+  ['a term too old to be searched', ['2025-01-06', '2025-05-30'], ['2027-03-10', '2027-06-29']],
+])('on 10 March 2027, %s %j gives the default dates %j', (_name, [termStartDate, termEndDate], expected) => {
+  const { firstDate, lastDate } = getDefaultExportOptions({ termStartDate, termEndDate }, new Date(2027, 2, 10));
+
+  expect([firstDate, lastDate]).toEqual(expected);
 });

@@ -1,9 +1,7 @@
-import { addWeeks } from 'date-fns/addWeeks';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { WritableCalendar } from '../../src/clients/deviceCalendar';
 import type { WeeklySeries } from '../../src/entities/calendarEntry';
-import { containsDate, type DateRange, toIsoDate } from '../../src/entities/isoDate';
+import { containsDate, type DateRange } from '../../src/entities/isoDate';
+import { listRuleDates } from '../../src/entities/weeklyRule';
 
 /** In-memory calendars. Change `state` to deny the permission, to remove the calendars or to make writes reject. */
 export const createFakeDeviceCalendar = () => {
@@ -20,10 +18,8 @@ export const createFakeDeviceCalendar = () => {
   let nextId = 1;
 
   const listAllOccurrences = () =>
-    [...seriesById].flatMap(([seriesId, { calendarId, entry, firstDate, weekCount }]) =>
-      Array.from({ length: weekCount }, (_, week) => {
-        return { seriesId, calendarId, entry, date: toIsoDate(addWeeks(parseISO(firstDate), week)) };
-      }),
+    [...seriesById].flatMap(([seriesId, { calendarId, entry, ...rule }]) =>
+      listRuleDates(rule).map((date) => ({ seriesId, calendarId, entry, date })),
     );
 
   return {

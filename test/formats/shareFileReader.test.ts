@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { EVERY_WEEK } from '../../src/entities/recurrence';
+import { NO_SCHOOL_YEAR } from '../../src/entities/schoolYear';
 import { readShareFile } from '../../src/formats/shareFileReader';
 import { parseRange } from '../builders';
 import { buildShareFile, buildShareFileText } from '../shareFiles';
@@ -19,6 +21,20 @@ describe('a valid file', () => {
     const [, example] = readFileSync('docs/file-formats.md', 'utf8').match(/```json\n([^`]+)```/);
 
     expect(readShareFile(example).timetable.events).toMatchObject([{ location: '104', alerts: [{ offsetMin: 10 }] }]);
+  });
+
+  test('without date keys runs every week', () => {
+    expect(readWith().timetable).toMatchObject({
+      ...NO_SCHOOL_YEAR,
+      periodPlan: { daySchedules: [] },
+      events: [EVERY_WEEK],
+    });
+  });
+
+  test('gives a bound event the times of its day’s schedule', () => {
+    const daySchedules = [{ days: [1], periods: [{ index: 2, ...parseRange('9:27-10:04') }] }];
+
+    expect(readWith({ periodPlan: { daySchedules } }).timetable.events[0]).toMatchObject(parseRange('9:27-10:04'));
   });
 
   test.each([null, undefined])('in clock mode may have %s as its plan', (periodPlan) => {
@@ -78,6 +94,9 @@ describe('an invalid file', () => {
     [{ event: { color: 'blue' } }, 'Event 1, “color”: Enter a color like #1B74CF'],
     [{ timetable: { name: 'x'.repeat(41) } }, '“name”: Use at most 40 characters'],
     [{ periodPlan: { count: 1e15 } }, '“periodPlan.count”: Enter at most 15 periods'],
+    [{ timetable: { rotationWeekCount: 2 } }, '“rotationStartDate”: A rotation needs a start date'],
+    [{ event: { weeks: [1] } }, '“events”: An event runs in a week that the rotation doesn’t have'],
+    [{ event: { skippedDates: ['2027-02-30'] } }, 'Event 1, “skippedDates.0”: Invalid ISO date'],
     [{ periodPlan: null }, '“periodPlan”: Missing'],
     [{ periodPlan: { firstStartMin: 1400 } }, '“periodPlan”: Period 1 would end after midnight'],
   ])('with %j has the cause %j', (overrides, cause) => {

@@ -16,7 +16,7 @@ jest.mock('react-native-calendar-events', () => ({
 
 const deviceCalendar = createNativeDeviceCalendar();
 const entry = { title: 'Math', location: 'B204', notes: 'Notes', alertOffsets: [0, 10], ...parseRange('9:00-10:30') };
-const series = { entry, firstDate: '2027-03-08', weekCount: 2 };
+const series = { entry, firstDate: '2027-03-08', weekInterval: 1, occurrenceCount: 2 };
 const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
 
 beforeEach(() => Object.values(CalendarEvents).forEach((method) => method.mockReset()));
@@ -78,6 +78,12 @@ describe('addSeries', () => {
     ]);
   });
 
+  test.each(['ios', 'android'])('on %s passes the interval of a rotation', async (platform) => {
+    const [, details] = await addOnPlatform(platform, { ...series, weekInterval: 3 });
+
+    expect(details.recurrenceRule).toMatchObject({ interval: 3, occurrence: 2 });
+  });
+
   test('starts at 9:00 local time on the day that daylight saving begins', async () => {
     const [, details] = await addOnPlatform('ios', { ...series, firstDate: '2027-03-14' });
 
@@ -124,7 +130,7 @@ describe('listOccurrences', () => {
     expect(occurrence.entry).toMatchObject({ location: '', notes: '' });
   });
 
-  test('assigns an edited occurrence on Android to its series', async () => {
+  test('assigns an edited occurrence to its series', async () => {
     expect(await listWith([{ ...libraryEvent, id: '8', originalId: '7' }])).toMatchObject([{ seriesId: '7' }]);
   });
 

@@ -1,5 +1,5 @@
 import { buildEvent, buildTimetable, parseRange } from '../builders';
-import { loadServices } from '../loadServices';
+import { setUpCalendar } from './calendarDriver';
 
 /** Mondays are the 1st, 8th, 15th, 22nd and 29th. */
 const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
@@ -13,46 +13,20 @@ const otherTimetable = buildTimetable({ id: `${timetable.id}0`, events: [buildEv
 const OWN_SERIES = {
   entry: { title: 'Math', location: '', notes: '', alertOffsets: [], ...parseRange('9:00-10:00') },
   firstDate: '2027-03-15',
-  weekCount: 1,
-};
-
-const setUp = async () => {
-  const { calendarService, diagnosticsService, clients } = await loadServices();
-  const { deviceCalendar } = clients;
-
-  const exportRange = async (source, range, calendarId = 'personal', onProgress = () => {}) => {
-    const { exportedSeries } = await calendarService.readCalendars(source, range);
-    const options = { ...range, includeAlerts: false };
-    return calendarService.exportEvents({
-      timetable: source,
-      options,
-      calendarId,
-      replacedSeries: exportedSeries,
-      onProgress,
-    });
-  };
-  const removeExport = async (source) =>
-    calendarService.removeSeries((await calendarService.readCalendars(source)).exportedSeries);
-  /** "03-01 Math", in date order. */
-  const listEntries = () =>
-    deviceCalendar
-      .listAllOccurrences()
-      .map(({ date, entry }) => `${date.slice(5)} ${entry.title}`)
-      .sort();
-
-  return { calendarService, diagnosticsService, deviceCalendar, exportRange, removeExport, listEntries };
+  weekInterval: 1,
+  occurrenceCount: 1,
 };
 
 describe('reading', () => {
   test('gives null if the permission is denied', async () => {
-    const { calendarService, deviceCalendar } = await setUp();
+    const { calendarService, deviceCalendar } = await setUpCalendar();
     deviceCalendar.state.isDenied = true;
 
     expect(await calendarService.readCalendars(timetable)).toBeNull();
   });
 
   test('lists the default calendar first', async () => {
-    const { calendarService } = await setUp();
+    const { calendarService } = await setUpCalendar();
 
     expect((await calendarService.readCalendars(timetable)).calendars[0].id).toBe('personal');
   });
@@ -60,7 +34,7 @@ describe('reading', () => {
 
 describe('a first export', () => {
   test('writes one marked weekly series for each event to the chosen calendar', async () => {
-    const { exportRange, deviceCalendar } = await setUp();
+    const { exportRange, deviceCalendar } = await setUpCalendar();
 
     await exportRange(timetable, MARCH, 'family');
 
@@ -68,14 +42,15 @@ describe('a first export', () => {
       {
         calendarId: 'family',
         firstDate: '2027-03-01',
-        weekCount: 5,
+        weekInterval: 1,
+        occurrenceCount: 5,
         entry: { ...OWN_SERIES.entry, location: 'B204', notes: `[Sketchweek ${timetable.id}]` },
       },
     ]);
   });
 
   test('reports its progress before each event', async () => {
-    const { exportRange } = await setUp();
+    const { exportRange } = await setUpCalendar();
     const onProgress = jest.fn();
 
     await exportRange(twoEventTimetable, MARCH, 'personal', onProgress);
@@ -87,7 +62,7 @@ describe('a first export', () => {
   });
 
   test('continues after a failed write and reports its event', async () => {
-    const { exportRange, deviceCalendar } = await setUp();
+    const { exportRange, deviceCalendar } = await setUpCalendar();
     deviceCalendar.state.failingTitles = ['Math'];
 
     expect(await exportRange(twoEventTimetable, MARCH)).toMatchObject({
@@ -97,7 +72,7 @@ describe('a first export', () => {
   });
 
   test('records a failed write in the diagnostics', async () => {
-    const { exportRange, deviceCalendar, diagnosticsService } = await setUp();
+    const { exportRange, deviceCalendar, diagnosticsService } = await setUpCalendar();
     deviceCalendar.state.failingTitles = ['Math'];
 
     await exportRange(timetable, MARCH);
@@ -108,7 +83,7 @@ describe('a first export', () => {
 
 describe('a second export', () => {
   test('replaces the first over the same dates', async () => {
-    const { exportRange, listEntries } = await setUp();
+    const { exportRange, listEntries } = await setUpCalendar();
     await exportRange(timetable, MID_MARCH);
 
     await exportRange(renamedTimetable, MID_MARCH);
@@ -117,7 +92,7 @@ describe('a second export', () => {
   });
 
   test('keeps the weeks of the first that lie before and after its dates', async () => {
-    const { exportRange, listEntries } = await setUp();
+    const { exportRange, listEntries } = await setUpCalendar();
     await exportRange(timetable, MARCH);
 
     await exportRange(renamedTimetable, MID_MARCH);
@@ -126,7 +101,7 @@ describe('a second export', () => {
   });
 
   test('keeps those weeks in their own calendar', async () => {
-    const { exportRange, deviceCalendar } = await setUp();
+    const { exportRange, deviceCalendar } = await setUpCalendar();
     await exportRange(timetable, MARCH, 'family');
 
     await exportRange(renamedTimetable, MID_MARCH, 'personal');
@@ -136,7 +111,7 @@ describe('a second export', () => {
   });
 
   test('touches no other range, no other timetable and none of the user’s own entries', async () => {
-    const { exportRange, deviceCalendar } = await setUp();
+    const { exportRange, deviceCalendar } = await setUpCalendar();
     await exportRange(timetable, APRIL);
     await exportRange(otherTimetable, MARCH);
     await deviceCalendar.addSeries('personal', OWN_SERIES);
@@ -149,7 +124,7 @@ describe('a second export', () => {
   });
 
   test('leaves the first as it is if a write fails', async () => {
-    const { exportRange, deviceCalendar, listEntries } = await setUp();
+    const { exportRange, deviceCalendar, listEntries } = await setUpCalendar();
     await exportRange(timetable, MID_MARCH);
     deviceCalendar.state.failingTitles = ['Algebra'];
 
@@ -160,7 +135,7 @@ describe('a second export', () => {
   });
 
   test('keeps a whole earlier series whose other weeks cannot be rewritten', async () => {
-    const { exportRange, deviceCalendar, listEntries } = await setUp();
+    const { exportRange, deviceCalendar, listEntries } = await setUpCalendar();
     await exportRange(timetable, MARCH);
     deviceCalendar.state.failingTitles = ['Math'];
 
@@ -171,7 +146,7 @@ describe('a second export', () => {
   });
 
   test('removes the rewritten weeks again if the earlier series cannot be removed', async () => {
-    const { exportRange, deviceCalendar, listEntries } = await setUp();
+    const { exportRange, deviceCalendar, listEntries } = await setUpCalendar();
     await exportRange(timetable, MARCH);
     jest.spyOn(deviceCalendar, 'removeSeries').mockRejectedValueOnce(new Error('removeSeries failed'));
 
@@ -181,7 +156,7 @@ describe('a second export', () => {
   });
 
   test('after a partial failure leaves no duplicates', async () => {
-    const { exportRange, deviceCalendar, listEntries } = await setUp();
+    const { exportRange, deviceCalendar, listEntries } = await setUpCalendar();
     await exportRange(timetable, MID_MARCH);
     deviceCalendar.state.failingTitles = ['Art'];
     await exportRange(twoEventTimetable, MID_MARCH);
@@ -195,7 +170,7 @@ describe('a second export', () => {
 
 describe('removal', () => {
   test('deletes the marked entries of every range and calendar, and nothing else', async () => {
-    const { exportRange, removeExport, deviceCalendar, listEntries } = await setUp();
+    const { exportRange, removeExport, deviceCalendar, listEntries } = await setUpCalendar();
     await exportRange(timetable, MARCH);
     await exportRange(timetable, APRIL, 'family');
     await exportRange(otherTimetable, APRIL);
@@ -206,8 +181,8 @@ describe('removal', () => {
     expect(listEntries()).toEqual(['03-15 Math', '04-05 Gym']);
   });
 
-  test('counts the series that could not be removed', async () => {
-    const { exportRange, removeExport, deviceCalendar } = await setUp();
+  test('counts the events that could not be removed', async () => {
+    const { exportRange, removeExport, deviceCalendar } = await setUpCalendar();
     await exportRange(twoEventTimetable, MARCH);
     jest.spyOn(deviceCalendar, 'removeSeries').mockRejectedValueOnce(new Error('removeSeries failed'));
 

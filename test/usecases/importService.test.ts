@@ -8,7 +8,7 @@ import { createImportService } from '../../src/usecases/importService';
 import { createSettingsService } from '../../src/usecases/settingsService';
 import { createTimetableService } from '../../src/usecases/timetableService';
 import { createTimetableStore } from '../../src/usecases/timetableStore';
-import { detailedTimetableArbitrary } from '../arbitraries';
+import { datedTimetableArbitrary } from '../arbitraries';
 import { buildEvent, buildTimetable } from '../builders';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeFile, createFakeFileSource } from '../fakes/fakeFileSource';
@@ -73,7 +73,7 @@ describe('an imported timetable', () => {
 
   test('keeps every field except ids, name, lock, alertsEnabled, sortIndex and timestamps', () =>
     fc.assert(
-      fc.asyncProperty(detailedTimetableArbitrary, async (timetable) => {
+      fc.asyncProperty(datedTimetableArbitrary, async (timetable) => {
         const { value: copy } = (await importBackup(timetable)).result;
         const { id, name, locked, alertsEnabled, sortIndex, createdAt, updatedAt } = copy;
         const events = timetable.events.map((event, index) => ({ ...event, id: copy.events[index].id }));
@@ -184,7 +184,7 @@ describe('a mutated file either adds a valid timetable or writes nothing', () =>
     const valueArbitrary = fc.oneof(fc.jsonValue(), fc.integer({ min: -2, max: 1442 }), fc.constant(undefined));
 
     return fc.assert(
-      fc.asyncProperty(detailedTimetableArbitrary, fc.nat(), valueArbitrary, (timetable, slotIndex, value) => {
+      fc.asyncProperty(datedTimetableArbitrary, fc.nat(), valueArbitrary, (timetable, slotIndex, value) => {
         const file = JSON.parse(writeShareFile({ ...timetable, events: timetable.events.slice(-2) }));
         const slots = listSlots(file);
         const [container, key] = slots[slotIndex % slots.length];

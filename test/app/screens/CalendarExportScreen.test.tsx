@@ -13,8 +13,8 @@ const getButton = (name) => screen.getByRole('button', { name });
 const press = (element) => act(async () => fireEvent.press(element));
 const pressButton = async (name) => press(await screen.findByRole('button', { name, disabled: false }));
 
-const openScreen = async (events = EVENTS) => {
-  const { clients } = await renderApp({ timetables: [buildTimetable({ events })] });
+const openScreen = async (events = EVENTS, fields = {}) => {
+  const { clients } = await renderApp({ timetables: [buildTimetable({ events, ...fields })] });
   await pressButton('Share');
   await pressButton('Calendar export');
   const listSeries = () => [...clients.deviceCalendar.seriesById.values()];
@@ -45,6 +45,13 @@ describe('the dates', () => {
 
     expect(getButton('First day, Wed, Mar 10, 2027')).toBeOnTheScreen();
     expect(getButton('Last day, Tue, Jun 29, 2027')).toBeOnTheScreen();
+  });
+
+  test('default to the term if there is one', async () => {
+    await openScreen(EVENTS, { termStartDate: '2027-01-11', termEndDate: '2027-05-28' });
+
+    expect(getButton('First day, Mon, Jan 11, 2027')).toBeOnTheScreen();
+    expect(getButton('Last day, Fri, May 28, 2027')).toBeOnTheScreen();
   });
 
   test('say how many events a short range includes', async () => {

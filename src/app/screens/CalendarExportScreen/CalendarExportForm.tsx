@@ -32,7 +32,7 @@ export const CalendarExportForm = ({ timetable }: { timetable: Timetable }): Rea
   const [problem, setProblem] = useState<CalendarProblem | null>(null);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(calendarExportOptionsSchema),
-    defaultValues: getDefaultExportOptions(clock.getNow()),
+    defaultValues: getDefaultExportOptions(timetable, clock.getNow()),
     mode: 'onChange',
   });
 

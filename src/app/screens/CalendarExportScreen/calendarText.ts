@@ -1,7 +1,7 @@
 import type { WritableCalendar } from '../../../clients/deviceCalendar';
 import { formatDay } from '../../../entities/day';
 import type { TimetableEvent } from '../../../entities/event';
-import type { ExportedSeries } from '../../../entities/exportedSeries';
+import { countExportedEvents, type ExportedSeries } from '../../../entities/exportedSeries';
 import { formatCount } from '../../../entities/timetableSummary';
 import type { ExportReport } from '../../../usecases/calendarService';
 
@@ -9,9 +9,9 @@ const MAX_LISTED_EVENT_COUNT = 3;
 
 export const describeExportedCount = (exportedCount: number, eventCount: number): string => {
   if (eventCount === 0) return 'This timetable has no events to export yet.';
-  if (exportedCount === 0) return 'No events fall on these dates. Choose a longer range.';
+  if (exportedCount === 0) return 'No events fall on these dates. Choose other dates.';
   if (exportedCount < eventCount) return `These dates include ${exportedCount} of your ${eventCount} events.`;
-  return `${formatCount(eventCount, 'event')} will repeat every week between these dates.`;
+  return `${formatCount(eventCount, 'event')} will repeat between these dates, as in your timetable.`;
 };
 
 /** "3 events in “Personal” and “Family”". */
@@ -19,7 +19,7 @@ export const describeSeries = (exportedSeries: ExportedSeries[], calendars: Writ
   const titles = calendars
     .filter(({ id }) => exportedSeries.some(({ calendarId }) => calendarId === id))
     .map(({ title }) => `“${title}”`);
-  return `${formatCount(exportedSeries.length, 'event')} in ${titles.join(' and ')}`;
+  return `${formatCount(countExportedEvents(exportedSeries), 'event')} in ${titles.join(' and ')}`;
 };
 
 const describeEvents = (events: TimetableEvent[]): string => {
