@@ -3,14 +3,15 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { Platform } from 'react-native';
 import type { CalendarEventReadable, CalendarEventWritable } from 'react-native-calendar-events';
 
-import { toLocalInstant, type WeeklySeries } from '../entities/calendarEntry';
+import type { WeeklySeries } from '../entities/calendarEntry';
 import type { CalendarOccurrence } from '../entities/exportedSeries';
-import { toIsoDate } from '../entities/isoDate';
-import { getMinuteOfDay } from '../entities/minute';
+import { getIsoDate, getTimestamp, getWallClockTime, getWeeklyTime, toWallClockTime } from '../entities/wallClock';
 
-export const toLibraryEvent = (calendarId: string, series: WeeklySeries): CalendarEventWritable => {
+// The library repeats a series in the device's current time zone, which after travel is not that of `Date`.
+
+export const toLibraryEvent = (calendarId: string, series: WeeklySeries, timeZone: string): CalendarEventWritable => {
   const { location, notes, startMin, endMin, alertOffsets } = series.entry;
-  const start = toLocalInstant(series.firstDate, startMin);
+  const start = new Date(getTimestamp(toWallClockTime(series.firstDate, startMin), timeZone));
   // Every week inherits the duration, so it must not include a change of the clocks on the first date.
   const durationMin = endMin - startMin;
   const details = { calendarId, location, startDate: start.toISOString() };
@@ -34,9 +35,10 @@ export const toLibraryEvent = (calendarId: string, series: WeeklySeries): Calend
   };
 };
 
-export const fromLibraryEvent = (event: CalendarEventReadable): CalendarOccurrence => {
+export const fromLibraryEvent = (event: CalendarEventReadable, timeZone: string): CalendarOccurrence => {
   const start = new Date(event.startDate);
-  const startMin = getMinuteOfDay(start);
+  const startTime = getWallClockTime(start.getTime(), timeZone);
+  const startMin = getWeeklyTime(startTime).minuteOfDay;
   // iOS omits the date of an alarm at the start. On Android the library adds the offset instead of subtracting it.
   const alertOffsets = (event.alarms ?? []).map(({ date }) => (date ? Math.abs(differenceInMinutes(start, date)) : 0));
 
@@ -44,7 +46,7 @@ export const fromLibraryEvent = (event: CalendarEventReadable): CalendarOccurren
     // An occurrence that the user edited is an event of its own, which is removed with its series.
     seriesId: event.originalId ?? event.id,
     calendarId: event.calendar?.id ?? '',
-    date: toIsoDate(start),
+    date: getIsoDate(startTime),
     entry: {
       title: event.title,
       location: event.location ?? '',

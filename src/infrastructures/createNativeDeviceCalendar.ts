@@ -8,6 +8,7 @@ import { toLocalInstant } from '../entities/calendarEntry';
 import type { CalendarOccurrence } from '../entities/exportedSeries';
 import { MINUTES_PER_DAY } from '../entities/worklets/time';
 import { fromLibraryEvent, toLibraryEvent } from './calendarEventMapping';
+import { getDeviceTimeZone } from './getDeviceTimeZone';
 
 /** iOS silently cuts a search off after four years. */
 const MAX_SEARCH_YEAR_COUNT = 3;
@@ -15,9 +16,10 @@ const MAX_SEARCH_YEAR_COUNT = 3;
 /** The library also returns events that only end within the interval. */
 const listOccurrencesStartingIn = async (calendarIds: string[], start: Date, end: Date) => {
   const events = await CalendarEvents.fetchAllEvents(start.toISOString(), end.toISOString(), calendarIds);
+  const timeZone = getDeviceTimeZone();
   return events
     .filter(({ startDate }) => new Date(startDate) >= start && new Date(startDate) < end)
-    .map(fromLibraryEvent);
+    .map((event) => fromLibraryEvent(event, timeZone));
 };
 
 export const createNativeDeviceCalendar = (): DeviceCalendar => ({
@@ -48,7 +50,8 @@ export const createNativeDeviceCalendar = (): DeviceCalendar => ({
     return batches.flat();
   },
 
-  addSeries: (calendarId, series) => CalendarEvents.saveEvent(series.entry.title, toLibraryEvent(calendarId, series)),
+  addSeries: (calendarId, series) =>
+    CalendarEvents.saveEvent(series.entry.title, toLibraryEvent(calendarId, series, getDeviceTimeZone())),
 
   removeSeries: async (seriesId) => {
     if (!(await CalendarEvents.findEventById(seriesId))) return;

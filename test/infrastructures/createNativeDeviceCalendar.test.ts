@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 
 import { createNativeDeviceCalendar } from '../../src/infrastructures/createNativeDeviceCalendar';
+import { getDeviceTimeZone } from '../../src/infrastructures/getDeviceTimeZone';
 import { parseRange } from '../builders';
 
 jest.mock('react-native-calendar-events', () => ({
@@ -14,12 +15,17 @@ jest.mock('react-native-calendar-events', () => ({
   removeEvent: jest.fn(),
 }));
 
+jest.mock('../../src/infrastructures/getDeviceTimeZone');
+
 const deviceCalendar = createNativeDeviceCalendar();
 const entry = { title: 'Math', location: 'B204', notes: 'Notes', alertOffsets: [0, 10], ...parseRange('9:00-10:30') };
 const series = { entry, firstDate: '2027-03-08', weekInterval: 1, occurrenceCount: 2 };
 const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
 
-beforeEach(() => Object.values(CalendarEvents).forEach((method) => method.mockReset()));
+beforeEach(() => {
+  Object.values(CalendarEvents).forEach((method) => method.mockReset());
+  getDeviceTimeZone.mockReturnValue('America/New_York');
+});
 
 test.each([
   ['authorized', true],
@@ -90,6 +96,14 @@ describe('addSeries', () => {
     expect(details.startDate).toBe('2027-03-14T13:00:00.000Z');
   });
 
+  test('starts at 9:00 in the time zone that the device has travelled to', async () => {
+    getDeviceTimeZone.mockReturnValue('Asia/Seoul');
+
+    const [, details] = await addOnPlatform('ios', series);
+
+    expect(details.startDate).toBe('2027-03-08T00:00:00.000Z');
+  });
+
   test('ends 23:00–24:00 at the next midnight', async () => {
     const [, details] = await addOnPlatform('ios', { ...series, entry: { ...entry, ...parseRange('23:00-24:00') } });
 
@@ -122,6 +136,12 @@ describe('listOccurrences', () => {
     expect(await listWith([{ ...libraryEvent, ...fields }])).toEqual([
       { seriesId: '7', calendarId: '2', date: '2027-03-15', entry },
     ]);
+  });
+
+  test('reads times in the time zone that the device has travelled to', async () => {
+    getDeviceTimeZone.mockReturnValue('Asia/Seoul');
+
+    expect(await listWith([libraryEvent])).toMatchObject([{ date: '2027-03-15', entry: parseRange('22:00-23:30') }]);
   });
 
   test('reads the null texts of Android as empty', async () => {
