@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { ALL_DAYS, type Day } from '../../src/entities/day';
-import { getNextTimestamp, getWallClockTime, getWeeklyTime, toWallClockTime } from '../../src/entities/wallClock';
+import {
+  getNextTimestamp,
+  getTimestamp,
+  getWallClockTime,
+  getWeeklyTime,
+  toWallClockTime,
+} from '../../src/entities/wallClock';
 import { parseTime } from '../builders';
 
 const getNextIsoTime = (weekday: Day, time: string, now: string, timeZone = 'Europe/Berlin') =>
@@ -13,6 +19,15 @@ test.each([
   ['Asia/Kathmandu', '2027-03-10', '4:50'],
 ])('23:05 UTC on 9 March in %s is %s %s', (timeZone, date, time) => {
   expect(getWallClockTime(Date.parse('2027-03-09T23:05:59Z'), timeZone)).toBe(toWallClockTime(date, parseTime(time)));
+});
+
+test.each([
+  ['a time before the change', '2027-03-28', '1:30', '2027-03-28T01:30+01:00'],
+  ['a skipped time', '2027-03-28', '2:30', '2027-03-28T03:30+02:00'],
+  ['a time after the change', '2027-03-28', '8:50', '2027-03-28T08:50+02:00'],
+  ['a repeated time', '2027-10-31', '2:30', '2027-10-31T02:30+01:00'],
+])('getTimestamp converts %s on a day when daylight saving changes', (_name, date, time, expected) => {
+  expect(getTimestamp(toWallClockTime(date, parseTime(time)), 'Europe/Berlin')).toBe(Date.parse(expected));
 });
 
 describe('getNextTimestamp', () => {

@@ -15,8 +15,10 @@ const listCandidates = (timetable, now) => {
   const today = now.toISOString().slice(0, 10);
   const occurrences = listOccurrences(timetable, { firstDate: today, lastDate: shiftDate(today, WEEK_COUNT * 7 + 1) });
 
-  return timetable.events.flatMap((event) => {
-    const dates = occurrences.filter((occurrence) => occurrence.event === event).map(({ date }) => date);
+  const datesByEvent = new Map(timetable.events.map((event) => [event, []]));
+  for (const { event, date } of occurrences) datesByEvent.get(event).push(date);
+
+  return [...datesByEvent].flatMap(([event, dates]) => {
     return event.alerts.flatMap((alert) => {
       const fireTimes = dates
         .map((date) => toMinute(date) + event.startMin - alert.offsetMin)
