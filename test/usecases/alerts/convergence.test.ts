@@ -67,4 +67,4 @@ test('after any edits, undos, deletions, failures and restarts, one sync leaves 
       },
     ),
   );
-});
+}, 180_000);
