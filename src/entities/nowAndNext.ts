@@ -19,6 +19,11 @@ const findCurrentOrNext = (timetable: Timetable, today: string, minute: number):
   return undefined;
 };
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Without the isolate marks, a Hebrew or Arabic title would reorder the time that follows it. */
+const isolateDirection = (text: string): string => (RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text);
+
 const formatLaterDate = ({ date, event }: Occurrence, today: string): string => {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 1) return 'tomorrow';
@@ -36,9 +41,10 @@ export const describeNowOrNext = (timetable: Timetable, now: Date, hour24: boole
   if (!occurrence) return null;
 
   const { date, event } = occurrence;
+  const title = isolateDirection(event.title);
   const startTime = formatTime(event.startMin, hour24);
-  if (date > today) return `Next: ${event.title} · ${formatLaterDate(occurrence, today)} ${startTime}`;
+  if (date > today) return `Next: ${title} · ${formatLaterDate(occurrence, today)} ${startTime}`;
   return event.startMin <= minute
-    ? `Now: ${event.title} · until ${formatTime(event.endMin, hour24)}`
-    : `Next: ${event.title} · ${startTime}`;
+    ? `Now: ${title} · until ${formatTime(event.endMin, hour24)}`
+    : `Next: ${title} · ${startTime}`;
 };

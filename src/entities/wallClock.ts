@@ -21,6 +21,9 @@ export const toWallClockTime = (date: string, minuteOfDay: number): WallClockTim
 
 export const getIsoDate = (time: WallClockTime): string => toUtcDate(time).toISOString().slice(0, 'yyyy-MM-dd'.length);
 
+/** A `Date` whose local fields are those of `time`. A date and time without an offset parses as local time. */
+export const toLocalDate = (time: WallClockTime): Date => new Date(toUtcDate(time).toISOString().replace('Z', ''));
+
 export const getWeeklyTime = (time: WallClockTime): WeeklyTime => ({
   weekday: daySchema.parse(toUtcDate(time).getUTCDay()),
   minuteOfDay: time % MINUTES_PER_DAY,

@@ -1,12 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import { getWallClockTime, toLocalDate } from '../../entities/wallClock';
 import { useServices } from '../contexts/ServiceContext';
 import { useForegroundListener } from './useForegroundListener';
 
-/** The current time, updated at the start of each minute and when the app returns to the foreground. */
+/**
+ * A `Date` whose local fields show the device's clock, updated at the start of each minute and when the app returns to
+ * the foreground. It is for display: after a time-zone change on Hermes, its timestamp is not the current one.
+ */
 export const useNow = (): Date => {
-  const { clock } = useServices();
+  const { clock, deviceSettings } = useServices();
   const [now, setNow] = useState(() => clock.getNow());
 
   useForegroundListener(() => setNow(clock.getNow()));
@@ -17,5 +21,8 @@ export const useNow = (): Date => {
     return () => clearTimeout(timeoutId);
   }, [clock, now]);
 
-  return now;
+  return useMemo(
+    () => toLocalDate(getWallClockTime(now.getTime(), deviceSettings.getTimeZone())),
+    [deviceSettings, now],
+  );
 };

@@ -11,7 +11,8 @@ import {
 } from '../../../builders';
 import { pressButton } from '../../../editorDriver';
 import { dragOnGrid, getColumnPoint, layoutGrid } from '../../../gridDriver';
-import { renderApp } from '../../../renderApp';
+import { createFakeClients } from '../../../fakes';
+import { launchApp, renderApp } from '../../../renderApp';
 
 const renderGrid = (overrides = {}) => renderApp({ timetables: [buildTimetable(overrides)] });
 const HOLD_HINT = 'Swipe to scroll. Hold, then drag to draw.';
@@ -37,6 +38,16 @@ it('marks today and the current time', async () => {
 
 it('says what is on now', async () => {
   await renderGrid({ events: [buildEvent({ day: 3 })] });
+
+  expect(screen.getByText('Now: Math · until 10:00')).toBeOnTheScreen();
+});
+
+it('follows the device’s time zone when `Date` does not', async () => {
+  const clients = createFakeClients({ timetables: [buildTimetable({ events: [buildEvent({ day: 3 })] })] });
+  clients.clock.setNow(new Date('2027-03-10T00:30Z'));
+  clients.deviceSettings.getTimeZone.mockReturnValue('Asia/Tokyo');
+
+  await launchApp(clients);
 
   expect(screen.getByText('Now: Math · until 10:00')).toBeOnTheScreen();
 });

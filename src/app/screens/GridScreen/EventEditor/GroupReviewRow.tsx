@@ -7,6 +7,7 @@ import type { TimetableEvent } from '../../../../entities/event';
 import type { TitleAndColor } from '../../../../entities/preset';
 import { describeOwnDates, describeWeeks } from '../../../../entities/weekText';
 import { formatTimeRange } from '../../../../entities/worklets/time';
+import { CheckMark } from '../../../components/CheckMark';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
@@ -36,7 +37,6 @@ export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): R
     .filter(Boolean)
     .join(' · ');
   const outcomeText = isSelected ? `becomes ${describePair(change)}` : 'stays unchanged';
-  const selectedMarkStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
 
   return (
     <Touchable
@@ -46,9 +46,7 @@ export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): R
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.mark, isSelected ? selectedMarkStyle : { borderColor: colors.secondaryText }]}>
-        {isSelected && <Icon name="check" size={16} color={colors.onAccent} />}
-      </View>
+      <CheckMark isChecked={isSelected} />
       <View style={styles.content}>
         <Typography variant="caption" color="secondaryText" isTabular>
           {formatDay(event.day, 'short')} {timeText}
@@ -69,14 +67,6 @@ export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  mark: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 22,
-    height: 22,
-    borderWidth: 1.5,
-    borderRadius: radii.pill,
-  },
   content: { flex: 1, gap: spacing.xs },
   comparison: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   block: { flex: 1, padding: spacing.sm, borderRadius: radii.block },

@@ -95,7 +95,9 @@ export const GridBody = (props: Props): ReactElement => {
                 options={blockOptions}
               />
               {draftPlacement && <DraftLayer axis={axis} columns={columns} placement={draftPlacement} />}
-              {selectedFrame && !activeTarget && <SelectionLayer frame={selectedFrame} hasHandles={!isLocked} />}
+              {selectedFrame && !activeTarget && (
+                <SelectionLayer frame={selectedFrame} gridHeight={axis.height} hasHandles={!isLocked} />
+              )}
               {activeTarget && (
                 <DragLayer
                   axis={axis}

@@ -13,10 +13,10 @@ const HANDLE_HEIGHT = 9;
 const HANDLE_WIDTH = 26;
 const HANDLE_OFFSET = -(HANDLE_HEIGHT + OUTLINE_WIDTH) / 2;
 
-type Props = { frame: Rectangle; hasHandles: boolean };
+type Props = { frame: Rectangle; gridHeight: number; hasHandles: boolean };
 
 /** Outlines the selected block. It fades in, which also marks the drop of a lifted block. */
-export const SelectionLayer = ({ frame, hasHandles }: Props): ReactElement => {
+export const SelectionLayer = ({ frame, gridHeight, hasHandles }: Props): ReactElement => {
   const { colors } = useTheme();
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, { duration: SHORT_ANIMATION_DURATION_MS })), [opacity]);
@@ -27,6 +27,9 @@ export const SelectionLayer = ({ frame, hasHandles }: Props): ReactElement => {
     width: frame.width + 2 * OUTSET,
     height: frame.height + 2 * OUTSET,
   };
+  // The scroll view would clip a handle at the top or bottom of the grid, so there it moves inside the block.
+  const top = Math.max(HANDLE_OFFSET, -outlineFrame.top - OUTLINE_WIDTH);
+  const bottom = Math.max(HANDLE_OFFSET, outlineFrame.top + outlineFrame.height - gridHeight - OUTLINE_WIDTH);
   const handleColors = { borderColor: colors.text, backgroundColor: colors.background };
 
   return (
@@ -34,8 +37,8 @@ export const SelectionLayer = ({ frame, hasHandles }: Props): ReactElement => {
       testID="selection-outline"
       style={[styles.outline, outlineFrame, { borderColor: colors.text, opacity }]}
     >
-      {hasHandles && <View testID="start-handle" style={[styles.handle, handleColors, { top: HANDLE_OFFSET }]} />}
-      {hasHandles && <View testID="end-handle" style={[styles.handle, handleColors, { bottom: HANDLE_OFFSET }]} />}
+      {hasHandles && <View testID="start-handle" style={[styles.handle, handleColors, { top }]} />}
+      {hasHandles && <View testID="end-handle" style={[styles.handle, handleColors, { bottom }]} />}
     </Animated.View>
   );
 };

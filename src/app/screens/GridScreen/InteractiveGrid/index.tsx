@@ -1,17 +1,17 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import { type Day, getDay, sortDays } from '../../../../entities/day';
+import { getDay, sortDays } from '../../../../entities/day';
 import { layoutDaysOffBands } from '../../../../entities/daysOffBands';
 import { layoutColumns } from '../../../../entities/gridLayout';
 import { isPeriodDisplay, type Timetable } from '../../../../entities/timetable';
 import { DAY_HEADER_HEIGHT, DayHeader } from '../../../components/WeekGrid/DayHeader';
 import { DaysOffRow, getDaysOffRowHeight } from '../../../components/WeekGrid/DaysOffRow';
-import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
+import { useGridFontScale } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth } from '../../../components/WeekGrid/GutterLayer';
 import { useHour24 } from '../../../hooks/useHour24';
 import { useNow } from '../../../hooks/useNow';
 import { useSettings } from '../../../hooks/useSettings';
+import { useWidenedDay } from '../../../hooks/useWidenedDay';
 import type { EditorTarget } from '../editorTarget';
 import type { ShownWeek } from '../useShownWeek';
 import { GridBody } from './GridBody';
@@ -37,9 +37,8 @@ export const InteractiveGrid = ({
   const { weekStart } = useSettings();
   const hour24 = useHour24();
   const now = useNow();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
-  const [widenedDay, setWidenedDay] = useState<Day | null>(null);
-  const toggleWidenedDay = useCallback((day: Day) => setWidenedDay((current) => (current === day ? null : day)), []);
+  const fontScale = useGridFontScale();
+  const [widenedDay, toggleWidenedDay] = useWidenedDay();
 
   const gutterWidth = getGutterWidth(isPeriodDisplay(timetable), hour24, fontScale);
   const columns = useMemo(

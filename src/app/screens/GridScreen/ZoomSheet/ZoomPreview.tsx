@@ -11,7 +11,7 @@ import type { AxisRow, TimeAxis } from '../../../../entities/worklets/timeAxis';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
 import { GridFrame } from '../../../components/WeekGrid/GridFrame';
-import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
+import { useGridFontScale } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth, GutterLayer } from '../../../components/WeekGrid/GutterLayer';
 import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
@@ -47,7 +47,7 @@ export const ZoomPreview = ({
   const dimensions = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
-  const fontScale = Math.min(dimensions.fontScale, MAX_GRID_FONT_SCALE);
+  const fontScale = useGridFontScale();
   const axis = createTimeAxis(timetable, clamp(dimensions.height * WINDOW_HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT));
   const { isPeriodDisplay } = axis;
   const gutterAxis = { ...axis, rows: listLabeledRows(axis, typography.caption.lineHeight * fontScale) };
