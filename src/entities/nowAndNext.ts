@@ -24,7 +24,8 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 /** Without the isolate marks, a Hebrew or Arabic title would reorder the time that follows it. */
 const isolateDirection = (text: string): string => (RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text);
 
-const formatLaterDate = ({ date, event }: Occurrence, today: string): string => {
+/** "tomorrow", "Mon" within a week of `today`, and "2 Nov" after that. */
+export const formatLaterDate = ({ date, event }: Occurrence, today: string): string => {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 1) return 'tomorrow';
   return dayCount <= 7 ? formatDay(event.day, 'short') : formatShortDate(date);

@@ -28,7 +28,8 @@ export const listVisibleDates = ({ days }: Timetable, firstDate: string): string
 export const getWeekIndexOfDay = (timetable: Timetable, firstDate: string, day: Day): number =>
   createRotationLookup(timetable)(findDateOfDay(firstDate, day));
 
-const getMainWeekIndex = (timetable: Timetable, firstDate: string): number => {
+/** The rotation week of most visible days in the calendar week that begins on `firstDate`. */
+export const getMainWeekIndex = (timetable: Timetable, firstDate: string): number => {
   const dates = listVisibleDates(timetable, firstDate);
   return createRotationLookup(timetable)(dates[Math.floor(dates.length / 2)] ?? firstDate);
 };

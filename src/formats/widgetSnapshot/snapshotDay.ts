@@ -4,14 +4,9 @@ import type { TimetableEvent } from '../../entities/event';
 import { assignLanes } from '../../entities/overlapLayout';
 import { formatTime } from '../../entities/worklets/time';
 import { getOffset, type TimeAxis } from '../../entities/worklets/timeAxis';
-import type { LaterEvent, SnapshotDay, SnapshotEvent } from './types';
+import type { SnapshotDay, SnapshotEvent } from './types';
 
-export type DayContent = {
-  day: Day;
-  events: TimetableEvent[];
-  /** The events of the next date that has any, which is `dayCount` days later. */
-  later: { events: TimetableEvent[]; dayCount: number } | null;
-};
+export type DayContent = { day: Day; events: TimetableEvent[] };
 
 /** `axis` has a height of 1. */
 type DayOptions = { axis: TimeAxis; columnDays: Day[]; hour24: boolean };
@@ -42,21 +37,8 @@ const createEvents = (events: TimetableEvent[], { axis, hour24 }: DayOptions): S
     };
   });
 
-const createLaterEvent = (later: DayContent['later'], options: DayOptions): LaterEvent | null => {
-  const [event] = later ? createEvents(later.events, options) : [];
-  if (!event) return null;
-
-  const isTomorrow = later?.dayCount === 1;
-  return {
-    event,
-    timeLabel: `${isTomorrow ? 'Tomorrow' : formatDay(event.day, 'short')} ${event.startLabel}`,
-    spokenTime: `${isTomorrow ? 'tomorrow' : `on ${formatDay(event.day, 'long')}`} at ${event.startLabel}`,
-  };
-};
-
-export const createSnapshotDay = ({ day, events, later }: DayContent, options: DayOptions): SnapshotDay => ({
+export const createSnapshotDay = ({ day, events }: DayContent, options: DayOptions): SnapshotDay => ({
   shortName: formatDay(day, 'short'),
   hasColumn: options.columnDays.includes(day),
   events: createEvents(events, options),
-  laterEvent: createLaterEvent(later, options),
 });

@@ -19,20 +19,29 @@ export type SnapshotEvent = {
 };
 
 export type LaterEvent = {
-  event: SnapshotEvent;
-  /** "Tomorrow 9:00" or "Mon 9:00". */
+  /** The event is the first one of `days[dayIndex]`. */
+  dayIndex: number;
+  /** "Tomorrow 9:00", "Mon 9:00" or "2 Nov 9:00". */
   timeLabel: string;
-  /** "tomorrow at 9:00" or "on Monday at 9:00". */
+  /** "tomorrow at 9:00", "on Monday at 9:00" or "on Monday 2 November at 9:00". */
   spokenTime: string;
 };
 
-/** Everything that is shown for one date. Dates with the same content share one. */
+/** Dates with the same weekday and the same events share one. */
 export type SnapshotDay = {
   shortName: string;
   /** Whether the Week widget has a column for this date. */
   hasColumn: boolean;
   /** By start time. */
   events: SnapshotEvent[];
+};
+
+/** The texts that can differ between dates with the same events. Dates with the same texts share one. */
+export type DateLabels = {
+  /** Beside the name in the Week widget: "Wed", "Week A · Wed" or "Week A · Staff day · back Thursday". */
+  weekCaption: string;
+  /** "Autumn break · back Monday" or "Term starts 7 Sep". A date with a notice has no events. */
+  notice: string | null;
   /** The first event after this date. */
   laterEvent: LaterEvent | null;
 };
@@ -44,6 +53,9 @@ export type SnapshotTimetable = {
   days: SnapshotDay[];
   /** For each date from `firstDate` on, its index in `days`. The length is a multiple of 7. */
   dayIndexes: number[];
+  labels: DateLabels[];
+  /** For each date from `firstDate` on, its index in `labels`. */
+  labelIndexes: number[];
 };
 
 export type WidgetSnapshot = {

@@ -41,6 +41,16 @@ test('the launch applies a command and announces its event', async () => {
   expect(await screen.findByText('Added “Dentist” · Thu 14:15–15:00')).toBeOnTheScreen();
 });
 
+test('in a rotation, the announcement says that the event runs every week', async () => {
+  const rotating = { ...timetable, rotationWeekCount: 2, rotationStartDate: '2027-03-01' };
+  const clients = createFakeClients({ timetables: [rotating] });
+  queueCommand(clients);
+
+  await launchApp(clients);
+
+  expect(await screen.findByText('Added “Dentist” · Thu 14:15–15:00 · Every week')).toBeOnTheScreen();
+});
+
 test('the return to the foreground applies a command', async () => {
   const { clients, getOpenTimetable } = await renderApp({ timetables: [timetable] });
   queueCommand(clients);

@@ -13,8 +13,8 @@ const family = buildTimetable({
   events: [buildEvent({ title: 'Swim', day: 3, ...parseRange('16:00-17:00') })],
 });
 
-const renderWidgets = async (events, timetableId = 'school') => {
-  const timetables = [buildTimetable({ id: 'school', name: 'School', events }), family];
+const renderWidgets = async (events, timetableId = 'school', overrides = {}) => {
+  const timetables = [buildTimetable({ id: 'school', name: 'School', events, ...overrides }), family];
   const app = await renderApp({ timetables, settings: { widgetTimetable: assignToAllWidgets(timetableId) } });
   await chooseDrawerItem('Settings');
   await pressButton(/^Widgets/);
@@ -85,4 +85,16 @@ test('a failed write is shown until Retry succeeds', async () => {
   await pressButton('Retry');
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('the Week preview names the rotation week', async () => {
+  await renderWidgets([buildEvent()], 'school', { rotationWeekCount: 2, rotationStartDate: '2027-03-01' });
+
+  expect(getPreview('Week')).toHaveTextContent(/Week B · Wed/);
+});
+
+test.each(['Week', 'Today', 'Next event'])('before the term, the %s preview says when it starts', async (name) => {
+  await renderWidgets([buildEvent()], 'school', { termStartDate: '2027-09-07' });
+
+  expect(getPreview(name)).toHaveTextContent(/Term starts 7 Sep/);
 });

@@ -6,8 +6,9 @@ import { listOccurrences } from '../../../src/entities/occurrences';
 import { toWallClockTime } from '../../../src/entities/wallClock';
 import { createWidgetSnapshot, getSnapshotFirstDate } from '../../../src/formats/widgetSnapshot';
 import { buildEvent, buildTimetable, parseRange } from '../../builders';
+import schoolYearFixture from '../../fixtures/widgets/schoolYearSnapshot.json';
 import snapshotFixture from '../../fixtures/widgets/snapshot.json';
-import { SNAPSHOT_SOURCE } from '../../fixtures/widgets/snapshotSource';
+import { SCHOOL_YEAR_SOURCE, SNAPSHOT_SOURCE } from '../../fixtures/widgets/snapshotSource';
 
 const createSnapshot = (timetable) =>
   createWidgetSnapshot({ ...SNAPSHOT_SOURCE, week: timetable, today: timetable, lock: timetable, voice: timetable });
@@ -16,6 +17,27 @@ const listDays = (events) => createSnapshot(buildTimetable({ events })).timetabl
 
 test('the fixture that the native tests read is what the app generates', () => {
   expect(createWidgetSnapshot(SNAPSHOT_SOURCE)).toEqual(snapshotFixture);
+});
+
+test('the school year fixture is what the app generates', () => {
+  expect(createWidgetSnapshot(SCHOOL_YEAR_SOURCE)).toEqual(schoolYearFixture);
+});
+
+test('week names and notices do not repeat the events of a day', () => {
+  const [{ days }] = createWidgetSnapshot(SCHOOL_YEAR_SOURCE).timetables;
+
+  expect(days.flatMap(({ events }) => events.map(({ title }) => title))).toEqual(['Math', 'Art', 'Swim']);
+});
+
+test('the next event is found across a break of half a year', () => {
+  const timetable = buildTimetable({ events: [buildEvent()], termStartDate: '2027-09-06' });
+
+  const [{ labels, labelIndexes }] = createSnapshot(timetable).timetables;
+
+  expect(labels[labelIndexes[0]].laterEvent).toMatchObject({
+    timeLabel: '6 Sep 9:00',
+    spokenTime: 'on Monday 6 September at 9:00',
+  });
 });
 
 test('the index lists the same occurrences as listOccurrences, for more than a year', () => {

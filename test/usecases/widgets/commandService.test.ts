@@ -36,6 +36,12 @@ test('the file is deleted and the event survives a restart', async () => {
   expect((await launchAndApply(clients)).listEvents()).toHaveLength(1);
 });
 
+test('in a rotation, the event of a command runs every week', async () => {
+  const { listEvents } = await applyCommand({ rotationWeekCount: 2, rotationStartDate: '2027-03-01' });
+
+  expect(listEvents()).toMatchObject([{ weeks: null }]);
+});
+
 test('a command is one undo step', async () => {
   const { editService, listEvents } = await applyCommand();
 

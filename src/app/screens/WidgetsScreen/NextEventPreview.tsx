@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_EVENTS_MESSAGE, NO_TIMETABLE_MESSAGE, type WidgetState } from '../../../formats/widgetSnapshot/widgetState';
+import { NO_TIMETABLE_MESSAGE, type WidgetState } from '../../../formats/widgetSnapshot/widgetState';
 import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../styles/theme';
@@ -9,6 +9,7 @@ import { radii, spacing } from '../../styles/theme';
 export const NextEventPreview = ({ state }: { state: WidgetState | null }): ReactElement => {
   const { colors } = useTheme();
   const row = state?.nextEvent;
+  const detail = row && (state.notice ?? row.detail);
 
   return (
     <View accessible style={[styles.card, { backgroundColor: colors.lockScreenCard }]}>
@@ -18,11 +19,11 @@ export const NextEventPreview = ({ state }: { state: WidgetState | null }): Reac
             {row ? `Next · ${row.timeLabel}` : state.timetableName}
           </Typography>
           <Typography weight="bold" color="onLockScreenCard" numberOfLines={1}>
-            {row?.event.title ?? NO_EVENTS_MESSAGE}
+            {row?.event.title ?? state.emptyMessage}
           </Typography>
-          {!!row?.detail && (
+          {!!detail && (
             <Typography variant="caption" color="onLockScreenCard" numberOfLines={1}>
-              {row.detail}
+              {detail}
             </Typography>
           )}
         </>

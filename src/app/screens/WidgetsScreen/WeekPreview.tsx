@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_EVENTS_MESSAGE, type WidgetState } from '../../../formats/widgetSnapshot/widgetState';
+import type { WidgetState } from '../../../formats/widgetSnapshot/widgetState';
 import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../styles/theme';
@@ -14,7 +14,7 @@ export const WeekPreview = ({ state }: { state: WidgetState | null }): ReactElem
 
   const days = state.weekColumns.map(({ day }) => day);
   return (
-    <WidgetCard title={state.timetableName} caption={state.dayName}>
+    <WidgetCard title={state.timetableName} caption={state.weekCaption}>
       <View aria-hidden style={styles.labels}>
         {state.weekColumns.map(({ day, isToday }) => (
           <Typography
@@ -37,7 +37,7 @@ export const WeekPreview = ({ state }: { state: WidgetState | null }): ReactElem
             color="secondaryText"
             style={[styles.message, { backgroundColor: colors.background }]}
           >
-            {NO_EVENTS_MESSAGE}
+            {state.emptyMessage}
           </Typography>
         )}
       </View>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', marginBottom: -spacing.xs },
   label: { flex: 1, textAlign: 'center' },
   grid: { justifyContent: 'center' },
-  message: { position: 'absolute', alignSelf: 'center', padding: spacing.xs },
+  message: { position: 'absolute', alignSelf: 'center', padding: spacing.xs, textAlign: 'center' },
 });

@@ -17,6 +17,7 @@
         android:id="@+id/message"
         style="@style/WidgetCaption"
         android:layout_marginTop="4dp"
+        android:maxLines="2"
         android:textSize="13sp" />
 
     <LinearLayout

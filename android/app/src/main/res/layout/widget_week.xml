@@ -3,12 +3,14 @@
     style="@style/WidgetCard">
 
     <LinearLayout android:layout_width="match_parent" android:layout_height="wrap_content">
+        <TextView android:id="@+id/timetable_name" style="@style/WidgetTitle" android:maxEms="9" />
         <TextView
-            android:id="@+id/timetable_name"
-            style="@style/WidgetTitle"
+            android:id="@+id/caption"
+            style="@style/WidgetCaption"
             android:layout_width="0dp"
-            android:layout_weight="1" />
-        <TextView android:id="@+id/day_name" style="@style/WidgetCaption" android:layout_marginStart="8dp" />
+            android:layout_marginStart="8dp"
+            android:layout_weight="1"
+            android:gravity="end" />
     </LinearLayout>
 
     <LinearLayout
@@ -29,6 +31,8 @@
             style="@style/WidgetCaption"
             android:layout_gravity="center"
             android:background="@color/background"
+            android:gravity="center"
+            android:maxLines="2"
             android:padding="4dp"
             android:textSize="13sp" />
     </FrameLayout>
