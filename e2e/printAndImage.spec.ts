@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { buildEvent, buildTimetable, parseRange } from '../test/builders';
+import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const TITLES = [
@@ -16,8 +17,6 @@ const events = TITLES.flatMap((title, titleIndex) =>
   RANGES.map((range, index) => buildEvent({ title: `${title} ${index}`, day: titleIndex + 1, ...parseRange(range) })),
 );
 const storedData = { timetables: [buildTimetable({ name: '봄 학기', events })] };
-
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).last().tap();
 
 const openOutput = async (page, name) => {
   await tapButton(page, 'Share');
@@ -70,6 +69,15 @@ test('the shared PDF is one page of the chosen size at 240 dpi', async ({ openAp
     '/Height 2040',
     '/MediaBox [0 0 792 612]',
   ]);
+});
+
+test('the PDF of a rotation has a page for each week', async ({ openApp, page }) => {
+  await openApp({ timetables: [buildTimetable({ rotationWeekCount: 3, rotationStartDate: '2027-03-01' })] });
+  await openOutput(page, 'Print');
+
+  const { content } = await downloadWith(page, 'Share PDF');
+
+  expect(content.toString('latin1').match(/^\/MediaBox/gm)).toHaveLength(3);
 });
 
 test('Print opens the PDF in a new tab', async ({ openApp, page, context }) => {

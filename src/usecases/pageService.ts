@@ -8,10 +8,10 @@ import { getSizeInPoints, type PageSetup } from '../entities/paper';
 import { getSafeFileName } from '../formats/fileName';
 import { writePdf } from '../formats/pdf';
 
-/** Outputs a rendered page of a timetable. `name` is the timetable's name. */
+/** Outputs rendered pages of a timetable. `name` is the base of the file name. */
 export type PageService = {
-  printPdf: (source: CaptureSource, name: string, pageSetup: PageSetup) => Promise<void>;
-  sharePdf: (source: CaptureSource, name: string, pageSetup: PageSetup) => Promise<void>;
+  printPdf: (sources: CaptureSource[], name: string, pageSetup: PageSetup) => Promise<void>;
+  sharePdf: (sources: CaptureSource[], name: string, pageSetup: PageSetup) => Promise<void>;
   saveImage: (source: CaptureSource, name: string) => Promise<PhotoSaveStatus>;
   shareImage: (source: CaptureSource, name: string) => Promise<void>;
   openPhotoSettings: () => Promise<void>;
@@ -26,11 +26,16 @@ export const createPageService = ({
   printer,
   viewCapturer,
 }: Dependencies): PageService => {
-  const createPdfFile = async (source: CaptureSource, name: string, pageSetup: PageSetup): Promise<BinaryFile> => ({
-    fileName: getSafeFileName(name, 'pdf'),
-    mimeType: 'application/pdf',
-    base64: writePdf(await viewCapturer.captureView(source, 'jpg'), getSizeInPoints(pageSetup)),
-  });
+  const createPdfFile = async (sources: CaptureSource[], name: string, pageSetup: PageSetup): Promise<BinaryFile> => {
+    // One capture at a time, because each holds a bitmap of up to 27 MB.
+    const jpegs: string[] = [];
+    for (const source of sources) jpegs.push(await viewCapturer.captureView(source, 'jpg'));
+    return {
+      fileName: getSafeFileName(name, 'pdf'),
+      mimeType: 'application/pdf',
+      base64: writePdf(jpegs, getSizeInPoints(pageSetup)),
+    };
+  };
 
   const createImageFile = async (source: CaptureSource, name: string): Promise<BinaryFile> => ({
     fileName: getSafeFileName(name, 'png'),
@@ -39,10 +44,10 @@ export const createPageService = ({
   });
 
   return {
-    printPdf: async (source, name, pageSetup) =>
-      printer.printPdf(await createPdfFile(source, name, pageSetup), pageSetup),
-    sharePdf: async (source, name, pageSetup) =>
-      fileSharer.shareBinaryFile(await createPdfFile(source, name, pageSetup)),
+    printPdf: async (sources, name, pageSetup) =>
+      printer.printPdf(await createPdfFile(sources, name, pageSetup), pageSetup),
+    sharePdf: async (sources, name, pageSetup) =>
+      fileSharer.shareBinaryFile(await createPdfFile(sources, name, pageSetup)),
     saveImage: async (source, name) => {
       // Android's media store accepts a limited number of files with the same name.
       const timestamp = lightFormat(clock.getNow(), 'yyyy-MM-dd HH.mm.ss');

@@ -2,7 +2,7 @@ import { writePdf } from '../../src/formats/pdf';
 import { buildJpegBase64 } from '../fakes/fakeViewCapturer';
 
 const jpegBase64 = buildJpegBase64({ width: 1984, height: 2806 });
-const pdfText = atob(writePdf(jpegBase64, { width: 595.28, height: 841.89 }));
+const pdfText = atob(writePdf([jpegBase64], { width: 595.28, height: 841.89 }));
 
 test('the PDF has one page of the given size', () => {
   expect(pdfText.match(/\/MediaBox .*/g)).toEqual(['/MediaBox [0 0 595.28 841.89]']);

@@ -6,12 +6,12 @@ import { PagePreview } from '../../../src/app/components/PagePreview';
 import { layoutPage } from '../../../src/app/components/TimetablePage/pageLayout';
 import { buildTimetable } from '../../builders';
 
-const layout = layoutPage(buildTimetable(), { width: 900, height: 1200 }, { weekStart: 1, hour24: true });
+const layout = layoutPage(buildTimetable(), { width: 900, height: 1200 }, { weekStart: 1, hour24: true }, 0);
 
 test.each([1, 2, 2.625, 3.5])('at a density of %s the captured view covers two pixels a page unit', (scale) => {
   Dimensions.set({ window: { ...Dimensions.get('window'), scale } });
   const captureRef = createRef();
-  render(<PagePreview layout={layout} colorScheme="light" label="Preview" captureRef={captureRef} />);
+  render(<PagePreview page={{ layout, captureRef }} colorScheme="light" label="Preview" />);
 
   fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 280, height: 300 } } });
 

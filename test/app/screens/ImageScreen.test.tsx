@@ -1,24 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTimetable } from '../../builders';
+import { getButton, pressButton, pressRadio } from '../../editorDriver';
 import { PNG_BASE64 } from '../../fakes/fakeViewCapturer';
 import { renderApp } from '../../renderApp';
 
 const DENIAL_TEXT = 'Allow access to your photos to save the image';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const getPage = () => screen.getByTestId('timetable-page', { includeHiddenElements: true });
 
-const openImageScreen = async (settings = {}) => {
-  const { clients } = await renderApp({ timetables: [buildTimetable({ name: 'Family' })], settings });
-  pressButton('Share');
-  pressButton('Image');
+const openImageScreen = async (settings = {}, overrides = {}) => {
+  const { clients } = await renderApp({ timetables: [buildTimetable({ name: 'Family', ...overrides })], settings });
+  await pressButton('Share');
+  await pressButton('Image');
   return clients;
 };
 
 const denyFirstSave = async ({ photoLibrary }) => {
   photoLibrary.saveImage.mockResolvedValueOnce('denied');
-  pressButton('Save image');
+  await pressButton('Save image');
   await screen.findByRole('button', { name: 'Try again', disabled: false });
 };
 
@@ -31,7 +31,7 @@ test('the image starts in the app’s theme', async () => {
 test('the image can be light in the dark theme', async () => {
   await openImageScreen({ theme: 'dark' });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+  await pressRadio('Light');
 
   expect(getPage()).toHaveStyle({ backgroundColor: '#FFFFFF' });
 });
@@ -39,7 +39,7 @@ test('the image can be light in the dark theme', async () => {
 test('Save image adds a PNG with a timestamp in its name to the photo library', async () => {
   const { photoLibrary } = await openImageScreen();
 
-  pressButton('Save image');
+  await pressButton('Save image');
 
   expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
   expect(photoLibrary.saveImage).toHaveBeenCalledWith({
@@ -52,7 +52,7 @@ test('Save image adds a PNG with a timestamp in its name to the photo library', 
 test('Share passes the PNG to the share sheet', async () => {
   const { fileSharer } = await openImageScreen();
 
-  pressButton('Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(fileSharer.shareBinaryFile).toHaveBeenCalledWith({
@@ -67,8 +67,8 @@ test('a second tap on Save image is ignored', async () => {
   const { photoLibrary } = await openImageScreen();
 
   await act(async () => {
-    pressButton('Save image');
-    pressButton('Save image');
+    fireEvent.press(getButton('Save image'));
+    fireEvent.press(getButton('Save image'));
   });
   await screen.findByText('Saved to your photos');
 
@@ -85,7 +85,7 @@ test('the retry prompt opens the system settings', async () => {
   const clients = await openImageScreen();
   await denyFirstSave(clients);
 
-  pressButton('Open Settings');
+  await pressButton('Open Settings');
 
   await waitFor(() => expect(clients.photoLibrary.openSettings).toHaveBeenCalled());
 });
@@ -93,7 +93,7 @@ test('the retry prompt opens the system settings', async () => {
 test('a successful retry removes the prompt', async () => {
   await denyFirstSave(await openImageScreen());
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   await screen.findByText('Saved to your photos');
   expect(screen.queryByText(DENIAL_TEXT)).toBeNull();
@@ -103,7 +103,24 @@ test('a failed save is reported', async () => {
   const { photoLibrary } = await openImageScreen();
   photoLibrary.saveImage.mockRejectedValue(new Error('Disk full'));
 
-  pressButton('Save image');
+  await pressButton('Save image');
 
   expect(await screen.findByText('Couldn’t save the image. Try again')).toBeOnTheScreen();
+});
+
+test('in a rotation, the chosen week is shared under its name', async () => {
+  const { fileSharer } = await openImageScreen({}, { rotationWeekCount: 2, rotationStartDate: '2027-03-01' });
+  await pressRadio('Week B');
+
+  await pressButton('Share');
+
+  await waitFor(() =>
+    expect(fileSharer.shareBinaryFile.mock.calls).toMatchObject([[{ fileName: 'Family Week B.png' }]]),
+  );
+});
+
+test('without a rotation there is no choice of week', async () => {
+  await openImageScreen();
+
+  expect(screen.queryByRole('radio', { name: 'Week A' })).toBeNull();
 });

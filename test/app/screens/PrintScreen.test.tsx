@@ -1,25 +1,24 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildEvent, buildManyEvents, buildTimetable } from '../../builders';
+import { getButton, pressButton, pressRadio } from '../../editorDriver';
 import { createFakeClients } from '../../fakes';
 import { launchApp } from '../../renderApp';
 
 const createClients = (overrides = {}, settings = {}) =>
   createFakeClients({ timetables: [buildTimetable({ events: [buildEvent()], ...overrides })], settings });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const chooseOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 const getPage = () => screen.getByTestId('timetable-page', { includeHiddenElements: true });
-const waitUntilIdle = () => waitFor(() => expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled());
+const waitUntilIdle = () => waitFor(() => expect(getButton('Print')).toBeEnabled());
 
 const openPrintScreen = async (clients = createClients()) => {
   const app = await launchApp(clients);
-  pressButton('Share');
-  pressButton('Print');
+  await pressButton('Share');
+  await pressButton('Print');
   return app;
 };
 
 const runAction = async (name) => {
-  await act(async () => pressButton(name));
+  await pressButton(name);
   await waitUntilIdle();
 };
 
@@ -46,8 +45,8 @@ test.each([
   ['Legal', 'Landscape', [1008, 612], [3360, 2040]],
 ])('%s %s prints a page of that size at 240 dpi', async (paperName, orientation, points, pixels) => {
   const { clients } = await openPrintScreen();
-  chooseOption(paperName);
-  chooseOption(orientation);
+  await pressRadio(paperName);
+  await pressRadio(orientation);
 
   await runAction('Print');
 
@@ -93,8 +92,8 @@ test('a second tap on Print is ignored', async () => {
   const { clients } = await openPrintScreen();
 
   await act(async () => {
-    pressButton('Print');
-    pressButton('Print');
+    fireEvent.press(getButton('Print'));
+    fireEvent.press(getButton('Print'));
   });
   await waitUntilIdle();
 
@@ -105,7 +104,7 @@ test('during a capture, Print shows progress and the page cannot change', async 
   const { clients } = await openPrintScreen();
   clients.viewCapturer.captureView.mockReturnValue(new Promise(() => {}));
 
-  pressButton('Print');
+  await pressButton('Print');
 
   expect(await screen.findByRole('button', { name: 'Print', busy: true })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Landscape' })).toBeDisabled();
@@ -127,4 +126,20 @@ test('a page too full for every title is announced before printing', async () =>
   await openPrintScreen(createClients({ events: buildManyEvents(200) }));
 
   expect(screen.getByText(/^This page is too full to show the whole title of \d+ events$/)).toBeOnTheScreen();
+});
+
+test.each([1, 2, 4])('with a rotationWeekCount of %i the PDF has that many pages', async (rotationWeekCount) => {
+  const { clients } = await openPrintScreen(createClients({ rotationWeekCount, rotationStartDate: '2027-03-01' }));
+
+  await runAction('Print');
+
+  const [file] = clients.printer.printPdf.mock.calls[0];
+  expect(atob(file.base64).match(/\/MediaBox/g)).toHaveLength(rotationWeekCount);
+});
+
+test('each week of a rotation is previewed', async () => {
+  await openPrintScreen(createClients({ rotationWeekCount: 2, rotationStartDate: '2027-03-01' }));
+
+  expect(screen.getByRole('img', { name: /^Preview.*Week A$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Preview.*Week B$/ })).toBeOnTheScreen();
 });

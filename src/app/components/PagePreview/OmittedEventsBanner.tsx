@@ -8,10 +8,13 @@ import type { PageLayout } from '../TimetablePage/pageLayout';
 
 /** Warns, before the output, that the page cannot name every event. */
 export const OmittedEventsBanner = ({ layout }: { layout: PageLayout }): ReactElement | null => {
-  const { omittedCount } = layout.list;
+  const {
+    weekName,
+    list: { omittedCount },
+  } = layout;
   if (omittedCount === 0) return null;
 
-  const text = `This page is too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
+  const text = `${weekName ?? 'This page'} is too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
   return <Banner icon="warning" text={text} style={styles.banner} />;
 };
 

@@ -1,20 +1,20 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { scaleSize, type Size } from '../../../entities/paper';
 import { type ColorScheme, pageThemes } from '../../styles/theme';
 import { TimetablePage } from '../TimetablePage';
-import type { PageLayout } from '../TimetablePage/pageLayout';
 import { PIXELS_PER_UNIT } from '../TimetablePage/pageSize';
+import type { Page } from './page';
 import { ScaledView } from './ScaledView';
 
-type Props = { layout: PageLayout; colorScheme: ColorScheme; label: string; captureRef: Ref<View> };
+type Props = { page: Page; colorScheme: ColorScheme; label: string };
 
 /**
  * Shows the page as large as its space allows. The view that it shows is the one that is captured: that view covers
  * the same physical pixels at every screen density, and only its parent shrinks it.
  */
-export const PagePreview = ({ layout, colorScheme, label, captureRef }: Props): ReactElement => {
+export const PagePreview = ({ page: { layout, captureRef }, colorScheme, label }: Props): ReactElement => {
   const [space, setSpace] = useState<Size>({ width: 0, height: 0 });
   const captureScale = PIXELS_PER_UNIT / useWindowDimensions().scale;
   const captureSize = scaleSize(layout.size, captureScale);

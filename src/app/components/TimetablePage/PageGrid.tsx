@@ -9,6 +9,7 @@ import { DayHeader } from '../WeekGrid/DayHeader';
 import { GridFrame } from '../WeekGrid/GridFrame';
 import { FixedFontScaleContext } from '../WeekGrid/GridText';
 import { GutterLayer } from '../WeekGrid/GutterLayer';
+import { IdlePeriodsLayer } from '../WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../WeekGrid/LinesLayer';
 import { GRID_BORDER_WIDTH } from './pageBodyLayout';
 import type { PageLayout } from './pageLayout';
@@ -28,6 +29,7 @@ export const PageGrid = ({ layout }: { layout: PageLayout }): ReactElement => {
         </View>
         <GridFrame axis={axis}>
           <ColumnsLayer columns={columns} />
+          <IdlePeriodsLayer axis={axis} columns={columns} />
           <LinesLayer axis={axis} columns={columns} hour24={hour24} />
           <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
           <BlocksLayer blocksByColumn={week.blocksByColumn} options={blockOptions} />

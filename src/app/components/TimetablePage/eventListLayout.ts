@@ -1,6 +1,7 @@
 import { ALL_DAYS, type Day, formatDays, sortDays } from '../../../entities/day';
 import { listEventsOnDay, type TimetableEvent } from '../../../entities/event';
 import type { Size } from '../../../entities/paper';
+import { describeOwnDates } from '../../../entities/weekText';
 import type { Rectangle } from '../../../entities/worklets/gridGeometry';
 import { formatTimeRange } from '../../../entities/worklets/time';
 import { estimateMaxTextWidth } from '../WeekGrid/textMetrics';
@@ -23,16 +24,19 @@ export type EventListLayout = {
 
 export type PageFormat = { weekStart: Day; hour24: boolean };
 
+const formatTitleText = (event: TimetableEvent): string =>
+  [event.title, event.location, describeOwnDates(event)].filter(Boolean).join(' · ');
+
 const groupIntoSeries = (events: TimetableEvent[], { weekStart, hour24 }: PageFormat): EventSeries[] => {
   const seriesByKey = new Map<string, { event: TimetableEvent; days: Day[] }>();
   for (const event of sortDays(ALL_DAYS, weekStart).flatMap((day) => listEventsOnDay(events, day))) {
-    const key = JSON.stringify([event.title, event.location, event.color, event.startMin, event.endMin]);
+    const key = JSON.stringify([formatTitleText(event), event.color, event.startMin, event.endMin]);
     seriesByKey.set(key, { event, days: [...(seriesByKey.get(key)?.days ?? []), event.day] });
   }
   return [...seriesByKey.values()].map(({ event, days }) => ({
     color: event.color,
     timeText: `${formatDays(days, weekStart)} ${formatTimeRange(event, hour24)}`,
-    titleText: event.location === '' ? event.title : `${event.title} · ${event.location}`,
+    titleText: formatTitleText(event),
     eventCount: days.length,
   }));
 };

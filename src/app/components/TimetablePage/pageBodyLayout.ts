@@ -2,6 +2,7 @@ import { getMinimumAxisHeight } from '../../../entities/axisLayout';
 import { sortDays } from '../../../entities/day';
 import { layoutColumns } from '../../../entities/gridLayout';
 import type { Size } from '../../../entities/paper';
+import { hasOwnDates } from '../../../entities/recurrence';
 import { isPeriodDisplay, type Timetable } from '../../../entities/timetable';
 import { layoutWeek, type WeekLayout } from '../../../entities/weekLayout';
 import { clamp } from '../../../entities/worklets/time';
@@ -21,7 +22,7 @@ export type PageBodyLayout = {
   fontScale: number;
   dayHeaderHeight: number;
   week: WeekLayout;
-  /** The events whose blocks do not show their whole title. */
+  /** The events whose blocks do not show their whole title, and those with their own dates. */
   list: EventListLayout;
 };
 
@@ -47,11 +48,11 @@ export const layoutPageBody = (
   // A taller list shrinks the blocks, which can lengthen the list. It only grows, up to its limit, so this ends.
   const layoutAboveList = (listHeight: number): PageBodyLayout => {
     const week = layoutWeek(timetable, columns, sharedHeight - listHeight);
-    const truncatedEvents = week.blocksByColumn
+    const listedEvents = week.blocksByColumn
       .flat()
-      .filter(({ event, frame }) => !hasCompleteTitle(event, frame, fontScale))
+      .filter(({ event, frame }) => hasOwnDates(event) || !hasCompleteTitle(event, frame, fontScale))
       .map(({ event }) => event);
-    const list = layoutEventList(truncatedEvents, { width: size.width, height: maxListHeight }, fontScale, format);
+    const list = layoutEventList(listedEvents, { width: size.width, height: maxListHeight }, fontScale, format);
     return list.height > listHeight ? layoutAboveList(list.height) : { fontScale, dayHeaderHeight, week, list };
   };
   return layoutAboveList(0);

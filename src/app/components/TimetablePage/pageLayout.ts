@@ -1,7 +1,9 @@
 import { getMinimumAxisHeight } from '../../../entities/axisLayout';
 import type { Size } from '../../../entities/paper';
+import { hasOwnDates, runsInRotationWeek } from '../../../entities/recurrence';
 import type { Timetable } from '../../../entities/timetable';
 import { expandToAllEvents } from '../../../entities/visibleEvents';
+import { describeWeeks } from '../../../entities/weekText';
 import { estimateMaxTextWidth } from '../WeekGrid/textMetrics';
 import type { PageFormat } from './eventListLayout';
 import { layoutPageBody, type PageBodyLayout } from './pageBodyLayout';
@@ -22,6 +24,8 @@ const MAX_ADDED_ENTRY_COUNT = 2;
 
 export type PageLayout = PageBodyLayout & {
   timetable: Timetable;
+  /** "Week A", or `null` without a rotation. */
+  weekName: string | null;
   size: Size;
   hour24: boolean;
   nameFontSize: number;
@@ -33,6 +37,14 @@ const fitTimetable = (timetable: Timetable, height: number): Timetable => {
   const expanded = expandToAllEvents(timetable);
   return getMinimumAxisHeight(expanded) <= height ? expanded : { ...expanded, zoomRanges: [] };
 };
+
+/** An asterisk refers from the block of an event with its own dates to the list, which states them. */
+const createPageTimetable = (timetable: Timetable, weekIndex: number): Timetable => ({
+  ...timetable,
+  events: timetable.events
+    .filter((event) => runsInRotationWeek(event, weekIndex))
+    .map((event) => (hasOwnDates(event) ? { ...event, title: `${event.title}*` } : event)),
+});
 
 const layoutAtLargestScale = (
   timetable: Timetable,
@@ -58,19 +70,23 @@ const layoutAtLargestScale = (
   return smallestBody;
 };
 
-/** Fits the name, the whole week and the list of truncated titles on one page of `size`. */
-export const layoutPage = (storedTimetable: Timetable, size: Size, format: PageFormat): PageLayout => {
+/** Fits the name, rotation week `weekIndex` and the list on one page of `size`. All weeks get the same days and hours. */
+export const layoutPage = (
+  storedTimetable: Timetable,
+  size: Size,
+  format: PageFormat,
+  weekIndex: number,
+): PageLayout => {
+  const weekName = storedTimetable.rotationWeekCount > 1 ? describeWeeks([weekIndex]) : null;
+  const heading = weekName ? `${storedTimetable.name} · ${weekName}` : storedTimetable.name;
   const shorterSide = Math.min(size.width, size.height);
   const contentWidth = size.width - 2 * PAGE_MARGIN;
   const maxNameFontSize = shorterSide * NAME_FONT_SIZE_SHARE;
-  const nameFontSize = Math.min(
-    maxNameFontSize,
-    Math.floor(contentWidth / estimateMaxTextWidth(storedTimetable.name, 1)),
-  );
+  const nameFontSize = Math.min(maxNameFontSize, Math.floor(contentWidth / estimateMaxTextWidth(heading, 1)));
   const nameHeight = Math.round(maxNameFontSize * NAME_HEIGHT_IN_EM);
 
   const bodySize = { width: contentWidth, height: size.height - 2 * PAGE_MARGIN - nameHeight };
-  const timetable = fitTimetable(storedTimetable, bodySize.height);
+  const timetable = createPageTimetable(fitTimetable(storedTimetable, bodySize.height), weekIndex);
   const body = layoutAtLargestScale(timetable, bodySize, shorterSide / MIN_SIDE_PER_FONT_SCALE, format);
-  return { ...body, timetable, size, hour24: format.hour24, nameFontSize, nameHeight };
+  return { ...body, timetable, weekName, size, hour24: format.hour24, nameFontSize, nameHeight };
 };

@@ -1,16 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { listRotationWeeks } from '../../../entities/rotation';
 import type { Timetable } from '../../../entities/timetable';
+import { describeWeeks } from '../../../entities/weekText';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { PagePreview } from '../../components/PagePreview';
 import { OmittedEventsBanner } from '../../components/PagePreview/OmittedEventsBanner';
-import { usePageCapture } from '../../components/PagePreview/usePageCapture';
+import { createPage, getCaptureSource } from '../../components/PagePreview/page';
 import { PreviewScreen } from '../../components/PreviewScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { layoutPage } from '../../components/TimetablePage/pageLayout';
 import { IMAGE_PAGE_SIZE } from '../../components/TimetablePage/pageSize';
-import { usePageLayout } from '../../components/TimetablePage/usePageLayout';
+import { usePageFormat } from '../../components/TimetablePage/usePageFormat';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -23,39 +26,58 @@ const COLOR_SCHEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ] as const;
 
+const listWeekOptions = ({ rotationWeekCount }: Timetable) =>
+  listRotationWeeks(rotationWeekCount).map((weekIndex) => ({ value: weekIndex, label: describeWeeks([weekIndex]) }));
+
 const ImageContent = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { pageService } = useServices();
   const { showSnackbar } = useSnackbar();
   const [colorScheme, setColorScheme] = useState(useTheme().colorScheme);
   const [isDenied, setIsDenied] = useState(false);
-  const layout = usePageLayout(timetable, IMAGE_PAGE_SIZE);
-  const { captureRef, getCaptureSource } = usePageCapture(layout.size);
+  const [weekIndex, setWeekIndex] = useState(0);
+  const format = usePageFormat();
+  const page = useMemo(
+    () => createPage(layoutPage(timetable, IMAGE_PAGE_SIZE, format, weekIndex)),
+    [timetable, format, weekIndex],
+  );
+  const { weekName } = page.layout;
+  const imageName = weekName ? `${timetable.name} ${weekName}` : timetable.name;
 
   const saveAction = useOutputAction({
     operation: 'image.save',
     failureText: 'Couldn’t save the image. Try again',
-    run: () => pageService.saveImage(getCaptureSource(), timetable.name),
+    run: () => pageService.saveImage(getCaptureSource(page), imageName),
     onSuccess: (status) => {
       setIsDenied(status === 'denied');
-      if (status === 'saved') showSnackbar({ text: 'Saved to your photos' });
+      if (status === 'saved')
+        showSnackbar({ text: weekName ? `Saved ${weekName} to your photos` : 'Saved to your photos' });
     },
   });
   const shareAction = useOutputAction({
     operation: 'image.share',
     failureText: 'Couldn’t share the image. Try again',
-    run: () => pageService.shareImage(getCaptureSource(), timetable.name),
+    run: () => pageService.shareImage(getCaptureSource(page), imageName),
   });
   const isPending = saveAction.isPending || shareAction.isPending;
 
-  const previewLabel = `Preview, ${colorScheme}`;
+  const previewLabel = ['Preview', colorScheme, weekName].filter(Boolean).join(', ');
   return (
     <PreviewScreen
       title="Image"
       subtitle={timetable.name}
-      preview={<PagePreview layout={layout} colorScheme={colorScheme} label={previewLabel} captureRef={captureRef} />}
+      preview={<PagePreview page={page} colorScheme={colorScheme} label={previewLabel} />}
     >
-      <OmittedEventsBanner layout={layout} />
+      <OmittedEventsBanner layout={page.layout} />
       {isDenied && <PhotoPermissionBanner />}
+      {weekName && (
+        <SegmentedControl
+          label="Week"
+          options={listWeekOptions(timetable)}
+          value={weekIndex}
+          onChange={setWeekIndex}
+          isDisabled={isPending}
+        />
+      )}
       <SegmentedControl
         label="Appearance"
         options={COLOR_SCHEME_OPTIONS}

@@ -11,7 +11,7 @@ const A4 = getPaperPageSize({ paperName: 'A4', orientation: 'portrait' });
 const A5_LANDSCAPE = getPaperPageSize({ paperName: 'A5', orientation: 'landscape' });
 const FORMAT = { weekStart: 1, hour24: true };
 
-const layoutEvents = (events, size = A4, format = FORMAT) => layoutPage(buildTimetable({ events }), size, format);
+const layoutEvents = (events, size = A4, format = FORMAT) => layoutPage(buildTimetable({ events }), size, format, 0);
 const listEntryTexts = ({ list }) => list.entries.map((entry) => `${entry.timeText} ${entry.titleText}`);
 const buildShortEvent = (overrides = {}) => buildEvent({ title: 'Stand-up', ...parseRange('9:00-9:05'), ...overrides });
 
@@ -78,7 +78,7 @@ test('text shrinks to keep many titles inside their blocks', () => {
 
 test('a long name shrinks to the width of the page', () => {
   const name = '汉'.repeat(40);
-  const { nameFontSize } = layoutPage(buildTimetable({ name }), A4, FORMAT);
+  const { nameFontSize } = layoutPage(buildTimetable({ name }), A4, FORMAT, 0);
 
   expect(estimateTextWidth(name, nameFontSize)).toBeLessThanOrEqual(A4.width - 2 * PAGE_MARGIN);
 });
@@ -87,11 +87,11 @@ describe('zoomed hours', () => {
   const zoomRanges = [{ ...parseRange('8:00-12:00'), scale: 3 }];
 
   test('stay zoomed on a page with space for them', () => {
-    expect(layoutPage(buildTimetable({ zoomRanges }), A4, FORMAT).timetable.zoomRanges).toEqual(zoomRanges);
+    expect(layoutPage(buildTimetable({ zoomRanges }), A4, FORMAT, 0).timetable.zoomRanges).toEqual(zoomRanges);
   });
 
   test('lose their zoom on a page that is too short', () => {
-    expect(layoutPage(buildTimetable({ zoomRanges }), A5_LANDSCAPE, FORMAT).timetable.zoomRanges).toEqual([]);
+    expect(layoutPage(buildTimetable({ zoomRanges }), A5_LANDSCAPE, FORMAT, 0).timetable.zoomRanges).toEqual([]);
   });
 });
 
@@ -118,7 +118,7 @@ describe('on any paper, for any timetable', () => {
       paperName: fc.constantFrom(...PAPER_NAMES),
       orientation: fc.constantFrom('portrait', 'landscape'),
     })
-    .map(({ build, events, ...pageSetup }) => layoutPage(build({ events }), getPaperPageSize(pageSetup), FORMAT));
+    .map(({ build, events, ...pageSetup }) => layoutPage(build({ events }), getPaperPageSize(pageSetup), FORMAT, 0));
 
   test('every event is titled in its block, listed or counted as omitted', () => {
     fc.assert(

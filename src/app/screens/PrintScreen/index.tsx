@@ -1,20 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { getDefaultPaperName, type Orientation, PAPER_NAMES } from '../../entities/paper';
-import type { Timetable } from '../../entities/timetable';
-import { selectOpenTimetable } from '../../usecases/timetableStore';
-import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { PagePreview } from '../components/PagePreview';
-import { OmittedEventsBanner } from '../components/PagePreview/OmittedEventsBanner';
-import { usePageCapture } from '../components/PagePreview/usePageCapture';
-import { PreviewScreen } from '../components/PreviewScreen';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { getPaperPageSize } from '../components/TimetablePage/pageSize';
-import { usePageLayout } from '../components/TimetablePage/usePageLayout';
-import { useServices } from '../contexts/ServiceContext';
-import { useOutputAction } from '../hooks/useOutputAction';
-import { useTimetableStore } from '../hooks/useTimetableStore';
+import { getDefaultPaperName, type Orientation, PAPER_NAMES } from '../../../entities/paper';
+import { listRotationWeeks } from '../../../entities/rotation';
+import type { Timetable } from '../../../entities/timetable';
+import { selectOpenTimetable } from '../../../usecases/timetableStore';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { OmittedEventsBanner } from '../../components/PagePreview/OmittedEventsBanner';
+import { createPage, getCaptureSource } from '../../components/PagePreview/page';
+import { PreviewScreen } from '../../components/PreviewScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { layoutPage } from '../../components/TimetablePage/pageLayout';
+import { getPaperPageSize } from '../../components/TimetablePage/pageSize';
+import { usePageFormat } from '../../components/TimetablePage/usePageFormat';
+import { useServices } from '../../contexts/ServiceContext';
+import { useOutputAction } from '../../hooks/useOutputAction';
+import { useTimetableStore } from '../../hooks/useTimetableStore';
+import { PagesPreview } from './PagesPreview';
 
 const PAPER_OPTIONS = PAPER_NAMES.map((name) => ({ value: name, label: name }));
 const ORIENTATION_OPTIONS = [
@@ -27,18 +29,23 @@ const PrintContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
   const [paperName, setPaperName] = useState(() => getDefaultPaperName(deviceSettings.getRegionCode()));
   const [orientation, setOrientation] = useState<Orientation>('portrait');
   const pageSetup = { paperName, orientation };
-  const layout = usePageLayout(timetable, getPaperPageSize(pageSetup));
-  const { captureRef, getCaptureSource } = usePageCapture(layout.size);
+  const format = usePageFormat();
+  const pages = useMemo(() => {
+    const size = getPaperPageSize({ paperName, orientation });
+    return listRotationWeeks(timetable.rotationWeekCount).map((weekIndex) =>
+      createPage(layoutPage(timetable, size, format, weekIndex)),
+    );
+  }, [timetable, paperName, orientation, format]);
 
   const printAction = useOutputAction({
     operation: 'pdf.print',
     failureText: 'Couldn’t print. Try again',
-    run: () => pageService.printPdf(getCaptureSource(), timetable.name, pageSetup),
+    run: () => pageService.printPdf(pages.map(getCaptureSource), timetable.name, pageSetup),
   });
   const shareAction = useOutputAction({
     operation: 'pdf.share',
     failureText: 'Couldn’t share the PDF. Try again',
-    run: () => pageService.sharePdf(getCaptureSource(), timetable.name, pageSetup),
+    run: () => pageService.sharePdf(pages.map(getCaptureSource), timetable.name, pageSetup),
   });
   const isPending = printAction.isPending || shareAction.isPending;
 
@@ -47,9 +54,11 @@ const PrintContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
     <PreviewScreen
       title="Print"
       subtitle={timetable.name}
-      preview={<PagePreview layout={layout} colorScheme="light" label={previewLabel} captureRef={captureRef} />}
+      preview={<PagesPreview pages={pages} label={previewLabel} />}
     >
-      <OmittedEventsBanner layout={layout} />
+      {pages.map(({ layout }) => (
+        <OmittedEventsBanner key={layout.weekName} layout={layout} />
+      ))}
       <SegmentedControl
         label="Paper"
         options={PAPER_OPTIONS}
