@@ -3,7 +3,7 @@ import { type Day, formatDay } from '../../entities/day';
 import type { TimetableEvent } from '../../entities/event';
 import { assignLanes } from '../../entities/overlapLayout';
 import { formatTime } from '../../entities/worklets/time';
-import { getOffset, type TimeAxis } from '../../entities/worklets/timeAxis';
+import { getEndOffset, getOffset, type TimeAxis } from '../../entities/worklets/timeAxis';
 import type { SnapshotDay, SnapshotEvent } from './types';
 
 export type DayContent = { day: Day; events: TimetableEvent[] };
@@ -32,7 +32,7 @@ const createEvents = (events: TimetableEvent[], { axis, hour24 }: DayOptions): S
         left: roundFraction(laneIndex / laneCount),
         top: roundFraction(top),
         width: roundFraction(laneSpan / laneCount),
-        height: roundFraction(getOffset(axis, day, endMin) - top),
+        height: roundFraction(getEndOffset(axis, day, endMin) - top),
       },
     };
   });

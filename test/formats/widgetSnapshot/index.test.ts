@@ -5,7 +5,7 @@ import { toIsoDate } from '../../../src/entities/isoDate';
 import { listOccurrences } from '../../../src/entities/occurrences';
 import { toWallClockTime } from '../../../src/entities/wallClock';
 import { createWidgetSnapshot, getSnapshotFirstDate } from '../../../src/formats/widgetSnapshot';
-import { buildEvent, buildTimetable, parseRange } from '../../builders';
+import { buildEvent, buildLesson, buildPeriodPlan, buildPeriodTimetable, buildTimetable, parseRange } from '../../builders';
 import schoolYearFixture from '../../fixtures/widgets/schoolYearSnapshot.json';
 import snapshotFixture from '../../fixtures/widgets/snapshot.json';
 import { SCHOOL_YEAR_SOURCE, SNAPSHOT_SOURCE } from '../../fixtures/widgets/snapshotSource';
@@ -75,6 +75,17 @@ test('overlapping events share their column', () => {
     { left: 0, top: 0, width: 0.5, height: 0.5 },
     { left: 0.5, top: 0.1, width: 0.5, height: 0.1 },
   ]);
+});
+
+test('the last lesson of a short day does not cover the periods that do not run', () => {
+  const periodPlan = buildPeriodPlan({
+    daySchedules: [{ days: [2], periods: [{ index: 1, ...parseRange('8:30-9:10') }] }],
+  });
+  const events = [buildLesson(1, 1), buildLesson(1, 1, { day: 2 }, periodPlan)];
+
+  const [monday, tuesday] = createSnapshot(buildPeriodTimetable({ periodPlan, events })).timetables[0].days;
+
+  expect(tuesday.events[0].frame).toEqual(monday.events[0].frame);
 });
 
 test('an event outside the visible days and hours gets a column and a frame', () => {
