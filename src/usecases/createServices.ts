@@ -8,6 +8,7 @@ import { createDiagnosticsService } from './diagnosticsService';
 import { createDraftRegistry, type DraftRegistry } from './draftRegistry';
 import { createEditService, type EditService } from './editService';
 import { createEventService, type EventService } from './eventService';
+import { createImportPreviewService, type ImportPreviewService } from './importPreviewService';
 import { createImportService, type ImportService } from './importService';
 import { createLinkService, type LinkService } from './linkService';
 import { createNavigationService, type NavigationService } from './navigationService';
@@ -30,6 +31,7 @@ export type Services = PersistedStores &
     draftRegistry: DraftRegistry;
     editService: EditService;
     eventService: EventService;
+    importPreviewService: ImportPreviewService;
     importService: ImportService;
     linkService: LinkService;
     navigationService: NavigationService;
@@ -64,7 +66,8 @@ export const createServices = (clients: Clients): Services => {
   const timetableService = createTimetableService({ timetableStore, settingsService, clock });
   const backupService = createBackupService(fileSharer);
   const calendarService = createCalendarService({ deviceCalendar, fileSharer, diagnosticsService, clock });
-  const importService = createImportService({ fileSource, timetableService, diagnosticsService });
+  const importPreviewService = createImportPreviewService(clients);
+  const importService = createImportService({ fileSource, timetableService, importPreviewService, diagnosticsService });
   const alertService = createAlertService({
     stores,
     editService,
@@ -93,6 +96,7 @@ export const createServices = (clients: Clients): Services => {
     draftRegistry: createDraftRegistry(),
     editService,
     eventService,
+    importPreviewService,
     importService,
     linkService,
     navigationService: createNavigationService(timetableService),

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TimetableService } from './timetableService';
 
 /** What opens on top of the bottom screen. */
-export type Destination = { kind: 'event'; eventId: string } | { kind: 'newEvent' | 'widgetSettings' };
+export type Destination =
+  { kind: 'event'; eventId: string } | { kind: 'newEvent' | 'widgetSettings' | 'importPreview' };
 
 /** Navigation that starts outside the app: from a notification, a widget or a launcher shortcut. */
 export type NavigationService = {

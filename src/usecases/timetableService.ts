@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { Clock } from '../clients/clock';
+import type { TimetableEvent } from '../entities/event';
 import { EMPTY_HISTORY } from '../entities/history';
 import type { PeriodPlan } from '../entities/periodPlan';
 import { NO_SCHOOL_YEAR } from '../entities/schoolYear';
@@ -17,11 +18,15 @@ export type TimetableService = {
   createTimetable: (details: TimetableDetails, periodPlan: PeriodPlan | null) => Result<Timetable>;
   /** Adds an unlocked "<name> (copy)" with new ids. If it holds alerts, they start turned off. */
   addCopy: (source: TimetableContent) => Result<Timetable>;
+  /** Adds the timetable that an import preview shows, with new ids. */
+  addImport: (source: TimetableContent) => Result<Timetable>;
   deleteTimetable: (timetableId: string) => Result;
   /** Starts an empty history, unless this timetable is already open. */
   openTimetable: (timetableId: string) => void;
   closeTimetable: () => void;
 };
+
+const assignNewId = (event: TimetableEvent): TimetableEvent => ({ ...event, id: createUuid() });
 
 type Dependencies = { timetableStore: TimetableStore; settingsService: SettingsService; clock: Clock };
 
@@ -59,10 +64,12 @@ export const createTimetableService = ({ timetableStore, settingsService, clock 
       addTimetable({
         ...source,
         name: getCopyName(source.name),
-        events: source.events.map((event) => ({ ...event, id: createUuid() })),
+        events: source.events.map(assignNewId),
         locked: false,
         alertsEnabled: source.events.every((event) => event.alerts.length === 0),
       }),
+
+    addImport: (source) => addTimetable({ ...source, events: source.events.map(assignNewId) }),
 
     deleteTimetable: (timetableId) => {
       const state = timetableStore.getState();

@@ -4,12 +4,14 @@ import { v4 as createUuid } from 'uuid';
 import { timetableSchema } from '../../src/entities/timetable';
 import { findTimetableError } from '../../src/entities/timetableValidation';
 import { writeShareFile } from '../../src/formats/shareFileWriter';
+import { createImportPreviewService } from '../../src/usecases/importPreviewService';
 import { createImportService } from '../../src/usecases/importService';
 import { createSettingsService } from '../../src/usecases/settingsService';
 import { createTimetableService } from '../../src/usecases/timetableService';
 import { createTimetableStore } from '../../src/usecases/timetableStore';
 import { datedTimetableArbitrary } from '../arbitraries';
 import { buildEvent, buildTimetable } from '../builders';
+import { buildListText, buildReadControl } from '../csvFiles';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeFile, createFakeFileSource } from '../fakes/fakeFileSource';
 import { loadServices } from '../loadServices';
@@ -20,7 +22,7 @@ const ALERT = { slot: 1, offsetMin: 10, soundId: 'chime' };
 const importIntoEmptyApp = async (file) => {
   const services = await loadServices();
   const storedKeys = [...services.clients.keyValueStore.items.keys()];
-  const result = await services.importService.importFile(file);
+  const result = await services.importService.importFile(file, buildReadControl());
   await services.storageService.waitUntilSaved();
   const writtenKeys = [...services.clients.keyValueStore.items.keys()].filter((key) => !storedKeys.includes(key));
   return { ...services, result, writtenKeys };
@@ -34,8 +36,16 @@ const importIntoEmptyStore = async (text) => {
     settingsService: createSettingsService(),
     clock: createFakeClock(),
   });
-  const importService = createImportService({ fileSource: createFakeFileSource(), timetableService });
-  const result = await importService.importFile(createFakeFile(text));
+  const importPreviewService = createImportPreviewService({
+    clock: createFakeClock(),
+    deviceSettings: { getTimeZone: () => 'UTC' },
+  });
+  const importService = createImportService({
+    fileSource: createFakeFileSource(),
+    timetableService,
+    importPreviewService,
+  });
+  const result = await importService.importFile(createFakeFile(text), buildReadControl());
   return { result, timetables: timetableStore.getState().timetables };
 };
 
@@ -66,7 +76,7 @@ describe('an imported timetable', () => {
     const original = buildTimetable({ events: [buildEvent()] });
     const { importService, listTimetables } = await loadServices({ timetables: [original] });
 
-    await importService.importFile(createFakeFile(writeShareFile({ ...original, events: [] })));
+    await importService.importFile(createFakeFile(writeShareFile({ ...original, events: [] })), buildReadControl());
 
     expect(listTimetables()).toEqual([original, expect.objectContaining({ events: [] })]);
   });
@@ -146,6 +156,12 @@ describe('a refused file', () => {
     expect((await importIntoEmptyApp(createFakeFile(null))).result.cause).toMatch('UTF-8');
   });
 
+  test('in UTF-16 without a byte order mark says how to save it', async () => {
+    const text = Buffer.from(buildListText('Math,Mon,9:00,10:00'), 'utf16le').toString();
+
+    expect((await importIntoEmptyApp(createFakeFile(text))).result.cause).toMatch('save it again as “CSV UTF-8”');
+  });
+
   test('whose timetable exceeds 1.5 MB names that limit', async () => {
     const events = Array.from({ length: 600 }, () => buildEvent({ notes: '한'.repeat(1000) }));
 
@@ -157,6 +173,13 @@ describe('a refused file', () => {
 
     expect(result.message).toBe('Update Sketchweek to open this file');
   });
+});
+
+test('a spreadsheet gives a preview and writes nothing', async () => {
+  const { result, writtenKeys } = await importIntoEmptyApp(createFakeFile(buildListText('Math,Mon,9:00,10:00')));
+
+  expect(result.preview.schedule.candidates).toHaveLength(1);
+  expect(writtenKeys).toEqual([]);
 });
 
 test('the temporary copy is deleted even if reading fails', async () => {

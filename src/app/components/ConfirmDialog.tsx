@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../contexts/ThemeContext';
-import { radii, spacing } from '../styles/theme';
+import { spacing } from '../styles/theme';
 import { Button } from './Button';
-import { ModalLayer } from './ModalLayer';
+import { Dialog } from './Dialog';
 import { Typography } from './Typography';
 
 type Props = {
@@ -31,48 +29,28 @@ export const ConfirmDialog = ({
   alternative,
   onConfirm,
   onCancel,
-}: Props): ReactElement => {
-  const { colors } = useTheme();
-
-  const renderDialog = (isVisible: boolean) => (
-    <Modal
-      visible={isVisible}
-      onDismiss={onCancel}
-      overlayAccessibilityLabel="Close dialog"
-      style={styles.frame}
-      contentContainerStyle={[styles.dialog, { backgroundColor: colors.background }]}
-    >
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        <Typography role="heading" variant="heading">
-          {title}
-        </Typography>
-        <Typography color="secondaryText">{message}</Typography>
-        <View style={[styles.actions, !alternative && styles.inline]}>
-          {!alternative && <Button variant="tonal" label={cancelLabel} onPress={onCancel} style={styles.action} />}
-          <Button
-            variant={isDestructive ? 'danger' : 'filled'}
-            label={confirmLabel}
-            onPress={onConfirm}
-            style={styles.action}
-          />
-          {alternative && (
-            <>
-              <Button variant={isDestructive ? 'danger' : 'tonal'} {...alternative} />
-              <Button variant="secondaryText" label={cancelLabel} onPress={onCancel} />
-            </>
-          )}
-        </View>
-      </ScrollView>
-    </Modal>
-  );
-
-  return <ModalLayer isOpen={isOpen} label={title} onRequestClose={onCancel} renderContent={renderDialog} />;
-};
+}: Props): ReactElement => (
+  <Dialog isOpen={isOpen} title={title} onDismiss={onCancel}>
+    <Typography color="secondaryText">{message}</Typography>
+    <View style={[styles.actions, !alternative && styles.inline]}>
+      {!alternative && <Button variant="tonal" label={cancelLabel} onPress={onCancel} style={styles.action} />}
+      <Button
+        variant={isDestructive ? 'danger' : 'filled'}
+        label={confirmLabel}
+        onPress={onConfirm}
+        style={styles.action}
+      />
+      {alternative && (
+        <>
+          <Button variant={isDestructive ? 'danger' : 'tonal'} {...alternative} />
+          <Button variant="secondaryText" label={cancelLabel} onPress={onCancel} />
+        </>
+      )}
+    </View>
+  </Dialog>
+);
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', padding: spacing.screenMargin },
-  dialog: { width: '100%', maxWidth: 360, maxHeight: '100%', borderRadius: radii.card },
-  content: { gap: spacing.sm, padding: spacing.screenMargin },
   actions: { gap: spacing.sm, marginTop: spacing.md },
   inline: { flexDirection: 'row', flexWrap: 'wrap' },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },

@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import type { IncomingFile } from '../../clients/fileSource';
 import type { Timetable } from '../../entities/timetable';
+import type { ImportPreview } from '../../usecases/importPreviewService';
 import type { ImportRefusal, ImportResult } from '../../usecases/importService';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { useServices } from '../contexts/ServiceContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
 import { useOutputAction } from './useOutputAction';
+import { useReadProgress } from './useReadProgress';
 
 type FileImport = {
   /** Without `file`, it asks the user to pick one. */
@@ -17,12 +19,14 @@ type FileImport = {
   dialogs: ReactElement;
 };
 
-/** Imports a file and opens the copy. It asks first if opening would discard a draft. */
-export const useFileImport = (): FileImport => {
-  const { draftRegistry, importService, timetableService } = useServices();
+/** Reads a file, then opens its copy or its preview. It asks first if opening would discard a draft. */
+export const useFileImport = (navigateToPreview: () => void): FileImport => {
+  const { draftRegistry, importPreviewService, importService, timetableService } = useServices();
   const { showSnackbar } = useSnackbar();
   const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
   const [unopenedCopy, setUnopenedCopy] = useState<Timetable | null>(null);
+  const [unopenedPreview, setUnopenedPreview] = useState<ImportPreview | null>(null);
+  const { trackRead, progressDialog } = useReadProgress();
 
   const openCopy = (copy: Timetable) => {
     setUnopenedCopy(null);
@@ -30,10 +34,18 @@ export const useFileImport = (): FileImport => {
     showSnackbar({ text: `Imported “${copy.name}”` });
   };
 
+  const openPreview = (preview: ImportPreview) => {
+    setUnopenedPreview(null);
+    importPreviewService.openPreview(preview);
+    navigateToPreview();
+  };
+
   const showResult = (result: ImportResult) => {
-    if (!result.ok) setRefusal(result);
-    else if (draftRegistry.listDrafts().length > 0) setUnopenedCopy(result.value);
-    else openCopy(result.value);
+    if (!result.ok) return setRefusal(result);
+
+    const hasDraft = draftRegistry.listDrafts().length > 0;
+    if ('preview' in result) return hasDraft ? setUnopenedPreview(result.preview) : openPreview(result.preview);
+    return hasDraft ? setUnopenedCopy(result.value) : openCopy(result.value);
   };
 
   const { start, isPending } = useOutputAction({
@@ -41,7 +53,7 @@ export const useFileImport = (): FileImport => {
     failureText: 'Couldn’t read the file. Try again',
     run: async (openedFile?: IncomingFile) => {
       const file = openedFile ?? (await importService.pickFile());
-      return file && importService.importFile(file);
+      return file && trackRead((control) => importService.importFile(file, control));
     },
     onSuccess: (result) => result && showResult(result),
   });
@@ -54,9 +66,10 @@ export const useFileImport = (): FileImport => {
   return {
     startImport: start,
     isImporting: isPending,
-    hasOpenDialog: refusal !== null || unopenedCopy !== null,
+    hasOpenDialog: refusal !== null || unopenedCopy !== null || unopenedPreview !== null,
     dialogs: (
       <>
+        {progressDialog}
         {refusal && (
           <ConfirmDialog
             isOpen
@@ -78,6 +91,18 @@ export const useFileImport = (): FileImport => {
             isDestructive
             onConfirm={() => openCopy(unopenedCopy)}
             onCancel={() => setUnopenedCopy(null)}
+          />
+        )}
+        {unopenedPreview && (
+          <ConfirmDialog
+            isOpen
+            title="Preview this file?"
+            message="Opening the preview discards your unsaved changes. To keep them, save and open the file again."
+            cancelLabel="Keep editing"
+            confirmLabel="Discard and open"
+            isDestructive
+            onConfirm={() => openPreview(unopenedPreview)}
+            onCancel={() => setUnopenedPreview(null)}
           />
         )}
       </>

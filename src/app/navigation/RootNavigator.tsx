@@ -10,11 +10,12 @@ import { useTimetableStore } from '../hooks/useTimetableStore';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { CalendarExportScreen } from '../screens/CalendarExportScreen';
-import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { CompareChoiceScreen } from '../screens/CompareScreen/CompareChoiceScreen';
+import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { ImageScreen } from '../screens/ImageScreen';
+import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
 import { NewTimetableScreen } from '../screens/NewTimetableScreen';
 import { PeriodBuilderScreen } from '../screens/PeriodBuilderScreen';
 import { NewTimetablePeriodsScreen } from '../screens/PeriodBuilderScreen/NewTimetablePeriodsScreen';
@@ -49,6 +50,7 @@ export const RootNavigator = (): ReactElement => {
 
   const openDestination = () => {
     if (navigationService.takeDestination('widgetSettings')) navigationRef.navigate('Widgets');
+    if (navigationService.takeDestination('importPreview')) navigationRef.navigate('ImportPreview');
   };
   const openTimetableId = useTimetableStore((state) => state.openTimetableId);
 
@@ -83,6 +85,7 @@ export const RootNavigator = (): ReactElement => {
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Print" component={PrintScreen} />
             <Stack.Screen name="Image" component={ImageScreen} />
+            <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

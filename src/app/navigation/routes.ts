@@ -18,6 +18,7 @@ export type RootStackParamList = {
   Print: undefined;
   Image: undefined;
   CalendarExport: undefined;
+  ImportPreview: undefined;
   Settings: undefined;
   Widgets: undefined;
   Diagnostics: undefined;

@@ -1,3 +1,4 @@
+import { normalizeTitle } from '../../entities/event';
 import { type EpochDay, getWeekday } from './epochDay';
 import { rankByFrequency } from './frequency';
 import { getFirstDay, getLastListedDay, type Series } from './series';
@@ -10,7 +11,7 @@ export type MergedSeries = { seriesList: Series[]; variedTitles: string[] };
 type Group = { host: Series; members: Series[]; days: Set<EpochDay> };
 
 const getSlotKey = (series: Series): string =>
-  [getWeekday(getFirstDay(series)), series.startMin, series.endMin, series.title].join();
+  [getWeekday(getFirstDay(series)), series.startMin, series.endMin, normalizeTitle(series.title)].join();
 
 /** Rules stay apart if they continue differently, or if their texts differ, as with a room for each rotation week. */
 const getRuleKey = (series: Series): string => {

@@ -57,6 +57,17 @@
                 <data android:mimeType="*/*" />
                 <data android:pathPattern=".*\\.sketchweek" />
             </intent-filter>
+            <!-- Calendar files and spreadsheets. Android's own name for CSV is text/comma-separated-values. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="content" />
+                <data android:mimeType="text/calendar" />
+                <data android:mimeType="application/ics" />
+                <data android:mimeType="text/csv" />
+                <data android:mimeType="text/comma-separated-values" />
+                <data android:mimeType="text/tab-separated-values" />
+            </intent-filter>
             <meta-data android:name="android.app.shortcuts" android:resource="@xml/shortcuts" />
         </activity>
         <activity

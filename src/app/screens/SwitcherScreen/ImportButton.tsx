@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,7 +6,8 @@ import { Button } from '../../components/Button';
 import { useFileImport } from '../../hooks/useFileImport';
 
 export const ImportButton = (): ReactElement => {
-  const { startImport, isImporting, dialogs } = useFileImport();
+  const navigation = useNavigation();
+  const { startImport, isImporting, dialogs } = useFileImport(() => navigation.navigate('ImportPreview'));
 
   return (
     <>

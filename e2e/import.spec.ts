@@ -1,0 +1,62 @@
+import { buildListText, buildLongListText } from '../test/csvFiles';
+import { expect, test } from './support/fixtures';
+
+const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
+
+const importFile = async (page, content) => {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import file')]);
+  await fileChooser.setFiles({ name: 'timetable', mimeType: 'text/plain', buffer: Buffer.from(content) });
+};
+
+test('a spreadsheet is imported without its unticked event', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, 'Year 9\n;Lunes;Martes\n9:00;Math;Art\n9:30;Math;');
+  await page.getByRole('checkbox', { name: /^Art/ }).tap();
+
+  await tapButton(page, 'Import');
+
+  await expect(page.getByRole('heading', { name: 'Year 9' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Math, Monday, 9:00 to 10:00' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Art/ })).toBeHidden();
+});
+
+test('an ambiguous date is imported as answered', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, buildListText('Math,05/04/2027,9:00,10:00'));
+
+  await page.getByRole('radio', { name: /^Month first/ }).tap();
+  await tapButton(page, 'Import');
+
+  await expect(page.getByRole('button', { name: 'Math, Tuesday, 9:00 to 10:00' })).toBeVisible();
+});
+
+test('leaving the preview stores nothing', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, buildListText('Math,Mon,9:00,10:00'));
+
+  await tapButton(page, 'Back');
+  await page.reload();
+
+  await expect(page.getByText('Create your first timetable')).toBeVisible();
+});
+
+test('a spreadsheet in another encoding says how to save it', async ({ page, openApp }) => {
+  await openApp();
+
+  await importFile(page, Buffer.from(buildListText('Café,Mon,9:00,10:00'), 'latin1'));
+
+  await expect(page.getByText('save it again as “CSV UTF-8”')).toBeVisible();
+});
+
+test('a 5 MB spreadsheet shows progress and can be cancelled', async ({ page, context, openApp }) => {
+  await openApp();
+  // Keeps the reading from ending before the tap on a fast computer.
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await importFile(page, buildLongListText(160_000));
+  await page.getByRole('progressbar', { name: 'Reading the file…' }).waitFor();
+
+  await tapButton(page, 'Cancel');
+
+  await expect(page.getByRole('button', { name: 'Import file' })).toBeEnabled();
+  await expect(page.getByRole('heading', { name: 'Import preview' })).toBeHidden();
+});

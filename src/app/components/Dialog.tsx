@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
+
+import { useTheme } from '../contexts/ThemeContext';
+import { radii, spacing } from '../styles/theme';
+import { ModalLayer } from './ModalLayer';
+import { Typography } from './Typography';
+
+type Props = PropsWithChildren<{ isOpen: boolean; title: string; onDismiss: () => void }>;
+
+export const Dialog = ({ isOpen, title, onDismiss, children }: Props): ReactElement => {
+  const { colors } = useTheme();
+
+  const renderDialog = (isVisible: boolean) => (
+    <Modal
+      visible={isVisible}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel="Close dialog"
+      style={styles.frame}
+      contentContainerStyle={[styles.dialog, { backgroundColor: colors.background }]}
+    >
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <Typography role="heading" variant="heading">
+          {title}
+        </Typography>
+        {children}
+      </ScrollView>
+    </Modal>
+  );
+
+  return <ModalLayer isOpen={isOpen} label={title} onRequestClose={onDismiss} renderContent={renderDialog} />;
+};
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', padding: spacing.screenMargin },
+  dialog: { width: '100%', maxWidth: 360, maxHeight: '100%', borderRadius: radii.card },
+  content: { gap: spacing.sm, padding: spacing.screenMargin },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ImportedSchedule } from '../../../entities/importedSchedule';
+import { formatTimetableSummary } from '../../../entities/timetableSummary';
+import { Banner } from '../../components/Banner';
+import { Typography } from '../../components/Typography';
+import { useHour24 } from '../../hooks/useHour24';
+import { useSettings } from '../../hooks/useSettings';
+import { radii, spacing } from '../../styles/theme';
+import { RotationPreview } from './RotationPreview';
+import type { EventSelection } from './useEventSelection';
+
+const NO_EVENTS_TEXT =
+  'Nothing in this file could be used. See why under “Left out”, fix the file and import it again.';
+
+type Props = { selection: EventSelection; schedule: ImportedSchedule };
+
+export const ImportSummary = ({ selection, schedule: { notices, omissions } }: Props): ReactElement => {
+  const { weekStart } = useSettings();
+  const hour24 = useHour24();
+  const { offeredEvents, timetable, error } = selection;
+
+  return (
+    <View style={styles.summary}>
+      {timetable && (
+        <Typography variant="label" color="secondaryText" isTabular>
+          {formatTimetableSummary(timetable, weekStart, hour24)}
+          {omissions.length > 0 && (
+            <Typography
+              variant="label"
+              weight="semiBold"
+              color="danger"
+            >{` · ${omissions.length.toLocaleString('en-US')} left out`}</Typography>
+          )}
+        </Typography>
+      )}
+      {error && (
+        <Banner
+          icon="warning"
+          tone="danger"
+          text={offeredEvents.length > 0 ? error : NO_EVENTS_TEXT}
+          style={styles.banner}
+        />
+      )}
+      {notices.map((notice) => (
+        <Banner key={notice} icon="info" text={notice} style={styles.banner} />
+      ))}
+      {timetable && <RotationPreview timetable={timetable} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  banner: { borderRadius: radii.field },
+});

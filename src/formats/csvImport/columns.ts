@@ -1,0 +1,87 @@
+import { rankByFrequency } from '../calendarImport/frequency';
+import { createListNotices } from '../calendarImport/messages';
+import { isDate, removeDate } from './dateParser';
+import { createDayParser } from './dayParser';
+import { findHeaderRoles, type HeaderRole, isExactHeader } from './headerRoles';
+import { getCell, type Row } from './rows';
+import { MAX_COLUMN_COUNT, SAMPLE_ROW_COUNT } from './table';
+import { isEvidentTime, parseTimes } from './timeParser';
+
+type CellKind = 'day' | 'date' | 'dateTime' | 'time' | 'number' | 'text';
+
+export type Column = {
+  index: number;
+  header: string;
+  roles: HeaderRole[];
+  /** The first cells that are not empty. */
+  sampleCells: string[];
+  kind: CellKind;
+};
+
+/** A few cells such as "TBA" do not change the kind of a column. */
+const MIN_KIND_SHARE = 0.5;
+
+const findKind = (cells: string[], roles: HeaderRole[]): CellKind => {
+  const parseDays = createDayParser(cells);
+  const getCellKind = (cell: string): CellKind => {
+    if (isDate(cell)) return removeDate(cell) !== '' && parseTimes(cell) ? 'dateTime' : 'date';
+    if (parseDays(cell).length > 0) return 'day';
+    if (isEvidentTime(cell)) return 'time';
+    return /^\d+$/.test(cell) ? 'number' : 'text';
+  };
+
+  const kinds = cells.map(getCellKind);
+  const [usualKind] = rankByFrequency(kinds.filter((other) => other !== 'text'));
+  const kind = kinds.find((other) => other === usualKind) ?? 'text';
+  const share = kinds.filter((other) => other === kind).length / kinds.length;
+  // A header such as "Day" or "Start" vouches for a column with more faulty cells.
+  const isVouchedFor = roles.some((role) => role === 'day' || role === 'start' || role === 'end' || role === 'time');
+  return share >= MIN_KIND_SHARE || isVouchedFor ? kind : 'text';
+};
+
+/** The columns that have a header or content. */
+export const listColumns = (header: Row | undefined, bodyRows: Row[]): Column[] => {
+  const rows = bodyRows.slice(0, SAMPLE_ROW_COUNT);
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.max(header?.cells.length ?? 0, ...rows.map(({ cells }) => cells.length)),
+  );
+
+  return Array.from({ length: columnCount }, (_, index) => {
+    const headerText = header ? getCell(header, { index }) : '';
+    const roles = findHeaderRoles(headerText);
+    const sampleCells = rows.map((row) => getCell(row, { index })).filter(Boolean);
+    return { index, header: headerText, roles, sampleCells, kind: findKind(sampleCells, roles) };
+  }).filter((column) => column.header !== '' || column.sampleCells.length > 0);
+};
+
+export const holdsDates = ({ kind }: Column): boolean => kind === 'date' || kind === 'dateTime';
+
+/** Plain numbers are hours only under a header that says so, and a room such as 1030 is not a time. */
+export const holdsTimes = ({ kind, roles }: Column): boolean => {
+  const hasTimeHeader = roles.some((role) => role === 'start' || role === 'end' || role === 'time');
+  if (kind === 'number') return hasTimeHeader;
+  return (kind === 'time' || kind === 'dateTime') && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
+};
+
+export const holdsRanges = ({ sampleCells }: Column): boolean =>
+  sampleCells.filter((cell) => parseTimes(cell)?.end).length > sampleCells.length / 2;
+
+export const listUnusedColumnNotices = (columns: Column[], usedColumns: (Column | null)[]): string[] =>
+  createListNotices(
+    'Columns that aren’t imported',
+    columns
+      .filter((column) => !usedColumns.includes(column) && column.sampleCells.length > 0)
+      .map(({ header, index }) => header || `Column ${index + 1}`),
+  );
+
+export const findOnlyColumn = (columns: Column[]): Column | undefined =>
+  columns.length === 1 ? columns[0] : undefined;
+
+export const listNamedColumns = (columns: Column[], role: HeaderRole): Column[] =>
+  columns.filter(({ roles }) => roles.includes(role));
+
+/** The column that alone has `role` in its header, or alone has it as its whole header. */
+export const findNamedColumn = (columns: Column[], role: HeaderRole): Column | undefined =>
+  findOnlyColumn(listNamedColumns(columns, role)) ??
+  findOnlyColumn(columns.filter(({ header }) => isExactHeader(header, role)));

@@ -1,0 +1,67 @@
+import { normalizeTitle } from '../../entities/event';
+import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
+import { scaleProgress, type Task } from '../calendarImport/timeSlices';
+import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
+import { type DayColumn, listGridDayColumns } from './gridHeader';
+import { readGridSlots, type Slot } from './gridSlots';
+import { createQuestionnaire } from './questions';
+import { getCell, type Row, toSingleLine } from './rows';
+import type { Table, TableEntry } from './table';
+import { chooseTimeColumns } from './timeColumns';
+
+const MAX_LEADING_ROW_COUNT = 20;
+/** What people type into a free slot. */
+const EMPTY_CELL_PATTERN = /^[\s./–—-]*$/;
+
+const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
+
+/** A cell's first line is the title, and its other lines are the location. Equal cells whose times touch are merged. */
+const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
+  const entries: TableEntry[] = [];
+  for (const slot of slots) {
+    const cell = getCell(slot.row, column);
+    if (EMPTY_CELL_PATTERN.test(cell)) continue;
+
+    const [title = '', ...otherLines] = cell.split('\n').map((line) => toSingleLine(line).trim());
+    const location = otherLines.filter(Boolean).join(', ');
+    const previous = entries.at(-1);
+    if (
+      previous?.endMin === slot.startMin &&
+      isSameText(previous.title, title) &&
+      isSameText(previous.location, location)
+    ) {
+      previous.endMin = slot.endMin;
+    } else {
+      entries.push({ ...slot, title, location, notes: '', occurrence: { day: column.day } });
+    }
+  }
+  return entries;
+};
+
+/** Reads days across and times down. Returns `null` if the rows have no header of days or no column of times. */
+export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
+  const headerIndex = rows.slice(0, MAX_LEADING_ROW_COUNT + 1).findIndex((row) => listGridDayColumns(row).length > 0);
+  const header = rows[headerIndex];
+  if (!header) return null;
+
+  const bodyRows = rows.slice(headerIndex + 1);
+  const dayColumns = listGridDayColumns(header);
+  const otherColumns = listColumns(header, bodyRows).filter(
+    ({ index }) => !dayColumns.some((other) => other.index === index),
+  );
+  if (!otherColumns.some(holdsTimes)) return null;
+
+  const questionnaire = createQuestionnaire(answers);
+  const timeColumns = chooseTimeColumns(otherColumns, questionnaire);
+  const table = { leadingRows: rows.slice(0, headerIndex), questions: questionnaire.questions };
+  if (hasUnansweredQuestion(table.questions, answers)) return { ...table, entries: [], problems: [], notices: [] };
+
+  const { slots, problems, notices } = yield* scaleProgress(readGridSlots(bodyRows, timeColumns), 0, 0.8);
+  const entriesByColumn: TableEntry[][] = [];
+  for (const column of dayColumns) {
+    entriesByColumn.push(listColumnEntries(slots, column));
+    yield 0.8 + (0.2 * entriesByColumn.length) / dayColumns.length;
+  }
+  const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns));
+  return { ...table, entries: entriesByColumn.flat(), problems, notices: [...notices, ...columnNotices] };
+}

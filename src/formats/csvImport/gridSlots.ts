@@ -1,0 +1,56 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '../../entities/worklets/time';
+import { rankByFrequency } from '../calendarImport/frequency';
+import type { Task } from '../calendarImport/timeSlices';
+import type { Row } from './rows';
+import { DAMAGED_REASON, type RowProblem } from './table';
+import { has24HourTimes, readRowTimes, type TimeColumns } from './timeColumns';
+import { AFTERNOON_NOTICE, type ResolvedRange, resolveRange } from './timeResolver';
+
+/** A row of a grid with its times. */
+export type Slot = TimeRange & { row: Row };
+
+type GridSlots = { slots: Slot[]; problems: RowProblem[]; notices: string[] };
+type TimedRow = ResolvedRange & { row: Row };
+
+/** The usual time from one row's start to the next. */
+const findStepMin = (timedRows: TimedRow[]): number => {
+  const steps = timedRows.map(({ startMin }, index) => (timedRows[index + 1]?.startMin ?? 0) - startMin);
+  const [usualStep] = rankByFrequency(
+    steps
+      .filter((step) => step > 0)
+      .sort((first, second) => first - second)
+      .map(String),
+  );
+  return usualStep ? Number(usualStep) : MINUTES_PER_HOUR;
+};
+
+/** A row without an end lasts until the next row. Before a gap of a whole row or more, it lasts one step. */
+const inferEndMin = (startMin: number, nextStartMin: number, stepMin: number): number =>
+  nextStartMin > startMin && nextStartMin < startMin + 2 * stepMin
+    ? nextStartMin
+    : Math.min(startMin + stepMin, MINUTES_PER_DAY);
+
+export function* readGridSlots(rows: Row[], columns: TimeColumns): Task<GridSlots> {
+  const is24HourFile = has24HourTimes(rows, columns);
+  const timedRows: TimedRow[] = [];
+  const problems: RowProblem[] = [];
+  for (const [index, row] of rows.entries()) {
+    const times = row.isDamaged ? { reason: DAMAGED_REASON } : readRowTimes(row, columns);
+    if ('reason' in times) problems.push({ row, reason: times.reason });
+    else timedRows.push({ row, ...resolveRange(times, is24HourFile, timedRows.at(-1)?.startMin) });
+    yield index / rows.length;
+  }
+
+  const stepMin = findStepMin(timedRows);
+  const slots = timedRows.map(({ row, startMin, endMin }, index) => ({
+    row,
+    startMin,
+    endMin: endMin ?? inferEndMin(startMin, timedRows[index + 1]?.startMin ?? 0, stepMin),
+  }));
+  const notices = [
+    timedRows.some(({ assumesAfternoon }) => assumesAfternoon) && AFTERNOON_NOTICE,
+    timedRows.some(({ endMin }) => endMin === null) &&
+      `Rows without an end time last until the next row, or ${stepMin} minutes before a gap.`,
+  ];
+  return { slots, problems, notices: notices.filter((notice) => notice !== false) };
+}

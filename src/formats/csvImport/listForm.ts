@@ -1,0 +1,69 @@
+import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
+import type { Task } from '../calendarImport/timeSlices';
+import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
+import { isDate } from './dateParser';
+import { createDayParser } from './dayParser';
+import { findHeaderRoles } from './headerRoles';
+import { chooseListFormColumns, listDayColumns } from './listFormColumns';
+import { readListRow } from './listRow';
+import { createQuestionnaire } from './questions';
+import { getCell, type Row } from './rows';
+import { SAMPLE_ROW_COUNT, type Table } from './table';
+import { has24HourTimes } from './timeColumns';
+import { isEvidentTime } from './timeParser';
+import { AFTERNOON_NOTICE } from './timeResolver';
+
+/** A title, a day and a time. */
+const MIN_CELL_COUNT = 3;
+
+const isWideRow = ({ cells }: Row): boolean => cells.filter(Boolean).length >= MIN_CELL_COUNT;
+const holdsData = ({ cells }: Row): boolean => cells.some((cell) => isEvidentTime(cell) || isDate(cell));
+const countHeaderWords = ({ cells }: Row): number => cells.filter((cell) => findHeaderRoles(cell).length > 0).length;
+
+/** The header is the first row with known headers, else the row above the first data. A file can have none. */
+const splitAtHeader = (rows: Row[]): { leadingRows: Row[]; header: Row | undefined; bodyRows: Row[] } => {
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const namedIndex = sampleRows.findIndex((row) => countHeaderWords(row) >= MIN_CELL_COUNT && !holdsData(row));
+  const dataIndex = sampleRows.findIndex((row) => isWideRow(row) && holdsData(row));
+  const bodyIndex = namedIndex >= 0 ? namedIndex + 1 : Math.max(dataIndex, 0);
+
+  const rowAbove = rows[bodyIndex - 1];
+  const header = rowAbove && isWideRow(rowAbove) ? rowAbove : undefined;
+  return { leadingRows: rows.slice(0, header ? bodyIndex - 1 : bodyIndex), header, bodyRows: rows.slice(bodyIndex) };
+};
+
+/** Reads one event per row and day. Returns `null` if the rows have no column of days or none of times. */
+export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
+  const { leadingRows, header, bodyRows } = splitAtHeader(rows);
+  const allColumns = listColumns(header, bodyRows);
+  if (listDayColumns(allColumns).length === 0 || !allColumns.some(holdsTimes)) return null;
+
+  const questionnaire = createQuestionnaire(answers);
+  const columns = chooseListFormColumns(allColumns, questionnaire);
+  const dayCells = [...new Set(bodyRows.map((row) => getCell(row, columns.day)))];
+  const dateOrder = questionnaire.findDateOrder(dayCells);
+  const table: Table = { leadingRows, entries: [], problems: [], notices: [], questions: questionnaire.questions };
+  if (hasUnansweredQuestion(table.questions, answers)) return table;
+
+  const context = {
+    columns,
+    dateOrder,
+    headerCellCount: header?.cells.length ?? Infinity,
+    parseDays: createDayParser(dayCells.slice(0, SAMPLE_ROW_COUNT)),
+    is24HourFile: has24HourTimes(bodyRows, columns),
+  };
+  let assumesAfternoon = false;
+  for (const [index, row] of bodyRows.entries()) {
+    const result = readListRow(row, context);
+    if ('reason' in result) {
+      table.problems.push({ row, reason: result.reason });
+    } else {
+      table.entries.push(...result.entries);
+      assumesAfternoon ||= result.assumesAfternoon;
+    }
+    yield index / bodyRows.length;
+  }
+
+  const columnNotices = listUnusedColumnNotices(allColumns, Object.values(columns));
+  return { ...table, notices: assumesAfternoon ? [AFTERNOON_NOTICE, ...columnNotices] : columnNotices };
+}

@@ -1,0 +1,52 @@
+import { type DateOrder, isDate, parseDate } from './dateParser';
+import type { DayParser } from './dayParser';
+import type { ListFormColumns } from './listFormColumns';
+import { getCell, type Row, toSingleLine } from './rows';
+import { DAMAGED_REASON, quoteCell, type TableEntry } from './table';
+import { readRowTimes } from './timeColumns';
+import { resolveRange } from './timeResolver';
+
+type Context = {
+  columns: ListFormColumns;
+  dateOrder: DateOrder;
+  headerCellCount: number;
+  parseDays: DayParser;
+  is24HourFile: boolean;
+};
+
+type RowResult = { entries: TableEntry[]; assumesAfternoon: boolean } | { reason: string };
+
+const listOccurrences = (cell: string, { dateOrder, parseDays }: Context): TableEntry['occurrence'][] => {
+  const date = parseDate(cell, dateOrder);
+  return date ? [{ date }] : parseDays(cell).map((day) => ({ day }));
+};
+
+const describeDayProblem = (cell: string): string => {
+  if (cell === '') return 'It has no day';
+  if (isDate(cell)) return `${quoteCell(cell)} has its day and month in another order than the other dates`;
+  return `${quoteCell(cell)} isn’t a clear day or date. Write the day in full, or the date with its year`;
+};
+
+export const readListRow = (row: Row, context: Context): RowResult => {
+  const { columns, headerCellCount, is24HourFile } = context;
+  if (row.isDamaged) return { reason: DAMAGED_REASON };
+  if (row.cells.length > headerCellCount) return { reason: 'It has more cells than the header' };
+
+  const dayCell = getCell(row, columns.day);
+  const occurrences = listOccurrences(dayCell, context);
+  if (occurrences.length === 0) return { reason: describeDayProblem(dayCell) };
+
+  const times = readRowTimes(row, columns);
+  if ('reason' in times) return times;
+  const { startMin, endMin, assumesAfternoon } = resolveRange(times, is24HourFile);
+  if (endMin === null) return { reason: 'It has no end time' };
+
+  const title = toSingleLine(getCell(row, columns.title));
+  if (title === '') return { reason: 'It has no title' };
+
+  const texts = { title, location: toSingleLine(getCell(row, columns.location)), notes: getCell(row, columns.notes) };
+  return {
+    entries: occurrences.map((occurrence) => ({ ...texts, startMin, endMin, row, occurrence })),
+    assumesAfternoon,
+  };
+};

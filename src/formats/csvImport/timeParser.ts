@@ -1,0 +1,42 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../entities/worklets/time';
+import { removeDate } from './dateParser';
+
+export const NOON_MIN = MINUTES_PER_DAY / 2;
+
+/** Without AM or PM, `minute` is the time as a 24-hour clock reads it. */
+export type WrittenTime = { minute: number; hasMeridiem: boolean };
+export type WrittenRange = { start: WrittenTime; end: WrittenTime | null };
+
+const MAX_TEXT_LENGTH = 60;
+const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?(\d{2})(?::\d{2}(?:\.0+)?)?)?(?:h|hrs?|uhr|([ap])\.?(?:m\.?)?)?$/;
+const RANGE_SEPARATOR = /[-‐‑–—−~〜]| (?:to|bis|a|à) (?=\d)/;
+/** The times in a label such as "Period 1 (8:00-8:45)". */
+const EMBEDDED_RANGE = /\d{1,2}[:.]\d{2}\s*(?:[ap]m)?\s*[-–—~]\s*\d{1,2}[:.]\d{2}\s*(?:[ap]m)?/;
+
+const parseTime = (text: string): WrittenTime | null => {
+  const compactText = text.trim().replace(/\s+(?!\d)/g, '');
+  if (compactText === 'noon') return { minute: NOON_MIN, hasMeridiem: true };
+
+  const [, hourText, minuteText = '0', meridiem] = TIME_PATTERN.exec(compactText) ?? [];
+  const minute = Number(hourText) * MINUTES_PER_HOUR + Number(minuteText);
+  if (!hourText || Number(minuteText) >= MINUTES_PER_HOUR || minute > MINUTES_PER_DAY) return null;
+  if (!meridiem) return { minute, hasMeridiem: false };
+  if (Number(hourText) > 12 && meridiem === 'a') return null;
+  return { minute: (minute % NOON_MIN) + (meridiem === 'p' ? NOON_MIN : 0), hasMeridiem: true };
+};
+
+const parseExactRange = (text: string): WrittenRange | null => {
+  const [start, end, ...surplus] = text.split(RANGE_SEPARATOR).map(parseTime);
+  return start && end !== null && surplus.length === 0 ? { start, end: end ?? null } : null;
+};
+
+/** Reads "9:00", "9.00", "0900", "9h30", "9 AM" and a range of two such times. */
+export const parseTimes = (text: string): WrittenRange | null => {
+  if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
+  const timeText = removeDate(text).normalize('NFKC').toLowerCase();
+  return parseExactRange(timeText) ?? parseExactRange(EMBEDDED_RANGE.exec(timeText)?.[0] ?? '');
+};
+
+/** Unlike `parseTimes`, rejects a number that is more likely a period or a room, such as "3" or "104". */
+export const isEvidentTime = (text: string): boolean =>
+  !/^(\d{1,2}|\d+[1-46-9]|\d+[ap])$/i.test(text) && !!parseTimes(text);
