@@ -79,11 +79,23 @@ export const themes: Record<ColorScheme, Theme> = {
 export const pageThemes: Record<ColorScheme, Theme> = {
   light: {
     colorScheme: 'light',
-    colors: { ...lightColors, secondaryText: '#48484E', divider: '#C7C7CC', halfHourLine: '#E8E8EB' },
+    colors: {
+      ...lightColors,
+      secondaryText: '#48484E',
+      divider: '#C7C7CC',
+      halfHourLine: '#E8E8EB',
+      control: '#8E8E93',
+    },
   },
   dark: {
     colorScheme: 'dark',
-    colors: { ...darkColors, secondaryText: '#C7C7CC', divider: '#48484E', halfHourLine: '#2F2F33' },
+    colors: {
+      ...darkColors,
+      secondaryText: '#C7C7CC',
+      divider: '#48484E',
+      halfHourLine: '#2F2F33',
+      control: '#7C7C82',
+    },
   },
 };
 
