@@ -2,5 +2,5 @@ module.exports = {
   entry: ['dev/main.tsx', 'dev/metro.config.js', 'test/newYorkEnvironment.js'],
   project: ['**/*.{js,mjs,ts,tsx}'],
   // Babel's output imports the first, and the preview's Metro configuration resolves to the others.
-  ignoreDependencies: ['@babel/runtime', 'react-dom', 'react-native-web'],
+  ignoreDependencies: ['@babel/runtime', 'react-native-web'],
 };

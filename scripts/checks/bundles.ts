@@ -8,13 +8,12 @@ import { runReactNative } from '../reactNativeCli';
 const MAX_BYTECODE_BYTES = 7_000_000;
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+/** Those of a release build: Gradle passes them by default, and Xcode because `ios/.xcode.env` sets `SOURCEMAP_FILE`. */
+const HERMESC_OPTIONS = ['-emit-binary', '-O', '-w', '-output-source-map'];
 
 const formatMegabytes = (byteCount: number): string => `${(byteCount / 1_000_000).toFixed(2)} MB`;
 
-/**
- * Returns the bytecode's size in bytes, compiled with the options of an iOS release build. Gradle also passes
- * `-output-source-map`, which strips debug information, so the figure is an upper bound for Android.
- */
+/** Returns the bytecode's size in bytes. */
 const measureBytecode = (platform: string, outputDirectory: string): number => {
   const bundlePath = path.join(outputDirectory, 'index.js');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
@@ -27,7 +26,7 @@ const measureBytecode = (platform: string, outputDirectory: string): number => {
     `--bundle-output=${bundlePath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], { stdio: 'pipe' });
+  execFileSync(HERMESC_PATH, [...HERMESC_OPTIONS, '-out', bytecodePath, bundlePath], { stdio: 'pipe' });
   return statSync(bytecodePath).size;
 };
 

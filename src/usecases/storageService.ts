@@ -10,7 +10,7 @@ import { type PersistedStores, saveStoreChanges } from './persistedStores';
 import { loadRecords } from './recordLoader';
 import { selectTimetable } from './timetableStore';
 
-export type StorageState = {
+type StorageState = {
   loadStatus: 'idle' | 'loading' | 'loaded' | 'failed';
   unreadableRecords: UnreadableRecord[];
   hasFailedWrite: boolean;

@@ -10,8 +10,8 @@ import {
   parseRange,
 } from '../../../builders';
 import { pressButton } from '../../../editorDriver';
-import { dragOnGrid, getColumnPoint, layoutGrid } from '../../../gridDriver';
 import { createFakeClients } from '../../../fakes';
+import { dragOnGrid, getColumnPoint, layoutGrid } from '../../../gridDriver';
 import { launchApp, renderApp } from '../../../renderApp';
 
 const renderGrid = (overrides = {}) => renderApp({ timetables: [buildTimetable(overrides)] });

@@ -10,10 +10,10 @@ import {
 } from '../../../../entities/eventTiming';
 import { formatTime, formatTimeRange } from '../../../../entities/worklets/time';
 import { FieldError } from '../../../components/FieldError';
+import { RangeRow } from '../../../components/RangeRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TimePicker } from '../../../components/TimePicker';
 import { useHour24 } from '../../../hooks/useHour24';
-import { RangeRow } from '../../../components/RangeRow';
 
 type Props = { timing: EventTiming; error?: string; onChange: (timing: EventTiming) => void };
 
