@@ -52,7 +52,7 @@ test('a 5 MB spreadsheet shows progress and can be cancelled', async ({ page, co
   await openApp();
   // Keeps the reading from ending before the tap on a fast computer.
   await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await importFile(page, buildLongListText(160_000));
+  await importFile(page, buildLongListText(150_000));
   await page.getByRole('progressbar', { name: 'Reading the file…' }).waitFor();
 
   await tapButton(page, 'Cancel');

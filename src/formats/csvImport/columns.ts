@@ -57,15 +57,17 @@ export const listColumns = (header: Row | undefined, bodyRows: Row[]): Column[] 
 
 export const holdsDates = ({ kind }: Column): boolean => kind === 'date' || kind === 'dateTime';
 
-/** Plain numbers are hours only under a header that says so, and a room such as 1030 is not a time. */
-export const holdsTimes = ({ kind, roles }: Column): boolean => {
+export const holdsRanges = ({ sampleCells }: Column): boolean =>
+  sampleCells.filter((cell) => parseTimes(cell)?.end).length > sampleCells.length / 2;
+
+/** Plain numbers are hours only under a header that says so, and a room (1030) or a duration (1:30) is no time. */
+export const holdsTimes = (column: Column): boolean => {
+  const { kind, roles } = column;
   const hasTimeHeader = roles.some((role) => role === 'start' || role === 'end' || role === 'time');
+  if (roles.includes('duration') && !holdsRanges(column)) return false;
   if (kind === 'number') return hasTimeHeader;
   return (kind === 'time' || kind === 'dateTime') && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
 };
-
-export const holdsRanges = ({ sampleCells }: Column): boolean =>
-  sampleCells.filter((cell) => parseTimes(cell)?.end).length > sampleCells.length / 2;
 
 export const listUnusedColumnNotices = (columns: Column[], usedColumns: (Column | null)[]): string[] =>
   createListNotices(

@@ -24,7 +24,10 @@ const matchDate = (text: string): RegExpExecArray | undefined =>
     : (DATE_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? undefined);
 
 /** What follows the date at the start of `text`, such as a time. Without a date, all of `text`. */
-export const removeDate = (text: string): string => text.slice(matchDate(text)?.[0].length).replace(/^[T,\s]+/, '');
+export const removeDate = (text: string): string => {
+  const match = matchDate(text);
+  return match ? text.slice(match[0].length).replace(/^[T,\s]+/, '') : text;
+};
 
 const parseMonth = (text: string): number => Number(text) || MONTH_NAMES.indexOf(text.toLowerCase()) + 1;
 

@@ -6,12 +6,16 @@ import { type DayColumn, listGridDayColumns } from './gridHeader';
 import { readGridSlots, type Slot } from './gridSlots';
 import { createQuestionnaire } from './questions';
 import { getCell, type Row, toSingleLine } from './rows';
-import type { Table, TableEntry } from './table';
+import { SAMPLE_ROW_COUNT, type Table, type TableEntry } from './table';
 import { chooseTimeColumns } from './timeColumns';
 
 const MAX_LEADING_ROW_COUNT = 20;
 /** What people type into a free slot. */
 const EMPTY_CELL_PATTERN = /^[\s./–—-]*$/;
+
+const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
+
+const findHeaderIndex = (rows: Row[]): number => rows.findIndex((row) => listGridDayColumns(row).length > 0);
 
 const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
 
@@ -38,13 +42,19 @@ const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
   return entries;
 };
 
+/** A second grid can be another week or another person's, and can have other days in its columns. */
+const splitAtNextHeader = (rows: Row[]): [Row[], Row[]] => {
+  const index = findHeaderIndex(rows.slice(0, SAMPLE_ROW_COUNT));
+  return index < 0 ? [rows, []] : [rows.slice(0, index), rows.slice(index)];
+};
+
 /** Reads days across and times down. Returns `null` if the rows have no header of days or no column of times. */
 export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
-  const headerIndex = rows.slice(0, MAX_LEADING_ROW_COUNT + 1).findIndex((row) => listGridDayColumns(row).length > 0);
+  const headerIndex = findHeaderIndex(rows.slice(0, MAX_LEADING_ROW_COUNT + 1));
   const header = rows[headerIndex];
   if (!header) return null;
 
-  const bodyRows = rows.slice(headerIndex + 1);
+  const [bodyRows, surplusRows] = splitAtNextHeader(rows.slice(headerIndex + 1));
   const dayColumns = listGridDayColumns(header);
   const otherColumns = listColumns(header, bodyRows).filter(
     ({ index }) => !dayColumns.some((other) => other.index === index),
@@ -63,5 +73,10 @@ export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table |
     yield 0.8 + (0.2 * entriesByColumn.length) / dayColumns.length;
   }
   const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns));
-  return { ...table, entries: entriesByColumn.flat(), problems, notices: [...notices, ...columnNotices] };
+  return {
+    ...table,
+    entries: entriesByColumn.flat(),
+    problems: [...problems, ...surplusRows.map((row) => ({ row, reason: SECOND_GRID_REASON }))],
+    notices: [...notices, ...columnNotices],
+  };
 }

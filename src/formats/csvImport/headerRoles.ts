@@ -1,6 +1,6 @@
 import { foldText } from './normalizeName';
 
-const HEADER_ROLES = ['title', 'day', 'start', 'end', 'time', 'location', 'notes'] as const;
+const HEADER_ROLES = ['title', 'day', 'start', 'end', 'time', 'duration', 'location', 'notes'] as const;
 
 export type HeaderRole = (typeof HEADER_ROLES)[number];
 
@@ -13,6 +13,7 @@ const WORDS_BY_ROLE: Record<HeaderRole, string> = {
   start: 'start starts begin begins from beginn von anfang debut inicio desde inizio van od начало 開始 开始 시작',
   end: 'end ends finish until to ende bis fin hasta fim termino fine einde eind tot koniec конец 終了 结束 종료',
   time: 'time times hour hours zeit uhrzeit heure horaire hora horario ora orario tijd godzina время 時間 时间 시간',
+  duration: 'duration length dauer duree duracion duracao durata',
   location:
     'location room classroom venue place where raum ort salle lieu aula lugar sala local luogo lokaal аудитория кабинет ' +
     '教室 場所 地点 강의실 장소',

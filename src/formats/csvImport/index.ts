@@ -14,6 +14,8 @@ type CsvReadResult =
 
 const NO_TABLE_MESSAGE =
   'It isn’t a Sketchweek backup file, a calendar file (.ics) or a spreadsheet (.csv) with days and times. A spreadsheet needs a title, day, start and end in each row, or days across the top and times down the side.';
+const DAMAGED_MESSAGE =
+  'Too many of its lines have a stray quotation mark. If it’s a spreadsheet, save it again as CSV.';
 
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT = /^"?sep=.*/i;
@@ -21,6 +23,8 @@ const DELIMITER_HINT = /^"?sep=.*/i;
 function* readSpreadsheet(fileText: string, today: string, answers: ImportAnswers): Task<CsvReadResult> {
   const text = normalizeText(fileText).replace(DELIMITER_HINT, '');
   const rows = yield* scaleProgress(parseRows(text, findDelimiter(text)), 0, 0.3);
+  if (!rows) return { status: 'failed', message: DAMAGED_MESSAGE };
+
   const table =
     (yield* scaleProgress(readGridForm(rows, answers), 0.3, 0.8)) ??
     (yield* scaleProgress(readListForm(rows, answers), 0.3, 0.8));

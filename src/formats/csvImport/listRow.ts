@@ -1,3 +1,5 @@
+import { countDaysBetween } from '../../entities/isoDate';
+import { MINUTES_PER_DAY } from '../../entities/worklets/time';
 import { type DateOrder, isDate, parseDate } from './dateParser';
 import type { DayParser } from './dayParser';
 import type { ListFormColumns } from './listFormColumns';
@@ -27,6 +29,13 @@ const describeDayProblem = (cell: string): string => {
   return `${quoteCell(cell)} isn’t a clear day or date. Write the day in full, or the date with its year`;
 };
 
+/** Whether the end cell has a date of its own that is neither the start's nor, past midnight, the next. */
+const endsOnOtherDate = (row: Row, { columns, dateOrder }: Context, reachesMidnight: boolean): boolean => {
+  const startDate = parseDate(getCell(row, columns.day), dateOrder);
+  const endDate = parseDate(getCell(row, columns.end), dateOrder);
+  return !!startDate && !!endDate && countDaysBetween(startDate, endDate) > (reachesMidnight ? 1 : 0);
+};
+
 export const readListRow = (row: Row, context: Context): RowResult => {
   const { columns, headerCellCount, is24HourFile } = context;
   if (row.isDamaged) return { reason: DAMAGED_REASON };
@@ -40,6 +49,8 @@ export const readListRow = (row: Row, context: Context): RowResult => {
   if ('reason' in times) return times;
   const { startMin, endMin, assumesAfternoon } = resolveRange(times, is24HourFile);
   if (endMin === null) return { reason: 'It has no end time' };
+  if (endsOnOtherDate(row, context, endMin < startMin || endMin === MINUTES_PER_DAY))
+    return { reason: 'It lasts several days' };
 
   const title = toSingleLine(getCell(row, columns.title));
   if (title === '') return { reason: 'It has no title' };

@@ -2,6 +2,8 @@ import type { Task } from '../calendarImport/timeSlices';
 
 /** Papa Parse gets this much text at a time, so it is also the longest row. */
 export const WINDOW_LENGTH = 16_000;
+/** Each damaged row costs the parsing of a whole window. */
+const MAX_DAMAGED_ROW_COUNT = 500;
 
 /** `cells` are trimmed, without the empty ones at the end. A damaged row has none. */
 export type Row = { lineNumber: number; cells: string[]; isDamaged: boolean };
@@ -32,14 +34,19 @@ export const parseWindow = (window: string, delimiter: string): ParsedRow[] => {
 export const normalizeText = (text: string): string =>
   `${text.replace(/[\uFEFF\u200B]/g, '').replace(/\r\n?/g, '\n')}\n`;
 
-/** The rows of a normalized `text` that are not empty. A quoting error damages only the line where its row starts. */
-export function* parseRows(text: string, delimiter: string): Task<Row[]> {
+/**
+ * The rows of a normalized `text` that are not empty, or `null` if too many are damaged. A quoting error damages only
+ * the line where its row starts.
+ */
+export function* parseRows(text: string, delimiter: string): Task<Row[] | null> {
   const rows: Row[] = [];
   let offset = 0;
+  let damagedRowCount = 0;
   let lineNumber = 1;
   while (offset < text.length) {
     const parsedRows = parseWindow(text.slice(offset, offset + WINDOW_LENGTH), delimiter);
     if (parsedRows.length === 0) {
+      if (++damagedRowCount > MAX_DAMAGED_ROW_COUNT) return null;
       rows.push({ lineNumber: lineNumber++, cells: [], isDamaged: true });
       offset = text.indexOf('\n', offset) + 1;
     }

@@ -6,7 +6,8 @@ const EARLIEST_MORNING_MIN = 6 * MINUTES_PER_HOUR;
 /** A grid row continues the afternoon of the row above if it then starts at most this much later. */
 const MAX_ROW_GAP_MIN = 3 * MINUTES_PER_HOUR;
 
-export const AFTERNOON_NOTICE = 'Some times have no AM or PM, so ones like 2:00 were read as afternoon.';
+export const AFTERNOON_NOTICE =
+  'Some times have no AM or PM, so ones like 2:00 were read as afternoon. Check early and late events.';
 
 /** `endMin` is before `startMin` if the range passes midnight. */
 export type ResolvedRange = Pick<TimeRange, 'startMin'> & { endMin: number | null; assumesAfternoon: boolean };

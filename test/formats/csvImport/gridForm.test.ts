@@ -62,3 +62,10 @@ test('inferred end times come with a notice', async () => {
 test('neighbors that differ only in letter case are merged', async () => {
   expect(await readSlots(',Mon,Tue\n9:00,Math\n9:30,MATH')).toEqual(['Mon 9:00-10:00 Math']);
 });
+
+test('a second grid is left out instead of being read with the first one’s days', async () => {
+  const { schedule } = await readCsv(',Mon,Tue\n9:00-10:00,Math\n,Wed,Thu\n9:00-10:00,Art');
+
+  expect(schedule.candidates).toMatchObject([{ title: 'Math' }]);
+  expect(schedule.omissions.at(-1).reason).toMatch('second grid');
+});

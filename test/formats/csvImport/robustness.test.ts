@@ -41,8 +41,12 @@ test('a 5 MB file can be cancelled at its first progress report', async () => {
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
 
-  const result = await readCsv(buildLongListText(160_000), {}, { signal: controller.signal, onProgress });
+  const result = await readCsv(buildLongListText(150_000), {}, { signal: controller.signal, onProgress });
 
   expect(result).toEqual({ status: 'cancelled' });
   expect(onProgress.mock.lastCall[0]).toBeLessThan(1);
+});
+
+test('a file full of stray quotation marks is refused with that cause', async () => {
+  expect((await readCsv('"a"b,Mon\n'.repeat(600))).message).toMatch('stray quotation mark');
 });
