@@ -69,7 +69,7 @@ test('events are added to a calendar over the picked dates', async ({ page, open
   await openApp({ timetables: [timetable] });
   await openCalendarExport(page);
   await page.getByRole('button', { name: 'First day' }).tap();
-  await page.getByRole('radio', { name: 'Monday, March 15, 2027' }).tap();
+  await page.getByRole('radio', { name: 'Monday 15 March 2027' }).tap();
 
   await tapButton(page, 'Add to calendar');
   await tapButton(page, 'Add');

@@ -22,10 +22,10 @@ export const pickHour = async (label: string, time: string) => {
   await act(async () => selectPickerOption(`${label} hour`, time));
 };
 
-/** Expands the date row with this label and picks `date`, such as "March 15", in the month that it opens on. */
+/** Expands the date row with this label and picks `date`, such as "15 March", in the month that it opens on. */
 export const pickDate = async (label: string, date: string) => {
   const chipName = new RegExp(`^${label}, `);
   await pressButton(chipName);
-  await userEvent.press(screen.getByRole('radio', { name: new RegExp(`, ${date}, `) }));
+  await userEvent.press(screen.getByRole('radio', { name: new RegExp(` ${date} `) }));
   await pressButton(chipName);
 };

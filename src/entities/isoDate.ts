@@ -46,8 +46,8 @@ export const getWeekFirstDate = (date: string, weekStart: Day): string => findDa
 /** "7 Sep". */
 export const formatShortDate = (date: string): string => format(parseISO(date), 'd MMM');
 
-/** "Wed, Mar 10, 2027". */
-export const formatLongDate = (date: string): string => format(parseISO(date), 'EEE, MMM d, yyyy');
+/** "Wed 10 Mar 2027". */
+export const formatLongDate = (date: string): string => format(parseISO(date), 'EEE d MMM yyyy');
 
 /** "7 Sep", "7–11 Sep" or "28 Sep–2 Oct". A range that reaches outside the year of `today` names its year. */
 export const formatDateRange = ({ firstDate, lastDate }: DateRange, today: string): string => {

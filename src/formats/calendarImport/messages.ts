@@ -9,7 +9,7 @@ const MAX_LISTED_COUNT = 3;
 
 const quoteText = (text: string): string => `“${shortenText(text, MAX_QUOTE_LENGTH)}”`;
 
-/** "“Sports day” on Wed, Mar 10, 2027". */
+/** "“Sports day” on Wed 10 Mar 2027". */
 export const describeSource = (title: string, day: EpochDay | undefined): string =>
   day === undefined ? quoteText(title) : `${quoteText(title)} on ${formatLongDate(formatEpochDay(day))}`;
 

@@ -19,7 +19,7 @@ const getDay = (name) => screen.getByRole('radio', { name });
 test('opens on the month of its value, with that day checked', async () => {
   await renderPicker('2027-03-31');
 
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Wednesday, March 31, 2027');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Wednesday 31 March 2027');
 });
 
 test.each([
@@ -35,14 +35,14 @@ test('a day of the next month is reported as a local date', async () => {
   const onChange = await renderPicker('2027-03-31');
 
   fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
-  fireEvent.press(getDay(/April 30,/));
+  fireEvent.press(getDay(/ 30 April/));
 
   expect(onChange).toHaveBeenCalledWith('2027-04-30');
 });
 
 test.each([
-  ['2027-03-10', /March 10,/, /March 9,/],
-  ['2027-11-20', /November 20,/, /November 21,/],
+  ['2027-03-10', / 10 March/, / 9 March/],
+  ['2027-11-20', / 20 November/, / 21 November/],
 ])('%s is the limit of the days that can be picked', async (value, insideName, outsideName) => {
   await renderPicker(value);
 

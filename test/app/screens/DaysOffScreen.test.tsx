@@ -29,7 +29,7 @@ it('has an empty state', async () => {
 it('adds a single date in date order', async () => {
   const { getOpenTimetable } = await openDaysOff({ daysOff: [SPRING_BREAK] });
 
-  await startEntry('Staff day', 'March 5');
+  await startEntry('Staff day', '5 March');
   await pressButton('Save');
 
   expect(getOpenTimetable().daysOff).toEqual([
@@ -41,8 +41,8 @@ it('adds a single date in date order', async () => {
 it('adds a range', async () => {
   await openDaysOff();
 
-  await startEntry('Spring break', 'March 22');
-  await pickDate('Last day', 'March 26');
+  await startEntry('Spring break', '22 March');
+  await pickDate('Last day', '26 March');
   await pressButton('Save');
 
   expect(screen.getByText('22–26 Mar · 5 days')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ it('keeps the last day of a range when its first day changes', async () => {
   const { getOpenTimetable } = await openDaysOff({ daysOff: [SPRING_BREAK] });
 
   await pressButton(/^Edit Spring break/);
-  await pickDate('First day', 'March 19');
+  await pickDate('First day', '19 March');
   await pressButton('Save');
 
   expect(getOpenTimetable().daysOff).toEqual([{ ...SPRING_BREAK, firstDate: '2027-03-19' }]);
@@ -70,8 +70,8 @@ it('requires a name', async () => {
 it('refuses a last day before the first', async () => {
   await openDaysOff();
 
-  await startEntry('Trip', 'March 22');
-  await pickDate('Last day', 'March 19');
+  await startEntry('Trip', '22 March');
+  await pickDate('Last day', '19 March');
 
   expect(screen.getByText('End on or after the first day')).toBeOnTheScreen();
 });

@@ -100,7 +100,7 @@ test('more than 1,000 ticked events are refused', async () => {
 test('the answer to a question shows the events', async () => {
   await openPreview(buildListText('Math,05/04/2027,9:00,10:00'));
 
-  pressByRole('radio', 'Month first: Tue, May 4, 2027');
+  pressByRole('radio', 'Month first: Tue 4 May 2027');
 
   expect(await screen.findByRole('checkbox', { name: /^Math, Tue/ })).toBeChecked();
 });
@@ -123,7 +123,7 @@ describe('of a calendar file', () => {
   test('a one-off event starts unticked', async () => {
     await openPreview(CALENDAR_TEXT);
 
-    expect(screen.getByRole('checkbox', { name: /^Exam.*Once, on Thu, Apr 8, 2027/ })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /^Exam.*Once, on Thu 8 Apr 2027/ })).not.toBeChecked();
   });
 
   test('each rotation week can be shown', async () => {

@@ -15,8 +15,8 @@ const openTerm = async (overrides = {}) => {
 };
 
 const enterTerm = async () => {
-  await pickDate('First day', 'March 1');
-  await pickDate('Last day', 'March 26');
+  await pickDate('First day', '1 March');
+  await pickDate('Last day', '26 March');
   await pressButton('Save');
 };
 
@@ -60,7 +60,7 @@ it('clears one date and keeps the other', async () => {
 it('refuses a term that ends before it starts', async () => {
   const { getOpenTimetable } = await openTerm(TERM);
 
-  await pickDate('First day', 'March 29');
+  await pickDate('First day', '29 March');
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('End on or after the first day');

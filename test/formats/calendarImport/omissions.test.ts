@@ -29,7 +29,7 @@ test.each([
 test('an omission names the title and the date', async () => {
   const { omissions } = await readSchedule(buildEntry('STATUS:CANCELLED'), ART_ENTRY);
 
-  expect(omissions).toMatchObject([{ source: '“Math” on Mon, Mar 1, 2027' }]);
+  expect(omissions).toMatchObject([{ source: '“Math” on Mon 1 Mar 2027' }]);
 });
 
 test('a task is left out', async () => {
@@ -56,7 +56,7 @@ test('one-offs are the first to be left out above 1,000 events', async () => {
   const schedule = await readSchedule(...oneOffs, ART_ENTRY);
 
   expect(schedule.omissions).toEqual([
-    { source: '“Talk 999” on Mon, Mar 1, 2027', reason: 'A timetable can hold up to 1,000 events' },
+    { source: '“Talk 999” on Mon 1 Mar 2027', reason: 'A timetable can hold up to 1,000 events' },
   ]);
 });
 
@@ -64,7 +64,7 @@ test('a file with only an endless by-the-second rule is refused', async () => {
   expect(await readText(buildCalendar(buildEntry('RRULE:FREQ=SECONDLY')))).toEqual({
     status: 'failed',
     message:
-      'None of the events in this calendar fits a weekly timetable.\n“Math” on Mon, Mar 1, 2027: It repeats by the second, not weekly.',
+      'None of the events in this calendar fits a weekly timetable.\n“Math” on Mon 1 Mar 2027: It repeats by the second, not weekly.',
   });
 });
 

@@ -29,7 +29,7 @@ export const DayCell = ({ day, highlightedRange, onPress }: Props): ReactElement
   return (
     <Touchable
       role="radio"
-      aria-label={format(date, 'EEEE, MMMM d, yyyy')}
+      aria-label={format(date, 'EEEE d MMMM yyyy')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress(date)}

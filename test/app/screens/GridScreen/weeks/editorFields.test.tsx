@@ -102,7 +102,7 @@ describe('dates', () => {
     await pressButton(/^Dates/);
     await pressButton(/^Last date/);
 
-    await pressRadio('Monday, March 29, 2027');
+    await pressRadio('Monday 29 March 2027');
     await pressButton('Save');
 
     expect(listEvents()).toMatchObject([{ lastDate: '2027-03-29' }]);
@@ -113,7 +113,7 @@ describe('dates', () => {
     await pressButton(/^Dates/);
     await pressButton(/^Skip a date/);
 
-    await pressRadio('Tuesday, March 16, 2027');
+    await pressRadio('Tuesday 16 March 2027');
 
     expect(screen.getByRole('alert', { name: 'This event doesn’t run on Tuesdays' })).toBeOnTheScreen();
   });
