@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { maxWidth: '75%' },
-  caption: { flex: 1, textAlign: 'right' },
+  title: { flex: 1 },
+  caption: { maxWidth: '70%' },
   noTimetable: { alignItems: 'center', justifyContent: 'center' },
   message: { textAlign: 'center' },
 });
