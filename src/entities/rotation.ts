@@ -1,8 +1,11 @@
+import type { Day } from './day';
 import { countDaysBetween, findDateOfDay, shiftDate } from './isoDate';
 import { findDaysOff, type SchoolYear } from './schoolYear';
 import type { Timetable } from './timetable';
 
 type Rotation = SchoolYear & Pick<Timetable, 'days'>;
+
+const MONDAY_TO_FRIDAY: Day[] = [1, 2, 3, 4, 5];
 
 /** "A" for 0. */
 export const formatRotationWeek = (weekIndex: number): string => 'ABCD'.charAt(weekIndex);
@@ -13,13 +16,16 @@ export const listRotationWeeks = (weekCount: number): number[] =>
 /** Seven-day spans are numbered from 0 at `startDate`, and are negative before it. */
 const getSpanIndex = (startDate: string, date: string): number => Math.floor(countDaysBetween(startDate, date) / 7);
 
+/** Monday to Friday is enough, so that showing a weekend day does not shift the weeks after a break. */
 const listPausedSpans = (rotation: Rotation, startDate: string): number[] => {
   const touchedSpans = rotation.daysOff.flatMap(({ firstDate, lastDate }) => {
     const firstSpan = getSpanIndex(startDate, firstDate);
     return Array.from({ length: getSpanIndex(startDate, lastDate) - firstSpan + 1 }, (_, index) => firstSpan + index);
   });
-  return [...new Set(touchedSpans)].filter((span) =>
-    rotation.days.every((day) => findDaysOff(rotation, findDateOfDay(shiftDate(startDate, span * 7), day))),
+  const areDaysOff = (span: number, days: Day[]): boolean =>
+    days.every((day) => findDaysOff(rotation, findDateOfDay(shiftDate(startDate, span * 7), day)));
+  return [...new Set(touchedSpans)].filter(
+    (span) => areDaysOff(span, rotation.days) || areDaysOff(span, MONDAY_TO_FRIDAY),
   );
 };
 

@@ -26,7 +26,7 @@ export const schoolYearSchema = z.object({
   rotationWeekCount: z.int().min(1).max(MAX_ROTATION_WEEK_COUNT).default(1),
   /** The first date of a week A. Rotation weeks are seven-day spans from it, in both directions. */
   rotationStartDate: isoDateSchema.nullable().default(null),
-  /** Whether a week in which all visible days are off is left out of the rotation. */
+  /** Whether a week in which all visible days, or Monday to Friday, are off is left out of the rotation. */
   pausesRotation: z.boolean().default(false),
   termStartDate: isoDateSchema.nullable().default(null),
   termEndDate: isoDateSchema.nullable().default(null),

@@ -32,6 +32,19 @@ describe('over a week off', () => {
     expect(listWeekNames(timetable, ['2026-10-19', '2026-11-02'])).toBe('BA');
   });
 
+  it('still pauses for Monday to Friday once Saturday is shown', () => {
+    const timetable = buildRotation({ days: [1, 2, 3, 4, 5, 6], daysOff: [AUTUMN_BREAK], pausesRotation: true });
+
+    expect(listWeekNames(timetable, ['2026-11-02'])).toBe('B');
+  });
+
+  it('pauses for all visible days of a week from Sunday to Thursday', () => {
+    const daysOff = [{ ...AUTUMN_BREAK, firstDate: '2026-10-25', lastDate: '2026-10-29' }];
+    const fields = { days: [0, 1, 2, 3, 4], rotationStartDate: '2026-10-18', daysOff, pausesRotation: true };
+
+    expect(listWeekNames(buildRotation(fields), ['2026-11-01'])).toBe('B');
+  });
+
   it('does not pause for a week with one school day', () => {
     const daysOff = [{ ...AUTUMN_BREAK, lastDate: '2026-10-29' }];
 
