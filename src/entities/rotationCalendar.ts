@@ -6,6 +6,10 @@ import type { Timetable } from './timetable';
 /** Seven dates that share a rotation week. A paused span has the `weekIndex` of the span after the pause. */
 export type RotationSpan = DateRange & { weekIndex: number; isPaused: boolean };
 
+/** The date whose rotation week the user chooses: `today`, or the term's first date while that lies ahead. */
+export const getRotationReferenceDate = ({ termStartDate }: Timetable, today: string): string =>
+  termStartDate !== null && termStartDate > today ? termStartDate : today;
+
 /** The span that contains `date`. Without a rotation, spans begin on `weekStart`, as those of a new rotation do. */
 export const getRotationSpan = (timetable: Timetable, date: string, weekStart: Day): RotationSpan => {
   const { rotationStartDate, rotationWeekCount } = timetable;

@@ -39,6 +39,27 @@ it('makes next week A when this week is set to B', async () => {
   expect(screen.getByLabelText('15–21 Mar, Week A')).toBeOnTheScreen();
 });
 
+describe('before the term', () => {
+  const futureTerm = { termStartDate: '2027-03-17' };
+
+  it('starts a new rotation with the first week of the term as A', async () => {
+    const { getOpenTimetable } = await openRotation(futureTerm);
+
+    await pressRadio('2 weeks');
+
+    expect(getOpenTimetable()).toMatchObject({ rotationStartDate: '2027-03-15' });
+  });
+
+  it('asks with which week the term starts', async () => {
+    await openRotation({ ...TWO_WEEKS, ...futureTerm });
+
+    await pressRadio('Week A');
+
+    expect(screen.getByText('Term starts with')).toBeOnTheScreen();
+    expect(screen.getByLabelText('22–28 Mar, Week B')).toBeOnTheScreen();
+  });
+});
+
 it('pauses over a coming week off', async () => {
   await openRotation({ ...TWO_WEEKS, daysOff: [{ name: 'Break', firstDate: '2027-03-15', lastDate: '2027-03-19' }] });
 

@@ -12,17 +12,22 @@ import { useTimetableEdit } from '../../hooks/useTimetableEdit';
 import { CopyWeekSheet } from './CopyWeekSheet';
 import { listWeekOptions } from './weekOptions';
 
-type Props = { timetable: Timetable; currentSpan: RotationSpan; today: string };
+type Props = { timetable: Timetable; referenceSpan: RotationSpan; today: string };
 
-export const RotationOptions = ({ timetable, currentSpan, today }: Props): ReactElement => {
+const getSpanLabel = ({ firstDate, isPaused }: RotationSpan, today: string): string => {
+  if (firstDate > today) return 'Term starts with';
+  return isPaused ? 'After this break comes' : 'This week is';
+};
+
+export const RotationOptions = ({ timetable, referenceSpan, today }: Props): ReactElement => {
   const { id, locked, pausesRotation, rotationWeekCount } = timetable;
   const applyEdit = useTimetableEdit(id);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
 
-  const changeCurrentWeek = (weekIndex: number) => {
-    if (weekIndex === currentSpan.weekIndex) return;
+  const changeReferenceWeek = (weekIndex: number) => {
+    if (weekIndex === referenceSpan.weekIndex) return;
     applyEdit('Change this week', (current) =>
-      setRotation(current, rotationWeekCount, currentSpan.firstDate, weekIndex),
+      setRotation(current, rotationWeekCount, referenceSpan.firstDate, weekIndex),
     );
   };
 
@@ -30,11 +35,11 @@ export const RotationOptions = ({ timetable, currentSpan, today }: Props): React
     <>
       <ListSection>
         <ChoiceRow
-          label={currentSpan.isPaused ? 'After this break comes' : 'This week is'}
-          example={currentSpan.isPaused ? undefined : formatDateRange(currentSpan, today)}
+          label={getSpanLabel(referenceSpan, today)}
+          example={referenceSpan.isPaused ? undefined : formatDateRange(referenceSpan, today)}
           options={listWeekOptions(rotationWeekCount)}
-          value={currentSpan.weekIndex}
-          onChange={changeCurrentWeek}
+          value={referenceSpan.weekIndex}
+          onChange={changeReferenceWeek}
           isDisabled={locked}
         />
         <SwitchRow
@@ -42,7 +47,7 @@ export const RotationOptions = ({ timetable, currentSpan, today }: Props): React
           description="After a whole week off, carry on where you left off."
           value={pausesRotation}
           onChange={(isOn) =>
-            applyEdit('Change rotation pause', (current) => setRotationPause(current, isOn, currentSpan.firstDate))
+            applyEdit('Change rotation pause', (current) => setRotationPause(current, isOn, referenceSpan.firstDate))
           }
           isDisabled={locked}
         />

@@ -12,14 +12,16 @@ import { spacing } from '../../styles/theme';
 
 const LISTED_WEEK_COUNT = 6;
 
+type Props = { timetable: Timetable; afterDate: string; today: string };
+
 /** Lets the user compare the rotation with the school's calendar. */
-export const UpcomingWeeks = ({ timetable, today }: { timetable: Timetable; today: string }): ReactElement => {
+export const UpcomingWeeks = ({ timetable, afterDate, today }: Props): ReactElement => {
   const { weekStart } = useSettings();
 
   return (
     <View style={styles.section}>
       <ListSection title="Coming up">
-        {listNextSpans(timetable, today, weekStart, LISTED_WEEK_COUNT).map((span) => {
+        {listNextSpans(timetable, afterDate, weekStart, LISTED_WEEK_COUNT).map((span) => {
           const dates = formatDateRange(span, today);
           const week = span.isPaused ? 'Paused' : `Week ${formatRotationWeek(span.weekIndex)}`;
 

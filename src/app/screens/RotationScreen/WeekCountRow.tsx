@@ -14,16 +14,16 @@ const OPTIONS = Array.from({ length: MAX_ROTATION_WEEK_COUNT }, (_, index) => ({
   label: index === 0 ? 'Off' : `${index + 1} weeks`,
 }));
 
-type Props = { timetable: Timetable; currentSpan: RotationSpan };
+type Props = { timetable: Timetable; referenceSpan: RotationSpan };
 
-export const WeekCountRow = ({ timetable, currentSpan }: Props): ReactElement => {
+export const WeekCountRow = ({ timetable, referenceSpan }: Props): ReactElement => {
   const applyEdit = useTimetableEdit(timetable.id);
   // The texts outlive `isOpen`, so that they do not change while the dialog fades out.
   const [dialog, setDialog] = useState({ isOpen: false, weekCount: 1, message: '' });
   const isTurningOff = dialog.weekCount === 1;
 
   const createEdit = (weekCount: number) => (current: Timetable) =>
-    setRotation(current, weekCount, currentSpan.firstDate, currentSpan.weekIndex);
+    setRotation(current, weekCount, referenceSpan.firstDate, referenceSpan.weekIndex);
 
   const requestWeekCount = (weekCount: number) => {
     if (weekCount === timetable.rotationWeekCount) return;

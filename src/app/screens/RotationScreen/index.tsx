@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toIsoDate } from '../../../entities/isoDate';
-import { getRotationSpan } from '../../../entities/rotationCalendar';
+import { getRotationReferenceDate, getRotationSpan } from '../../../entities/rotationCalendar';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
 import { AppBar } from '../../components/AppBar';
 import { BackButton } from '../../components/BackButton';
@@ -25,13 +25,13 @@ export const RotationScreen = (): ReactElement | null => {
   const { weekStart } = useSettings();
   if (!timetable) return null;
 
-  const currentSpan = getRotationSpan(timetable, today, weekStart);
+  const referenceSpan = getRotationSpan(timetable, getRotationReferenceDate(timetable, today), weekStart);
 
   return (
     <Screen appBar={<AppBar title="Rotating weeks" subtitle={timetable.name} left={<BackButton />} />}>
       <LockedBanner timetable={timetable} />
       <ScrollContent contentStyle={styles.content}>
-        <WeekCountRow timetable={timetable} currentSpan={currentSpan} />
+        <WeekCountRow timetable={timetable} referenceSpan={referenceSpan} />
         {timetable.rotationWeekCount === 1 ? (
           <EmptyState
             icon="repeat"
@@ -40,8 +40,8 @@ export const RotationScreen = (): ReactElement | null => {
           />
         ) : (
           <>
-            <RotationOptions timetable={timetable} currentSpan={currentSpan} today={today} />
-            <UpcomingWeeks timetable={timetable} today={today} />
+            <RotationOptions timetable={timetable} referenceSpan={referenceSpan} today={today} />
+            <UpcomingWeeks timetable={timetable} afterDate={referenceSpan.firstDate} today={today} />
           </>
         )}
       </ScrollContent>
