@@ -6,7 +6,7 @@ import { listTitleLines } from '../../../src/app/components/TimetableMiniature/t
 import type { Timetable } from '../../../src/entities/timetable';
 import { buildEvent, buildPeriodPlan, buildPeriodTimetable, buildTimetable, type StoredData } from '../../builders';
 import { renderComponent } from '../../renderComponent';
-import { buildRotatingTimetable } from '../../weekBuilders';
+import { buildBlockDayPlan, buildRotatingTimetable } from '../../weekBuilders';
 
 const renderMiniature = (timetable: Timetable, storedData?: StoredData) =>
   renderComponent(<TimetableMiniature timetable={timetable} width={300} height={420} />, storedData);
@@ -31,6 +31,12 @@ describe('TimetableMiniature', () => {
     await renderMiniature(buildTimetable({ days: [0, 1, 5] }), { settings: { weekStart: 1 } });
 
     expect(listTexts()).toEqual(['M', 'F', 'S']);
+  });
+
+  it('hatches the periods that do not run on a day', async () => {
+    await renderMiniature(buildPeriodTimetable({ periodPlan: buildBlockDayPlan() }));
+
+    expect(screen.getAllByTestId('idle-period', { includeHiddenElements: true })).toHaveLength(4);
   });
 
   it('labels the periods in period display', async () => {

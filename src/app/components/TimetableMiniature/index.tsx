@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { createTimeAxis } from '../../../entities/axisLayout';
@@ -11,6 +12,7 @@ import type { Timetable } from '../../../entities/timetable';
 import { createWeekView } from '../../../entities/weekView';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
+import { IdlePeriodsLayer } from '../WeekGrid/IdlePeriodsLayer';
 import { MiniatureBlock } from './MiniatureBlock';
 import { getGutterWidth, MiniatureFrame } from './MiniatureFrame';
 
@@ -33,17 +35,20 @@ export const TimetableMiniature = ({ timetable, width, height }: Props): ReactEl
   );
 
   return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`0 ${-HEADER_HEIGHT} ${width} ${height}`}
-      aria-hidden
-      pointerEvents="none"
-    >
-      <MiniatureFrame axis={axis} columns={columns} width={width} periods={periods} />
-      {blocks.map((block) => (
-        <MiniatureBlock key={block.event.id} block={block} isDimmed={view.inactiveEventIds.has(block.event.id)} />
-      ))}
-    </Svg>
+    <View aria-hidden pointerEvents="none" style={{ width, height }}>
+      <View style={styles.hatching}>
+        <IdlePeriodsLayer axis={axis} columns={columns} />
+      </View>
+      <Svg width={width} height={height} viewBox={`0 ${-HEADER_HEIGHT} ${width} ${height}`}>
+        <MiniatureFrame axis={axis} columns={columns} width={width} periods={periods} />
+        {blocks.map((block) => (
+          <MiniatureBlock key={block.event.id} block={block} isDimmed={view.inactiveEventIds.has(block.event.id)} />
+        ))}
+      </Svg>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  hatching: { position: 'absolute', top: HEADER_HEIGHT, bottom: 0, left: 0, right: 0 },
+});
