@@ -80,7 +80,12 @@ export const layoutBlockText = (
   if (!hasOwnTimes) addDetail(event.location, 1);
   if (hasStartTime || hasOwnTimes) {
     const timeRange = (hasEndTime || hasOwnTimes) && fitTime(formatTimeRange(event, hour24), detailFontSize, width);
-    addDetail(timeRange || fitTime(formatTime(event.startMin, hour24), detailFontSize, width), 1);
+    const startTime = fitTime(formatTime(event.startMin, hour24), detailFontSize, width);
+    addDetail(timeRange || startTime, 1);
+    // The end takes a line of its own only if the location keeps one.
+    if (hasOwnTimes && !timeRange && startTime && freeLineCount > (event.location ? 1 : 0)) {
+      addDetail(fitTime(`–${formatTime(event.endMin, hour24)}`, detailFontSize, width), 1);
+    }
   }
   if (hasOwnTimes) addDetail(event.location, 1);
 

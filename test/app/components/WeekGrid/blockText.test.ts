@@ -43,6 +43,13 @@ it.each([
 });
 
 it.each([
+  [70, ['Math', '10:30', '–12:00', 'B204']],
+  [50, ['Math', '10:30', 'B204']],
+])('with own times that are too wide for one line, a height of %i shows %j', (height, expectedLines) => {
+  expect(listLines(55, height, { hasOwnTimes: true })).toEqual(expectedLines);
+});
+
+it.each([
   ['fits on its lines', 'Linear Algebra', 40, true],
   ['needs more lines', 'Linear Algebra', 20, false],
   ['has a word wider than the block', 'Thermodynamics', 40, false],
