@@ -39,6 +39,18 @@ describe('TimetableMiniature', () => {
     expect(screen.getAllByTestId('idle-period', { includeHiddenElements: true })).toHaveLength(4);
   });
 
+  it('draws the lunch of the regular day when another day has its own times', async () => {
+    const periods = [
+      { index: 3, startMin: 540, endMin: 600 },
+      { index: 4, startMin: 660, endMin: 720 },
+    ];
+    const periodPlan = buildPeriodPlan({ daySchedules: [{ days: [3], periods }] });
+
+    await renderMiniature(buildPeriodTimetable({ periodPlan }));
+
+    expect(screen.UNSAFE_getAllByType(Rect)).toHaveLength(1);
+  });
+
   it('labels the periods in period display', async () => {
     const periodPlan = buildPeriodPlan({ count: 2, labels: [{ index: 1, label: 'Reg' }] });
 

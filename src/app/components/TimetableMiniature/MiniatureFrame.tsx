@@ -33,8 +33,8 @@ export const MiniatureFrame = ({ axis, columns, width, periods }: Props): ReactE
           {left > 0 && <Line x1={left} x2={left} y1={0} y2={axis.height} stroke={colors.divider} />}
         </Fragment>
       ))}
-      {axis.rows.map(({ kind, top, height, startMin }) => (
-        <Fragment key={startMin}>
+      {axis.rows.map(({ kind, top, height, startMin }, index) => (
+        <Fragment key={index}>
           {kind === 'lunch' && <Rect y={top} width={width} height={height} rx={2} fill={colors.field} />}
           {kind === 'period' && height >= PERIOD_FONT_SIZE && (
             <Text y={top + height / 2 + PERIOD_FONT_SIZE / 3} fontSize={PERIOD_FONT_SIZE} {...labelProps}>
