@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatDay } from '../../../entities/day';
 import type { Placement, TimetableEvent } from '../../../entities/event';
 import { formatRotationWeek } from '../../../entities/rotation';
 import type { Timetable } from '../../../entities/timetable';
 import { runsInSeveralWeeks, type WeekScope } from '../../../entities/weekScope';
 import { getWeekIndexOfDay } from '../../../entities/weekView';
+import { formatTimeRange } from '../../../entities/worklets/time';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useHour24 } from '../../hooks/useHour24';
 
 export type ScopeRequest = {
   event: TimetableEvent;
@@ -23,12 +26,14 @@ type ScopeDialog = {
   scopeDialog: ReactElement;
 };
 
-const describeRequest = ({ event, verb }: ScopeRequest, weekName: string): string => {
+const describeRequest = ({ event, verb, placement }: ScopeRequest, weekName: string, hour24: boolean): string => {
   const weeksText = event.weeks ? `in weeks ${event.weeks.map(formatRotationWeek).join(', ')}` : 'every week';
-  return `“${event.title}” runs ${weeksText}. ${verb} it in ${weekName} weeks only, or in all of them?`;
+  const targetText = placement ? ` to ${formatDay(placement.day, 'long')} ${formatTimeRange(placement, hour24)}` : '';
+  return `“${event.title}” runs ${weeksText}. ${verb} it${targetText} in ${weekName} weeks only, or in all of them?`;
 };
 
 export const useScopeDialog = (timetable: Timetable, shownFirstDate: string): ScopeDialog => {
+  const hour24 = useHour24();
   // The week is kept with the request, because the week shown changes at midnight.
   const [pending, setPending] = useState<(ScopeRequest & { weekFirstDate: string }) | null>(null);
   const weekName = pending
@@ -50,7 +55,7 @@ export const useScopeDialog = (timetable: Timetable, shownFirstDate: string): Sc
       <ConfirmDialog
         isOpen={pending !== null}
         title="This week or all weeks?"
-        message={pending ? describeRequest(pending, weekName) : ''}
+        message={pending ? describeRequest(pending, weekName, hour24) : ''}
         confirmLabel={`Only week ${weekName}`}
         alternative={{ label: 'All weeks', onPress: () => chooseScope(false) }}
         isDestructive={pending?.verb === 'Delete'}

@@ -41,6 +41,14 @@ describe('dragging an event of every week', () => {
     ]);
   });
 
+  it('names the day and the times of the drop', async () => {
+    await renderRotation();
+
+    await dragToDay(2);
+
+    expect(screen.getByText(/Move it to Tuesday 9:00–10:00 in A weeks only/)).toBeOnTheScreen();
+  });
+
   it('can move all weeks', async () => {
     const listEvents = await renderRotation();
 
