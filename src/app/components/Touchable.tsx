@@ -9,7 +9,7 @@ type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 export const Touchable = ({ style, ...pressableProps }: Props): ReactElement => (
   <Pressable
     role="button"
-    style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    style={({ pressed }) => [pressableProps.disabled && styles.disabled, style, pressed && styles.pressed]}
     {...pressableProps}
   />
 );

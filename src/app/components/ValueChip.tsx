@@ -27,7 +27,11 @@ export const ValueChip = ({ label, text, isExpanded, onPress, isInvalid, isDisab
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: colors.field, borderColor: isExpanded ? colors[color] : colors.field }]}
+      style={[
+        styles.chip,
+        { backgroundColor: colors.field, borderColor: isExpanded ? colors[color] : colors.field },
+        isDisabled && styles.readOnly,
+      ]}
     >
       <Typography weight="medium" color={color} isTabular>
         {text}
@@ -47,4 +51,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.field,
   },
+  // The value is still information, so the chip loses its field instead of its contrast.
+  readOnly: { opacity: 1, backgroundColor: 'transparent', borderColor: 'transparent' },
 });

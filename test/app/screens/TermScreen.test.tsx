@@ -73,3 +73,9 @@ it('is read-only while the timetable is locked', async () => {
   expect(screen.getByRole('button', { name: 'First day, Not set' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+it('keeps its dates legible while the timetable is locked', async () => {
+  await openTerm({ ...TERM, locked: true });
+
+  expect(screen.getByRole('button', { name: 'First day, Mon 1 Mar 2027' })).toHaveStyle({ opacity: 1 });
+});
