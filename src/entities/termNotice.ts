@@ -1,7 +1,9 @@
-import { formatDay } from './day';
-import { countDaysBetween, formatShortDate, getDayOfDate, shiftDate } from './isoDate';
+import { type Day, formatDay } from './day';
+import { countDaysBetween, formatShortDate, getDayOfDate, getWeekFirstDate, shiftDate } from './isoDate';
 import { findDaysOff } from './schoolYear';
 import type { Timetable } from './timetable';
+import { describeWeeks } from './weekText';
+import { getMainWeekIndex } from './weekView';
 
 /** The first visible day after `date` that is not off. Days off are finite, so there is one. */
 const findReturnDate = (timetable: Timetable, date: string): string => {
@@ -25,4 +27,11 @@ export const describeTermNotice = (timetable: Timetable, date: string): string |
 
   const isWithinWeek = countDaysBetween(date, returnDate) <= 7;
   return `${daysOff.name} · back ${isWithinWeek ? formatDay(getDayOfDate(returnDate), 'long') : formatShortDate(returnDate)}`;
+};
+
+/** The term notice of `date`, otherwise "Week A" for its calendar week. `null` on a regular date without a rotation. */
+export const describeWeekStatus = (timetable: Timetable, date: string, weekStart: Day): string | null => {
+  const notice = describeTermNotice(timetable, date);
+  if (notice || timetable.rotationWeekCount === 1) return notice;
+  return describeWeeks([getMainWeekIndex(timetable, getWeekFirstDate(date, weekStart))]);
 };

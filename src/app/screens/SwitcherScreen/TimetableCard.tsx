@@ -1,6 +1,8 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { toIsoDate } from '../../../entities/isoDate';
+import { describeWeekStatus } from '../../../entities/termNotice';
 import type { Timetable } from '../../../entities/timetable';
 import { formatTimetableSummary } from '../../../entities/timetableSummary';
 import { Icon } from '../../components/Icon';
@@ -18,16 +20,18 @@ import { Card } from './Card';
 type Props = { timetable: Timetable; onOpenMenu: (timetableId: string) => void };
 
 export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactElement => {
-  const { timetableService } = useServices();
+  const { clock, timetableService } = useServices();
   const { colors } = useTheme();
-  const summary = formatTimetableSummary(timetable, useSettings().weekStart, useHour24());
+  const { weekStart } = useSettings();
+  const summary = formatTimetableSummary(timetable, weekStart, useHour24());
+  const weekStatus = describeWeekStatus(timetable, toIsoDate(clock.getNow()), weekStart);
   const [miniatureSize, setMiniatureSize] = useState({ width: 0, height: 0 });
   const { id, name, locked } = timetable;
 
   return (
     <Card>
       <Touchable
-        aria-label={`${name}, ${locked ? 'locked, ' : ''}${summary}`}
+        aria-label={[name, locked && 'locked', summary, weekStatus].filter(Boolean).join(', ')}
         onPress={() => timetableService.openTimetable(id)}
         style={styles.content}
       >
@@ -40,6 +44,11 @@ export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactEleme
         <Typography variant="caption" color="secondaryText" numberOfLines={2}>
           {summary}
         </Typography>
+        {weekStatus && (
+          <Typography variant="caption" weight="semiBold" color="accent" numberOfLines={1}>
+            {weekStatus}
+          </Typography>
+        )}
         <View
           testID="miniature-area"
           onLayout={({ nativeEvent }) => setMiniatureSize(nativeEvent.layout)}

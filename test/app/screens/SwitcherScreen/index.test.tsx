@@ -27,6 +27,15 @@ describe('cards', () => {
     expect(screen.getByRole('button', { name: 'Family, locked, Mon–Fri · 8:00–18:00 · 1 event' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Week B', { rotationWeekCount: 2, rotationStartDate: '2027-03-01' }],
+    ['Ski week · back Monday', { daysOff: [{ name: 'Ski week', firstDate: '2027-03-08', lastDate: '2027-03-12' }] }],
+  ])('say "%s" about the week in their miniature', async (expectedText, overrides) => {
+    await renderSwitcher([buildTimetable(overrides)]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('open their timetable', async () => {
     await renderSwitcher(buildTimetables(2));
 
