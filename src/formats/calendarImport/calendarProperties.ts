@@ -1,9 +1,9 @@
 import { isoDateSchema } from '../../entities/isoDate';
 import { schoolYearSchema } from '../../entities/schoolYear';
 import { ROTATION_PROPERTY } from '../calendarFile';
+import { parseEpochDay } from '../scheduleImport/epochDay';
+import type { Rotation } from '../scheduleImport/rotationFit';
 import { type Component, getText } from './components';
-import { parseEpochDay } from './epochDay';
-import type { Rotation } from './rotationFit';
 
 /** ical.js leaves the escapes in a property that RFC 5545 does not define. */
 export const getCalendarName = (calendar: Component): string =>

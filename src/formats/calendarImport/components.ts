@@ -1,5 +1,5 @@
 import { loadIcal } from '../ical';
-import type { Task } from './timeSlices';
+import type { Task } from '../scheduleImport/timeSlices';
 
 /** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
 export type Property = { name: string; zoneName: string | null; hasRange: boolean; values: unknown[] };

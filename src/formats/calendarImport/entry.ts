@@ -1,12 +1,12 @@
 import { removeExportMarker } from '../../entities/calendarEntry';
 import { MINUTES_PER_DAY } from '../../entities/worklets/time';
+import { type EpochDay, getEpochDay, getModulo } from '../scheduleImport/epochDay';
+import type { EntryTexts, Series } from '../scheduleImport/series';
 import { type Component, findProperty, getText, listProperties } from './components';
 import { type Interval, listAddedIntervals, listPropertyDays, readFirstInterval, readStart } from './entryTimes';
-import { type EpochDay, getEpochDay, getModulo } from './epochDay';
 import { readRepeatRule } from './repeatRule';
 import { expandRule, type SeriesDates } from './ruleExpansion';
 import type { SchoolClock } from './schoolClock';
-import type { EntryTexts, Series } from './series';
 import { UnusableEntryError } from './unusableEntryError';
 
 /** A rule is listed this far past today, its start and its exceptions. */

@@ -1,13 +1,13 @@
 import type { ImportOmission } from '../../entities/importedSchedule';
+import { type EpochDay, getEpochDay } from '../scheduleImport/epochDay';
+import { describeSource } from '../scheduleImport/messages';
+import type { Series } from '../scheduleImport/series';
+import type { Task } from '../scheduleImport/timeSlices';
 import { type Component, findProperty, getText } from './components';
 import { findDateTime } from './dateTime';
 import { type EntryContext, getEntryTitle, isOverride, readEntry } from './entry';
 import { listPropertyDays } from './entryTimes';
-import { type EpochDay, getEpochDay } from './epochDay';
-import { describeSource } from './messages';
 import type { SchoolClock } from './schoolClock';
-import type { Series } from './series';
-import type { Task } from './timeSlices';
 import { UnusableEntryError } from './unusableEntryError';
 
 /** Bounds the memory of all expanded rules together. */

@@ -3,9 +3,9 @@ import { secondsInMinute } from 'date-fns/constants';
 import { toWallClockTime, type WallClockTime } from '../../entities/wallClock';
 import { MINUTES_PER_DAY, STEP_MINUTES } from '../../entities/worklets/time';
 import { loadIcal } from '../ical';
+import { type EpochDay, getEpochDay } from '../scheduleImport/epochDay';
 import { type Component, findProperty, getText, listProperties } from './components';
 import { type DateTime, parseDateTime } from './dateTime';
-import { type EpochDay, getEpochDay } from './epochDay';
 import type { SchoolClock } from './schoolClock';
 import { UnusableEntryError } from './unusableEntryError';
 

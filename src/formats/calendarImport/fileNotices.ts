@@ -1,6 +1,6 @@
+import { createListNotices } from '../scheduleImport/messages';
 import { type Component, findProperty, type ParsedFile } from './components';
 import { getEntryTitle } from './entry';
-import { createListNotices } from './messages';
 import type { SchoolClock } from './schoolClock';
 
 const DEVICE_ZONE_NOTICE = 'The file names no time zone, so times are shown in this device’s zone.';

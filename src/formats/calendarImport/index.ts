@@ -1,15 +1,15 @@
 import type { ScheduleReader, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
+import { listCandidates } from '../scheduleImport/candidateList';
+import { parseEpochDay } from '../scheduleImport/epochDay';
+import { createListNotices, describeEmptyCalendar } from '../scheduleImport/messages';
+import { mergeSeries } from '../scheduleImport/seriesMerge';
+import { applyTextLimits } from '../scheduleImport/textLimits';
+import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/timeSlices';
 import { findDeclaredRotation, getCalendarName } from './calendarProperties';
-import { listCandidates } from './candidateList';
 import { parseFile } from './components';
 import { readEntries } from './entryList';
-import { parseEpochDay } from './epochDay';
 import { listFileNotices } from './fileNotices';
-import { createListNotices, describeEmptyCalendar } from './messages';
 import { createSchoolClock } from './schoolClock';
-import { mergeSeries } from './seriesMerge';
-import { applyTextLimits } from './textLimits';
-import { runInTimeSlices, scaleProgress, type Task } from './timeSlices';
 
 const ENTRY_NAMES = ['vevent', 'vtodo', 'vjournal'];
 const NOT_CALENDAR_MESSAGE = 'It isn’t a calendar file: it has no “BEGIN:VCALENDAR” line.';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { type EpochDay, findWeekday, getWeekday } from '../scheduleImport/epochDay';
 import type { Property } from './components';
 import { type DateTime, parseDateTime } from './dateTime';
-import { type EpochDay, findWeekday, getWeekday } from './epochDay';
 import { UnusableEntryError } from './unusableEntryError';
 
 // `ICAL.RecurIterator` is not used: one step of it can search without a bound, and a weekly rule needs no search.

@@ -1,11 +1,11 @@
 import type { WallClockTime } from '../../entities/wallClock';
 import { MINUTES_PER_DAY } from '../../entities/worklets/time';
+import { type EpochDay, getEpochDay, getModulo, listWeeklyDays } from '../scheduleImport/epochDay';
+import type { Series } from '../scheduleImport/series';
 import type { DateTime } from './dateTime';
 import { LATEST_TIME } from './entryTimes';
-import { type EpochDay, getEpochDay, getModulo, listWeeklyDays } from './epochDay';
 import type { RepeatRule } from './repeatRule';
 import type { SchoolClock } from './schoolClock';
-import type { Series } from './series';
 
 export type SeriesDates = Pick<Series, 'days' | 'weekInterval' | 'continuesUntil'>;
 

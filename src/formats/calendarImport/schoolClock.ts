@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from '../../entities/wallClock';
+import { rankByFrequency } from '../scheduleImport/frequency';
 import { type Component, findProperty, getText } from './components';
 import { type DateTime, UTC_ZONE_NAME } from './dateTime';
-import { rankByFrequency } from './frequency';
 import { type OffsetLookup, readZoneDefinition } from './zoneDefinition';
 
 export type SchoolClock = {

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import type { WallClockTime } from '../../entities/wallClock';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../entities/worklets/time';
+import { findWeekday, getModulo } from '../scheduleImport/epochDay';
 import { type Component, findProperty, getText, listProperties } from './components';
 import { findDateTime, parseDateTime } from './dateTime';
-import { findWeekday, getModulo } from './epochDay';
 import { WEEKDAY_CODES } from './repeatRule';
 
 // `ICAL.Timezone` is not used: it expands any rule without a bound, and Outlook's rules begin in the year 1601.

@@ -1,5 +1,5 @@
-import { rankByFrequency } from '../calendarImport/frequency';
-import { createListNotices } from '../calendarImport/messages';
+import { rankByFrequency } from '../scheduleImport/frequency';
+import { createListNotices } from '../scheduleImport/messages';
 import { isDate, removeDate } from './dateParser';
 import { createDayParser } from './dayParser';
 import { findHeaderRoles, type HeaderRole, isExactHeader } from './headerRoles';

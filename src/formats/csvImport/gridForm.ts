@@ -1,6 +1,6 @@
 import { normalizeTitle } from '../../entities/event';
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
-import { scaleProgress, type Task } from '../calendarImport/timeSlices';
+import { scaleProgress, type Task } from '../scheduleImport/timeSlices';
 import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
 import { type DayColumn, listGridDayColumns } from './gridHeader';
 import { readGridSlots, type Slot } from './gridSlots';

@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '../../entities/worklets/time';
-import { rankByFrequency } from '../calendarImport/frequency';
-import type { Task } from '../calendarImport/timeSlices';
+import { rankByFrequency } from '../scheduleImport/frequency';
+import type { Task } from '../scheduleImport/timeSlices';
 import type { Row } from './rows';
 import { DAMAGED_REASON, type RowProblem } from './table';
 import { has24HourTimes, readRowTimes, type TimeColumns } from './timeColumns';

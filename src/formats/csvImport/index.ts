@@ -1,6 +1,6 @@
 import type { ImportedSchedule, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
 import type { ImportAnswers, ImportQuestion } from '../../entities/importQuestion';
-import { runInTimeSlices, scaleProgress, type Task } from '../calendarImport/timeSlices';
+import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/timeSlices';
 import { findDelimiter } from './delimiter';
 import { readGridForm } from './gridForm';
 import { readListForm } from './listForm';

@@ -1,5 +1,5 @@
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
-import type { Task } from '../calendarImport/timeSlices';
+import type { Task } from '../scheduleImport/timeSlices';
 import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
 import { isDate } from './dateParser';
 import { createDayParser } from './dayParser';

@@ -1,4 +1,4 @@
-import type { Task } from '../calendarImport/timeSlices';
+import type { Task } from '../scheduleImport/timeSlices';
 
 /** Papa Parse gets this much text at a time, so it is also the longest row. */
 export const WINDOW_LENGTH = 16_000;

@@ -3,7 +3,7 @@ import type { ImportOmission } from '../../entities/importedSchedule';
 import type { ImportQuestion } from '../../entities/importQuestion';
 import { shortenText } from '../../entities/textShortening';
 import type { TimeRange } from '../../entities/worklets/time';
-import type { EntryTexts } from '../calendarImport/series';
+import type { EntryTexts } from '../scheduleImport/series';
 import { type Row, toSingleLine } from './rows';
 
 /** The form and the columns are decided from this many rows and columns. */
