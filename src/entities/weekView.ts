@@ -1,4 +1,4 @@
-import type { Day } from './day';
+import { ALL_DAYS, type Day } from './day';
 import { findDateOfDay, shiftDate } from './isoDate';
 import { listOccurrences } from './occurrences';
 import { runsInRotationWeek } from './recurrence';
@@ -37,9 +37,8 @@ export const getMainWeekIndex = (timetable: Timetable, firstDate: string): numbe
 /** `firstDate` comes from `getWeekFirstDate`. */
 export const createWeekView = (timetable: Timetable, firstDate: string): WeekView => {
   const getRotationWeek = createRotationLookup(timetable);
-  const events = timetable.events.filter((event) =>
-    runsInRotationWeek(event, getRotationWeek(findDateOfDay(firstDate, event.day))),
-  );
+  const weekIndexByDay = ALL_DAYS.map((day) => getRotationWeek(findDateOfDay(firstDate, day)));
+  const events = timetable.events.filter((event) => runsInRotationWeek(event, weekIndexByDay[event.day] ?? 0));
   // The term is left out, so that a timetable keeps its colors while it is drawn before the term.
   const termlessTimetable = { ...timetable, termStartDate: null, termEndDate: null };
   const occurrences = listOccurrences(termlessTimetable, { firstDate, lastDate: shiftDate(firstDate, 6) });

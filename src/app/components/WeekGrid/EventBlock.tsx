@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import type { Block } from '../../../entities/gridLayout';
 import { isUnassigned } from '../../../entities/periodBinding';
 import { findDaySchedule, type PeriodPlan } from '../../../entities/periodPlan';
+import type { Rectangle } from '../../../entities/worklets/gridGeometry';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../styles/theme';
 import { getBlockColors } from './blockColors';
@@ -54,13 +54,19 @@ const EventBlockView = ({ block, isInactive, options }: Props): ReactElement => 
   );
 };
 
+const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>
+  first.left === second.left &&
+  first.top === second.top &&
+  first.width === second.width &&
+  first.height === second.height;
+
 export const EventBlock = memo(
   EventBlockView,
   (previous, next) =>
     previous.options === next.options &&
     previous.isInactive === next.isInactive &&
     previous.block.event === next.block.event &&
-    shallow(previous.block.frame, next.block.frame),
+    isSameRectangle(previous.block.frame, next.block.frame),
 );
 
 const styles = StyleSheet.create({
