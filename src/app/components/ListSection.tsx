@@ -1,6 +1,7 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExpandedPickerContext } from '../contexts/ExpandedPickerContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { radii, spacing } from '../styles/theme';
 import { Divider } from './Divider';
@@ -16,6 +17,7 @@ type Props = PropsWithChildren<{
 /** Puts a divider between its children. Wrap a row and its inline picker in one fragment to keep them together. */
 export const ListSection = ({ title, footer, isCard, children }: Props): ReactElement => {
   const { colors } = useTheme();
+  const expandedPickerState = useState<string | null>(null);
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -26,12 +28,14 @@ export const ListSection = ({ title, footer, isCard, children }: Props): ReactEl
         </Typography>
       )}
       <View style={isCard && [styles.card, { backgroundColor: colors.card }]}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+        <ExpandedPickerContext value={expandedPickerState}>
+          {rows.map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <Divider />}
+              {row}
+            </Fragment>
+          ))}
+        </ExpandedPickerContext>
       </View>
       {!!footer && (
         <Typography variant="caption" color="secondaryText">

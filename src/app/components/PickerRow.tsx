@@ -1,6 +1,7 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useContext, useId, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ExpandedPickerContext } from '../contexts/ExpandedPickerContext';
 import { spacing } from '../styles/theme';
 import { FieldError } from './FieldError';
 import { ListRow } from './ListRow';
@@ -10,11 +11,14 @@ type Props = PropsWithChildren<{ label: string; text: string; error?: string; is
 
 /** A row that shows its value as `text`. A tap on the value expands `children`, the picker, below the row. */
 export const PickerRow = ({ label, text, error, isDisabled, children }: Props): ReactElement => {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const id = useId();
+  const ownState = useState<string | null>(null);
+  const [expandedId, setExpandedId] = useContext(ExpandedPickerContext) ?? ownState;
+  const isExpanded = expandedId === id;
 
   const togglePicker = () => {
     Keyboard.dismiss();
-    setIsExpanded(!isExpanded);
+    setExpandedId(isExpanded ? null : id);
   };
 
   return (

@@ -67,6 +67,15 @@ it('refuses a term that ends before it starts', async () => {
   expect(getOpenTimetable()).toMatchObject(TERM);
 });
 
+it('closes the calendar of the first day when that of the last day opens', async () => {
+  await openTerm(TERM);
+  await pressButton(/^First day, /);
+
+  await pressButton(/^Last day, /);
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Friday 26 March 2027');
+});
+
 it('is read-only while the timetable is locked', async () => {
   await openTerm({ locked: true });
 
