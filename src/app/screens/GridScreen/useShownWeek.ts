@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { TimetableEvent } from '../../../entities/event';
 import { findEvent } from '../../../entities/eventEdits';
 import { getWeekFirstDate, shiftDate, toIsoDate } from '../../../entities/isoDate';
+import { getRotationReferenceDate } from '../../../entities/rotationCalendar';
 import type { Timetable } from '../../../entities/timetable';
 import { findEventWeekDate, findNearestOccurrenceDate, hasDistinctWeeks } from '../../../entities/weekNavigation';
 import { createWeekView, findRotationWeekDate, type WeekView } from '../../../entities/weekView';
@@ -24,7 +25,7 @@ export type ShownWeek = {
 
 /**
  * Both are dates in the middle of a week, which stay in it when the first day of the week changes. `null` follows
- * today. Rotation weeks are searched from `originDate`, so that A, B, A returns to the same week.
+ * the default date. Rotation weeks are searched from `originDate`, so that A, B, A returns to the same week.
  */
 type Selection = { shownDate: string | null; originDate: string | null };
 
@@ -35,16 +36,21 @@ export const useShownWeek = (timetable: Timetable): ShownWeek => {
 
   const hasSwitch = hasDistinctWeeks(timetable);
   if (!hasSwitch && shownDate !== null) setSelection({ shownDate: null, originDate: null });
+  // A rotation opens on the first week of a future term, so that new events go into the week that the term starts with.
+  const defaultDate = timetable.rotationWeekCount > 1 ? getRotationReferenceDate(timetable, today) : today;
   const currentFirstDate = getWeekFirstDate(today, weekStart);
-  const firstDate = getWeekFirstDate(shownDate ?? today, weekStart);
+  const firstDate = getWeekFirstDate(shownDate ?? defaultDate, weekStart);
   const view = useMemo(() => createWeekView(timetable, firstDate), [timetable, firstDate]);
 
   const toSelectedDate = (weekFirstDate: string) =>
-    weekFirstDate === currentFirstDate ? null : shiftDate(weekFirstDate, 3);
+    weekFirstDate === getWeekFirstDate(defaultDate, weekStart) ? null : shiftDate(weekFirstDate, 3);
   const showWeek = (weekFirstDate: string) =>
     setSelection({ shownDate: toSelectedDate(weekFirstDate), originDate: toSelectedDate(weekFirstDate) });
   const showFromOrigin = (findWeek: (originFirstDate: string) => string) =>
-    setSelection({ shownDate: toSelectedDate(findWeek(getWeekFirstDate(originDate ?? today, weekStart))), originDate });
+    setSelection({
+      shownDate: toSelectedDate(findWeek(getWeekFirstDate(originDate ?? defaultDate, weekStart))),
+      originDate,
+    });
 
   const revealEvent: ShownWeek['revealEvent'] = (event) => {
     if (findEventWeekDate(timetable, event, firstDate) === firstDate) return;

@@ -37,6 +37,22 @@ it('opens on the current week', async () => {
   expect(getButton('8–12 Mar, This week')).toBeOnTheScreen();
 });
 
+describe('before the term', () => {
+  it('opens on the first week of the term', async () => {
+    await renderRotation({ termStartDate: '2027-03-22' });
+
+    expect(getButton('22–26 Mar, Back to today')).toBeOnTheScreen();
+  });
+
+  it('can still show the current week', async () => {
+    await renderRotation({ termStartDate: '2027-03-22' });
+
+    await pressButton(/Back to today$/);
+
+    expect(getButton('8–12 Mar, This week')).toBeOnTheScreen();
+  });
+});
+
 it('shows only the events of the chosen rotation week', async () => {
   await renderRotation();
 
