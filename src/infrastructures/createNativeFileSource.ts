@@ -9,6 +9,19 @@ import { createNativeLinkSource } from './createNativeLinkSource';
 /** iOS hands over a copy inside the app's container. Android hands over access to the other app's original. */
 const getFileScheme = (): string => (Platform.OS === 'ios' ? 'file://' : 'content://');
 
+/**
+ * Returns `null` if the bytes are not UTF-8. These functions are native to Hermes, whereas the decoder of
+ * react-native-fs is JavaScript and blocks for seconds on a 5 MB file.
+ */
+const decodeUtf8 = (base64: string): string | null => {
+  const percentEncodedText = escape(atob(base64));
+  try {
+    return decodeURIComponent(percentEncodedText);
+  } catch {
+    return null;
+  }
+};
+
 const createIncomingFile = (uri: string, reportedByteCount: number | null): IncomingFile => {
   const isCopy = Platform.OS === 'ios';
   const copyPath = isCopy ? decodeURIComponent(uri.slice('file://'.length)) : `${CachesDirectoryPath}/${createUuid()}`;
@@ -22,12 +35,7 @@ const createIncomingFile = (uri: string, reportedByteCount: number | null): Inco
 
   return {
     getByteCount: async () => reportedByteCount ?? (await stat(await getCopyPath())).size,
-    readText: async () =>
-      readFile(await getCopyPath(), 'utf8').catch((error: unknown) => {
-        // A native error has a code. The library's UTF-8 decoder, which is JavaScript, throws one without.
-        if (isErrorWithCode(error)) throw error;
-        return null;
-      }),
+    readText: async () => decodeUtf8(await readFile(await getCopyPath(), 'base64')),
     deleteCopy: async () => {
       if (await exists(copyPath)) await unlink(copyPath);
     },

@@ -13,7 +13,7 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   copyFile: jest.fn(async () => {}),
   exists: jest.fn(async () => true),
-  readFile: jest.fn(async () => '{}'),
+  readFile: jest.fn(async () => ''),
   stat: jest.fn(async () => ({ size: 2 })),
   unlink: jest.fn(async () => {}),
 }));
@@ -55,7 +55,7 @@ describe('a file', () => {
   test('on iOS is read from its decoded path', async () => {
     await (await pickOnPlatform('ios', FILE_URL)).readText();
 
-    expect(readFile).toHaveBeenCalledWith(FILE_PATH, 'utf8');
+    expect(readFile).toHaveBeenCalledWith(FILE_PATH, 'base64');
   });
 
   test('on Android is copied once, and measured and read from that copy', async () => {
@@ -66,7 +66,7 @@ describe('a file', () => {
 
     expect(copyFile.mock.calls).toEqual([[CONTENT_URI, expect.stringMatching(/^\/caches\//)]]);
     expect(stat).toHaveBeenCalledWith(copyFile.mock.lastCall[1]);
-    expect(readFile).toHaveBeenCalledWith(copyFile.mock.lastCall[1], 'utf8');
+    expect(readFile).toHaveBeenCalledWith(copyFile.mock.lastCall[1], 'base64');
   });
 
   test('whose size the picker reports is not copied to be measured', async () => {
@@ -76,8 +76,15 @@ describe('a file', () => {
     expect(copyFile).not.toHaveBeenCalled();
   });
 
+  test('is decoded as UTF-8', async () => {
+    const text = '\uFEFFCafé 100%41 数学 🎨\n';
+    readFile.mockResolvedValueOnce(Buffer.from(text).toString('base64'));
+
+    expect(await (await pickOnPlatform('ios', FILE_URL)).readText()).toBe(text);
+  });
+
   test('that is not UTF-8 reads as null', async () => {
-    readFile.mockRejectedValueOnce(new Error('Invalid UTF-8 detected'));
+    readFile.mockResolvedValueOnce(Buffer.from('Café au lait', 'latin1').toString('base64'));
 
     expect(await (await pickOnPlatform('ios', FILE_URL)).readText()).toBeNull();
   });
