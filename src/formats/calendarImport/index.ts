@@ -1,7 +1,7 @@
 import type { ScheduleReader, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
 import { listCandidates } from '../scheduleImport/candidateList';
 import { parseEpochDay } from '../scheduleImport/epochDay';
-import { createListNotices, describeEmptyCalendar } from '../scheduleImport/messages';
+import { describeEmptyCalendar } from '../scheduleImport/messages';
 import { mergeSeries } from '../scheduleImport/seriesMerge';
 import { applyTextLimits } from '../scheduleImport/textLimits';
 import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/timeSlices';
@@ -23,9 +23,9 @@ function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): 
   const clock = createSchoolClock(file.calendars, timeZone);
   const entries = file.calendars.flatMap(({ children }) => children).filter(({ name }) => ENTRY_NAMES.includes(name));
   const entryList = yield* scaleProgress(readEntries(entries, clock, todayDay), 0.5, 0.8);
-  const { seriesList, variedTitles } = yield* scaleProgress(mergeSeries(entryList.seriesList), 0.8, 0.9);
+  const merged = yield* scaleProgress(mergeSeries(entryList.seriesList), 0.8, 0.9);
   const candidateList = yield* scaleProgress(
-    listCandidates(seriesList, findDeclaredRotation(calendar), todayDay),
+    listCandidates(merged.seriesList, findDeclaredRotation(calendar), todayDay),
     0.9,
     1,
   );
@@ -33,11 +33,7 @@ function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): 
   const omissions = [...entryList.omissions, ...candidateList.omissions];
   if (candidateList.candidates.length === 0) return { status: 'failed', message: describeEmptyCalendar(omissions) };
 
-  const notices = [
-    ...candidateList.notices,
-    ...listFileNotices(file, entries, clock),
-    ...createListNotices('Where the location or notes change between dates, the usual ones are kept', variedTitles),
-  ];
+  const notices = [...candidateList.notices, ...listFileNotices(file, entries, clock), ...merged.notices];
   const suggestedName = getCalendarName(calendar) || null;
   return { status: 'read', schedule: applyTextLimits({ ...candidateList, suggestedName, omissions, notices }) };
 }

@@ -5,7 +5,6 @@ import { EVERY_WEEK } from '../../entities/recurrence';
 import { MINUTES_PER_DAY, STEP_MINUTES, type TimeRange } from '../../entities/worklets/time';
 import { listCandidates } from '../scheduleImport/candidateList';
 import { parseEpochDay } from '../scheduleImport/epochDay';
-import { createListNotices } from '../scheduleImport/messages';
 import type { Series } from '../scheduleImport/series';
 import { mergeSeries } from '../scheduleImport/seriesMerge';
 import { applyTextLimits } from '../scheduleImport/textLimits';
@@ -55,12 +54,8 @@ const listWeeklyCandidates = (entry: TableEntry, day: Day): ImportCandidate[] =>
 function* readDatedSeries(datedSeries: Series[], today: string): Task<Omit<ImportedSchedule, 'suggestedName'>> {
   if (datedSeries.length === 0) return { candidates: [], rotation: null, omissions: [], notices: [] };
 
-  const { seriesList, variedTitles } = yield* scaleProgress(mergeSeries(datedSeries), 0, 0.5);
+  const { seriesList, notices } = yield* scaleProgress(mergeSeries(datedSeries), 0, 0.5);
   const schedule = yield* scaleProgress(listCandidates(seriesList, undefined, parseEpochDay(today)), 0.5, 1);
-  const notices = createListNotices(
-    'Where the location or notes change between dates, the usual ones are kept',
-    variedTitles,
-  );
   return { ...schedule, notices: [...schedule.notices, ...notices] };
 }
 

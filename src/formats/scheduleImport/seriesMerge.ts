@@ -1,11 +1,12 @@
 import { normalizeTitle } from '../../entities/event';
 import { type EpochDay, getWeekday } from './epochDay';
 import { rankByFrequency } from './frequency';
+import { createListNotices } from './messages';
 import { getFirstDay, getLastListedDay, type Series } from './series';
 import type { Task } from './timeSlices';
 
-/** `variedTitles` are those of the series whose occurrences differed in location or notes. */
-export type MergedSeries = { seriesList: Series[]; variedTitles: string[] };
+/** `notices` tell the user what the merge discarded. */
+export type MergedSeries = { seriesList: Series[]; notices: string[] };
 
 /** `host` is the first of `members`, and `days` are the days of all of them. */
 type Group = { host: Series; members: Series[]; days: Set<EpochDay> };
@@ -40,6 +41,9 @@ const combineGroup = (group: Group): Series => ({
   notes: findUsualText(group, 'notes'),
 });
 
+const hasDuplicateDays = ({ members, days }: Group): boolean =>
+  members.reduce((dayCount, series) => dayCount + series.days.length, 0) > days.size;
+
 /** Joins the series that have the same title, weekday and times. */
 export function* mergeSeries(seriesList: Series[]): Task<MergedSeries> {
   const groupsBySlot = new Map<string, Group[]>();
@@ -64,14 +68,21 @@ export function* mergeSeries(seriesList: Series[]): Task<MergedSeries> {
     yield index / seriesList.length;
   }
 
-  const merged: MergedSeries = { seriesList: [], variedTitles: [] };
+  const mergedSeriesList: Series[] = [];
+  const variedTitles: string[] = [];
+  const duplicateTitles: string[] = [];
   for (const group of [...groupsBySlot.values()].flat()) {
     const combined = combineGroup(group);
-    merged.seriesList.push(combined);
+    mergedSeriesList.push(combined);
     if (group.members.some(({ location, notes }) => location !== combined.location || notes !== combined.notes)) {
-      merged.variedTitles.push(combined.title);
+      variedTitles.push(combined.title);
     }
+    if (hasDuplicateDays(group)) duplicateTitles.push(combined.title);
     yield 1;
   }
-  return merged;
+  const notices = [
+    ...createListNotices('Where the location or notes change between dates, the usual ones are kept', variedTitles),
+    ...createListNotices('Duplicates are imported once', duplicateTitles),
+  ];
+  return { seriesList: mergedSeriesList, notices };
 }

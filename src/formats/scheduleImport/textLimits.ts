@@ -22,16 +22,24 @@ export const applyTextLimits = (schedule: ImportedSchedule): ImportedSchedule =>
       FIELD_NOTICES[field],
       candidates.filter((candidate) => candidate[field].length > getMaxLength(field)).map(({ title }) => title),
     );
+  const maxNameLength = timetableNameSchema.maxLength ?? Infinity;
+  const nameNotices = (suggestedName ?? '').length > maxNameLength ? ['The timetable’s name was shortened.'] : [];
 
   return {
     ...schedule,
-    suggestedName: suggestedName && shortenText(suggestedName, timetableNameSchema.maxLength ?? Infinity),
+    suggestedName: suggestedName && shortenText(suggestedName, maxNameLength),
     candidates: candidates.map((candidate) => ({
       ...candidate,
       title: shortenText(candidate.title, getMaxLength('title')),
       location: shortenText(candidate.location, getMaxLength('location')),
       notes: shortenText(candidate.notes, getMaxLength('notes')),
     })),
-    notices: [...notices, ...createNotices('title'), ...createNotices('location'), ...createNotices('notes')],
+    notices: [
+      ...notices,
+      ...nameNotices,
+      ...createNotices('title'),
+      ...createNotices('location'),
+      ...createNotices('notes'),
+    ],
   };
 };

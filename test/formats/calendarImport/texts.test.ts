@@ -41,3 +41,13 @@ test.each([
 
   expect(await readText(transformText(text))).toEqual(await readText(text));
 });
+
+test('a long calendar name is shortened with a notice', async () => {
+  expect((await readSchedule(`X-WR-CALNAME:${'a'.repeat(100)}`, ART_ENTRY)).notices).toEqual([
+    'The timetable’s name was shortened.',
+  ]);
+});
+
+test('a duplicate entry is merged with a notice', async () => {
+  expect((await readSchedule(ART_ENTRY, ART_ENTRY)).notices).toEqual(['Duplicates are imported once: “Art”.']);
+});
