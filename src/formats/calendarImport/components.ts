@@ -1,12 +1,13 @@
 import { loadIcal } from '../ical';
 import type { Task } from '../scheduleImport/timeSlices';
+import { repairLine } from './lineRepair';
 
 /** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
 export type Property = { name: string; zoneName: string | null; hasRange: boolean; values: unknown[] };
 /** Names are in lower case. `isComplete` is false if the END line is missing. */
 export type Component = { name: string; properties: Property[]; children: Component[]; isComplete: boolean };
 
-export type ParsedFile = { calendars: Component[]; invalidLines: string[] };
+export type ParsedFile = { calendars: Component[]; invalidLines: string[]; hasUnmatchedEventEnd: boolean };
 
 type ParsedLine = [name: string, parameters: { tzid?: string; range?: string }, type: string, ...values: unknown[]];
 
@@ -33,10 +34,8 @@ function* listContentLines(text: string): Generator<{ line: string; endIndex: nu
 }
 
 const parseProperty = (name: string, line: string): Property => {
-  // The format ignores letter case in a rule, but ical.js does not.
-  const normalizedLine = name === 'rrule' ? line.toUpperCase().replaceAll(' ', '') : line;
   try {
-    const [, parameters, , ...values] = loadIcal().parse.property(normalizedLine) as ParsedLine;
+    const [, parameters, , ...values] = loadIcal().parse.property(repairLine(name, line)) as ParsedLine;
     return { name, zoneName: parameters.tzid ?? null, hasRange: parameters.range !== undefined, values };
   } catch {
     return { name, zoneName: null, hasRange: false, values: [] };
@@ -45,9 +44,10 @@ const parseProperty = (name: string, line: string): Property => {
 
 /** Parses line by line, so a damaged line affects only its own entry. */
 export function* parseFile(text: string): Task<ParsedFile> {
-  const root: Component = { name: 'root', properties: [], children: [], isComplete: true };
+  const calendars: Component[] = [];
   const openComponents: Component[] = [];
   const invalidLines: string[] = [];
+  let hasUnmatchedEventEnd = false;
 
   for (const { line, endIndex } of listContentLines(text)) {
     const name = NAME_PATTERN.exec(line)?.[0].toLowerCase();
@@ -59,15 +59,21 @@ export function* parseFile(text: string): Task<ParsedFile> {
 
     if (name === 'begin') {
       const component: Component = { name: getComponentName(), properties: [], children: [], isComplete: false };
-      if (component.name === 'vcalendar') openComponents.splice(0);
-      if (TOP_LEVEL_NAMES.has(component.name)) openComponents.splice(1);
-      (openComponents.at(-1) ?? root).children.push(component);
+      if (component.name === 'vcalendar') {
+        openComponents.splice(0);
+        calendars.push(component);
+      }
+      // This reopens the last calendar for an entry that was appended after its END line.
+      if (TOP_LEVEL_NAMES.has(component.name)) openComponents.splice(0, Infinity, ...calendars.slice(-1));
+      openComponents.at(-1)?.children.push(component);
       openComponents.push(component);
     } else if (name === 'end') {
       const component = openComponents.at(-1);
       if (component?.name === getComponentName()) {
         component.isComplete = true;
         openComponents.pop();
+      } else if (getComponentName() === 'vevent' && openComponents[1]?.name !== 'vevent') {
+        hasUnmatchedEventEnd = true;
       }
     } else if (name && line.length <= MAX_LINE_LENGTH) {
       openComponents.at(-1)?.properties.push(parseProperty(name, line));
@@ -76,7 +82,7 @@ export function* parseFile(text: string): Task<ParsedFile> {
     }
     yield endIndex / text.length;
   }
-  return { calendars: root.children.filter(({ name }) => name === 'vcalendar'), invalidLines };
+  return { calendars, invalidLines, hasUnmatchedEventEnd };
 }
 
 export const listProperties = (component: Component, name: string): Property[] =>

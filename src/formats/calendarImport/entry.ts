@@ -3,7 +3,14 @@ import { MINUTES_PER_DAY } from '../../entities/worklets/time';
 import { type EpochDay, getEpochDay, getModulo } from '../scheduleImport/epochDay';
 import type { EntryTexts, Series } from '../scheduleImport/series';
 import { type Component, findProperty, getText, listProperties } from './components';
-import { type Interval, listAddedIntervals, listPropertyDays, readFirstInterval, readStart } from './entryTimes';
+import {
+  ALL_DAY_REASON,
+  type Interval,
+  listAddedIntervals,
+  listPropertyDays,
+  readFirstInterval,
+  readStart,
+} from './entryTimes';
 import { readRepeatRule } from './repeatRule';
 import { expandRule, type SeriesDates } from './ruleExpansion';
 import type { SchoolClock } from './schoolClock';
@@ -45,11 +52,16 @@ const checkEntry = (entry: Component): void => {
   if (listedDates.length > MAX_LISTED_DATE_COUNT) throw new UnusableEntryError('It lists more than 5,000 dates');
 };
 
+/** Some calendars write a holiday as 0:00 to 23:59 or to the next midnight. */
+const spansWholeDay = ({ startTime, durationMin }: Interval): boolean =>
+  getModulo(startTime, MINUTES_PER_DAY) === 0 && durationMin >= MINUTES_PER_DAY - 1;
+
 /** The occurrences of `entry`, as at least one series. Throws `UnusableEntryError` if it has none. */
 export const readEntry = (entry: Component, { clock, today, replacedDays }: EntryContext): Series[] => {
   checkEntry(entry);
   const start = readStart(entry);
   const first = readFirstInterval(entry, start, clock);
+  if (spansWholeDay(first) && !findProperty(entry, 'rrule')) throw new UnusableEntryError(ALL_DAY_REASON);
   const texts = readTexts(entry);
 
   const createSeries = ({ startTime, durationMin }: Interval, dates: SeriesDates): Series => {
@@ -62,7 +74,7 @@ export const readEntry = (entry: Component, { clock, today, replacedDays }: Entr
 
   const excludedDays = listPropertyDays(entry, 'exdate', clock);
   const listRuleSeries = (): Series[] => {
-    const rule = readRepeatRule(listProperties(entry, 'rrule'), getEpochDay(start.time));
+    const rule = readRepeatRule(listProperties(entry, 'rrule'), start.time);
     const latestDay = [...excludedDays, getEpochDay(first.startTime)].reduce(
       (latest, day) => Math.max(latest, day),
       today,

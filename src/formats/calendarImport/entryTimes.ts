@@ -14,6 +14,7 @@ export type Interval = { startTime: WallClockTime; durationMin: number };
 
 const EARLIEST_TIME = toWallClockTime('1900-01-01', 0);
 export const LATEST_TIME = toWallClockTime('2200-01-01', 0);
+export const ALL_DAY_REASON = 'It lasts all day';
 const DAMAGED_REASON = 'One of its dates or times can’t be read';
 
 /** False for an empty item of a list, which ical.js gives as punctuation only. */
@@ -48,7 +49,7 @@ export const readStart = (entry: Component): DateTime => {
 
   const start = requireDateTime(property.values[0], property.zoneName);
   if (start.isDate || getText(entry, 'x-microsoft-cdo-alldayevent').toUpperCase() === 'TRUE') {
-    throw new UnusableEntryError('It lasts all day');
+    throw new UnusableEntryError(ALL_DAY_REASON);
   }
   return start;
 };

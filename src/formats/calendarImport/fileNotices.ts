@@ -11,11 +11,12 @@ const changesFutureDates = (entry: Component): boolean => findProperty(entry, 'r
 
 /** What the reader assumed about the file as a whole, or could not read in it. */
 export const listFileNotices = (
-  { calendars, invalidLines }: ParsedFile,
+  { calendars, invalidLines, hasUnmatchedEventEnd }: ParsedFile,
   entries: Component[],
   clock: SchoolClock,
 ): string[] => [
   ...(calendars.every(({ isComplete }) => isComplete) ? [] : ['The file ends early, so some events may be missing.']),
+  ...(hasUnmatchedEventEnd ? ['An event whose beginning is missing from the file was skipped.'] : []),
   ...createListNotices('Lines that can’t be read were skipped', invalidLines),
   ...(clock.usesDeviceZone && entries.some(hasUtcStart) ? [DEVICE_ZONE_NOTICE] : []),
   ...createListNotices(

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { type EpochDay, findWeekday, getWeekday } from '../scheduleImport/epochDay';
+import type { WallClockTime } from '../../entities/wallClock';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../entities/worklets/time';
+import { type EpochDay, findWeekday, getEpochDay, getModulo, getWeekday } from '../scheduleImport/epochDay';
 import type { Property } from './components';
 import { type DateTime, parseDateTime } from './dateTime';
 import { UnusableEntryError } from './unusableEntryError';
@@ -53,8 +55,22 @@ const listWeeklyFirstDays = (
     .sort((first, second) => first - second);
 };
 
-/** `startDay` is the date of DTSTART in its own zone. Like ical.js, this skips it if BYDAY lacks its weekday. */
-export const readRepeatRule = (properties: Property[], startDay: EpochDay): RepeatRule => {
+/** Whether `rule` has a BY part other than BYDAY that does not merely restate `startTime`. */
+const hasUnsupportedParts = (rule: Record<string, unknown>, startTime: WallClockTime): boolean => {
+  const startMin = getModulo(startTime, MINUTES_PER_DAY);
+  const impliedParts: Record<string, number> = {
+    byhour: Math.floor(startMin / MINUTES_PER_HOUR),
+    byminute: startMin % MINUTES_PER_HOUR,
+    bysecond: 0,
+  };
+  return Object.keys(rule).some(
+    (part) => part.startsWith('by') && part !== 'byday' && rule[part] !== impliedParts[part],
+  );
+};
+
+/** `startTime` is DTSTART in its own zone. Like ical.js, this skips it if BYDAY lacks its weekday. */
+export const readRepeatRule = (properties: Property[], startTime: WallClockTime): RepeatRule => {
+  const startDay = getEpochDay(startTime);
   const rule = ruleSchema.safeParse(properties[0]?.values[0]).data;
   const until = parseDateTime(rule?.until, null);
   if (!rule || (rule.until !== undefined && !until)) throw new UnusableEntryError(DAMAGED_REASON);
@@ -64,7 +80,7 @@ export const readRepeatRule = (properties: Property[], startDay: EpochDay): Repe
 
   const { interval } = rule;
   const weekdays = rule.byday.map((code) => WEEKDAY_CODES.indexOf(code));
-  const hasOtherParts = Object.keys(rule).some((part) => part.startsWith('by') && part !== 'byday');
+  const hasOtherParts = hasUnsupportedParts(rule, startTime);
   const isDaily = rule.freq === 'DAILY';
   const isWholeWeeks = interval % 7 === 0;
   const weekInterval = isDaily && isWholeWeeks ? interval / 7 : interval;

@@ -1,0 +1,37 @@
+import { parseRange } from '../../builders';
+import { ART_ENTRY, buildCalendar, buildEntry, findCandidate, readSchedule, readText } from './calendarBuilders';
+
+test.each([
+  'DTSTART:2027-03-01T09:00:00',
+  'DTSTART;TZID=(UTC+01:00) Amsterdam, Berlin:20270301T090000',
+  'DTSTART;TZID=GMT+05:30;VALUE=DATE-TIME:20270301T090000',
+  'RRULE:FREQ=WEEKLY;BYDAY=MO;BYHOUR=9;BYMINUTE=0;BYSECOND=0',
+])('an entry with %s is read', async (line) => {
+  const schedule = await readSchedule(buildEntry(line), ART_ENTRY);
+
+  expect(findCandidate(schedule, 'Math')).toMatchObject({ day: 1, ...parseRange('9:00-10:00') });
+});
+
+test.each(['BYHOUR=14', 'BYHOUR=9,14', 'BYMINUTE=30'])('a rule whose %s changes the time is left out', async (part) => {
+  const { omissions } = await readSchedule(buildEntry(`RRULE:FREQ=WEEKLY;${part}`), ART_ENTRY);
+
+  expect(omissions).toMatchObject([{ reason: 'It repeats in a pattern that isn’t weekly' }]);
+});
+
+test.each(['20270302T000000', '20270301T235959'])('an entry from midnight to %s lasts all day', async (end) => {
+  const { omissions } = await readSchedule(buildEntry('DTSTART:20270301T000000', `DTEND:${end}`), ART_ENTRY);
+
+  expect(omissions).toMatchObject([{ reason: 'It lasts all day' }]);
+});
+
+test('an entry after the end of the calendar is read', async () => {
+  const { schedule } = await readText(buildCalendar(ART_ENTRY) + buildEntry().join('\r\n'));
+
+  expect(findCandidate(schedule, 'Math')).toBeDefined();
+});
+
+test('an entry without its BEGIN line gives a notice', async () => {
+  const { notices } = await readSchedule(ART_ENTRY, buildEntry().slice(1));
+
+  expect(notices).toEqual(['An event whose beginning is missing from the file was skipped.']);
+});
