@@ -11,7 +11,15 @@ const MAX_TEXT_LENGTH = 60;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?(\d{2})(?::\d{2}(?:\.0+)?)?)?(?:h|hrs?|uhr|([ap])\.?(?:m\.?)?)?$/;
 const RANGE_SEPARATOR = /[-‐‑–—−~〜]| (?:to|bis|a|à) (?=\d)/;
 /** The times in a label such as "Period 1 (8:00-8:45)". */
-const EMBEDDED_RANGE = /\d{1,2}[:.]\d{2}\s*(?:[ap]m)?\s*[-–—~]\s*\d{1,2}[:.]\d{2}\s*(?:[ap]m)?/;
+const EMBEDDED_RANGE = /\d{1,2}[:.]\d{2}\s*(?:[ap]\.?m\.?)?\s*[-–—~]\s*\d{1,2}[:.]\d{2}\s*(?:[ap]\.?m\.?)?/;
+const CLOCK_TIME = /\d[:.]\d{2}/;
+
+/** Rewrites Chinese, Japanese and Korean times: "午後1時30分" becomes "1:30pm". */
+const convertCjkTimes = (text: string): string =>
+  text
+    .replace(/[時时點点시]\s?(\d{2})[分분]/g, ':$1')
+    .replace(/(?:上午|午前|오전)\s?([\d:]+)/g, '$1am')
+    .replace(/(?:下午|午後|오후)\s?([\d:]+)/g, '$1pm');
 
 const parseTime = (text: string): WrittenTime | null => {
   const compactText = text.trim().replace(/\s+(?!\d)/g, '');
@@ -30,11 +38,20 @@ const parseExactRange = (text: string): WrittenRange | null => {
   return start && end !== null && surplus.length === 0 ? { start, end: end ?? null } : null;
 };
 
+/** Returns `null` if `text` has a further time, which the range would not cover. */
+const parseEmbeddedRange = (text: string): WrittenRange | null => {
+  const [rangeText = ''] = EMBEDDED_RANGE.exec(text) ?? [];
+  return CLOCK_TIME.test(text.replace(rangeText, '')) ? null : parseExactRange(rangeText);
+};
+
+/** What precedes the first time in `text`: "MWF 9:00-9:50" gives "MWF". */
+export const removeTimes = (text: string): string => text.split(/\s\d{1,2}[:.]\d{2}/, 1)[0] ?? '';
+
 /** Reads "9:00", "9.00", "0900", "9h30", "9 AM" and a range of two such times. */
 export const parseTimes = (text: string): WrittenRange | null => {
   if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
-  const timeText = removeDate(text).normalize('NFKC').toLowerCase();
-  return parseExactRange(timeText) ?? parseExactRange(EMBEDDED_RANGE.exec(timeText)?.[0] ?? '');
+  const timeText = convertCjkTimes(removeDate(text).normalize('NFKC').toLowerCase());
+  return parseExactRange(timeText) ?? parseEmbeddedRange(timeText);
 };
 
 /** Unlike `parseTimes`, rejects a number that is more likely a period or a room, such as "3" or "104". */

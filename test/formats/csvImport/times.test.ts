@@ -14,6 +14,9 @@ test.each([
   ['11', '1 PM', '11:00-13:00'],
   ['2:00', '3:00', '14:00-15:00'],
   ['9:00 – 10:30', '', '9:00-10:30'],
+  ['Evening (7:00-8:00 p.m.)', '', '19:00-20:00'],
+  ['오전 9:00', '오후 1:00', '9:00-13:00'],
+  ['9時00分', '午後1時30分', '9:00-13:30'],
 ])('%s to %s is %s', async (start, end, expectedRange) => {
   expect(await readSlots(buildListText(`Math,Mon,${start},${end}`))).toEqual([`Mon ${expectedRange} Math`]);
 });
@@ -35,4 +38,10 @@ test('an overnight row is split at midnight', async () => {
     { day: 5, startMin: 1320, endMin: 1440 },
     { day: 6, startMin: 0, endMin: 360 },
   ]);
+});
+
+test('a cell with two ranges is listed instead of losing the second', async () => {
+  const { schedule } = await readCsv(buildListText('Art,Tue,9:00,10:00', 'Math,Mon,9:00-10:00 and 14:00-15:00'));
+
+  expect(schedule.omissions).toMatchObject([{ source: expect.stringMatching(/^Line 3/) }]);
 });
