@@ -2,28 +2,30 @@ import { normalizeTitle } from '../../entities/event';
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
 import { scaleProgress, type Task } from '../scheduleImport/timeSlices';
 import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
-import { type DayColumn, listGridDayColumns } from './gridHeader';
+import { type DayColumn, findGridHeaderIndex, listGridDayColumns, MAX_LEADING_ROW_COUNT } from './gridHeader';
+import { listGridNotices } from './gridNotices';
 import { readGridSlots, type Slot } from './gridSlots';
 import { createQuestionnaire } from './questions';
 import { getCell, type Row, toSingleLine } from './rows';
 import { SAMPLE_ROW_COUNT, type Table, type TableEntry } from './table';
 import { chooseTimeColumns } from './timeColumns';
 
-const MAX_LEADING_ROW_COUNT = 20;
 /** What people type into a free slot. */
 const EMPTY_CELL_PATTERN = /^[\s./–—-]*$/;
 
-const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
+const DITTO_PATTERN = /^(?:["“”〃]|''|ditto)$/i;
 
-const findHeaderIndex = (rows: Row[]): number => rows.findIndex((row) => listGridDayColumns(row).length > 0);
+const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
 
 const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
 
 /** A cell's first line is the title, and its other lines are the location. Equal cells whose times touch are merged. */
 const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
   const entries: TableEntry[] = [];
+  let cell = '';
   for (const slot of slots) {
-    const cell = getCell(slot.row, column);
+    const writtenCell = getCell(slot.row, column);
+    if (!DITTO_PATTERN.test(writtenCell)) cell = writtenCell;
     if (EMPTY_CELL_PATTERN.test(cell)) continue;
 
     const [title = '', ...otherLines] = cell.split('\n').map((line) => toSingleLine(line).trim());
@@ -44,13 +46,13 @@ const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
 
 /** A second grid can be another week or another person's, and can have other days in its columns. */
 const splitAtNextHeader = (rows: Row[]): [Row[], Row[]] => {
-  const index = findHeaderIndex(rows.slice(0, SAMPLE_ROW_COUNT));
+  const index = findGridHeaderIndex(rows.slice(0, SAMPLE_ROW_COUNT));
   return index < 0 ? [rows, []] : [rows.slice(0, index), rows.slice(index)];
 };
 
 /** Reads days across and times down. Returns `null` if the rows have no header of days or no column of times. */
 export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
-  const headerIndex = findHeaderIndex(rows.slice(0, MAX_LEADING_ROW_COUNT + 1));
+  const headerIndex = findGridHeaderIndex(rows.slice(0, MAX_LEADING_ROW_COUNT + 1));
   const header = rows[headerIndex];
   if (!header) return null;
 
@@ -73,10 +75,11 @@ export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table |
     yield 0.8 + (0.2 * entriesByColumn.length) / dayColumns.length;
   }
   const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns));
+  const entries = entriesByColumn.flat();
   return {
     ...table,
-    entries: entriesByColumn.flat(),
+    entries,
     problems: [...problems, ...surplusRows.map((row) => ({ row, reason: SECOND_GRID_REASON }))],
-    notices: [...notices, ...columnNotices],
+    notices: [...notices, ...listGridNotices(dayColumns, entries), ...columnNotices],
   };
 }

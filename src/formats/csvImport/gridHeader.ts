@@ -6,6 +6,8 @@ import type { Row } from './rows';
 import { MAX_COLUMN_COUNT } from './table';
 import { isEvidentTime } from './timeParser';
 
+export const MAX_LEADING_ROW_COUNT = 20;
+
 export type DayColumn = { index: number; day: Day };
 
 /** A header such as "Mon 8/3" or "Monday (8 March)" starts with its day. */
@@ -32,3 +34,5 @@ export const listGridDayColumns = (row: Row): DayColumn[] => {
     day: (hasInitials ? initialDays[position] : undefined) ?? column.day,
   }));
 };
+
+export const findGridHeaderIndex = (rows: Row[]): number => rows.findIndex((row) => listGridDayColumns(row).length > 0);

@@ -69,3 +69,19 @@ test('a second grid is left out instead of being read with the first one’s day
   expect(schedule.candidates).toMatchObject([{ title: 'Math' }]);
   expect(schedule.omissions.at(-1).reason).toMatch('second grid');
 });
+
+test('a ditto mark continues the cell above', async () => {
+  expect(await readSlots(',Mon,Tue\n9:00,Math\n10:00,""""')).toEqual(['Mon 9:00-11:00 Math']);
+});
+
+test('two weeks side by side come with a notice', async () => {
+  const { schedule } = await readCsv(',Mon,Tue,Mon,Tue\n9:00-10:00,Math,,Art');
+
+  expect(schedule.notices).toEqual([expect.stringMatching('several columns.*“Monday”, “Tuesday”')]);
+});
+
+test('a cell with times of its own comes with a notice', async () => {
+  const { schedule } = await readCsv(',Mon,Tue\n9:00-10:00,Math (9:15-10:45)');
+
+  expect(schedule.notices).toEqual([expect.stringMatching('times of their row.*“Math')]);
+});
