@@ -5,9 +5,9 @@ import { createDayParser } from './dayParser';
 import { findHeaderRoles, type HeaderRole, isExactHeader } from './headerRoles';
 import { getCell, type Row } from './rows';
 import { MAX_COLUMN_COUNT, SAMPLE_ROW_COUNT } from './table';
-import { isEvidentTime, parseTimes } from './timeParser';
+import { isEvidentTime, parseTimes, removeTimes } from './timeParser';
 
-type CellKind = 'day' | 'date' | 'dateTime' | 'time' | 'number' | 'text';
+type CellKind = 'day' | 'dayTime' | 'date' | 'dateTime' | 'time' | 'number' | 'text';
 
 export type Column = {
   index: number;
@@ -22,11 +22,11 @@ export type Column = {
 const MIN_KIND_SHARE = 0.5;
 
 const findKind = (cells: string[], roles: HeaderRole[]): CellKind => {
-  const parseDays = createDayParser(cells);
+  const parseDays = createDayParser(cells.map(removeTimes));
   const getCellKind = (cell: string): CellKind => {
     if (isDate(cell)) return removeDate(cell) !== '' && parseTimes(cell) ? 'dateTime' : 'date';
     if (parseDays(cell).length > 0) return 'day';
-    if (isEvidentTime(cell)) return 'time';
+    if (isEvidentTime(cell)) return parseDays(removeTimes(cell)).length > 0 ? 'dayTime' : 'time';
     return /^\d+$/.test(cell) ? 'number' : 'text';
   };
 
@@ -66,7 +66,8 @@ export const holdsTimes = (column: Column): boolean => {
   const hasTimeHeader = roles.some((role) => role === 'start' || role === 'end' || role === 'time');
   if (roles.includes('duration') && !holdsRanges(column)) return false;
   if (kind === 'number') return hasTimeHeader;
-  return (kind === 'time' || kind === 'dateTime') && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
+  const hasTimeCells = kind === 'time' || kind === 'dayTime' || kind === 'dateTime';
+  return hasTimeCells && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
 };
 
 export const listUnusedColumnNotices = (columns: Column[], usedColumns: (Column | null)[]): string[] =>

@@ -4,6 +4,7 @@ import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/tim
 import { findDelimiter } from './delimiter';
 import { readGridForm } from './gridForm';
 import { readListForm } from './listForm';
+import { collapseMarkedDays } from './markedDays';
 import { normalizeText, parseRows } from './rows';
 import { createSchedule } from './schedule';
 
@@ -22,9 +23,10 @@ const DELIMITER_HINT = /^"?sep=.*/i;
 
 function* readSpreadsheet(fileText: string, today: string, answers: ImportAnswers): Task<CsvReadResult> {
   const text = normalizeText(fileText).replace(DELIMITER_HINT, '');
-  const rows = yield* scaleProgress(parseRows(text, findDelimiter(text)), 0, 0.3);
-  if (!rows) return { status: 'failed', message: DAMAGED_MESSAGE };
+  const parsedRows = yield* scaleProgress(parseRows(text, findDelimiter(text)), 0, 0.25);
+  if (!parsedRows) return { status: 'failed', message: DAMAGED_MESSAGE };
 
+  const rows = yield* scaleProgress(collapseMarkedDays(parsedRows), 0.25, 0.3);
   const table =
     (yield* scaleProgress(readGridForm(rows, answers), 0.3, 0.8)) ??
     (yield* scaleProgress(readListForm(rows, answers), 0.3, 0.8));

@@ -2,19 +2,22 @@ import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/import
 import type { Task } from '../scheduleImport/timeSlices';
 import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
 import { isDate } from './dateParser';
+import { resolveDayHyphens } from './dayHyphen';
 import { createDayParser } from './dayParser';
 import { findHeaderRoles } from './headerRoles';
 import { chooseListFormColumns, listDayColumns } from './listFormColumns';
 import { readListRow } from './listRow';
+import { fillMergedCells } from './mergedCells';
 import { createQuestionnaire } from './questions';
 import { getCell, type Row } from './rows';
 import { SAMPLE_ROW_COUNT, type Table } from './table';
 import { has24HourTimes } from './timeColumns';
-import { isEvidentTime } from './timeParser';
+import { isEvidentTime, removeTimes } from './timeParser';
 import { AFTERNOON_NOTICE } from './timeResolver';
 
 /** A title, a day and a time. */
 const MIN_CELL_COUNT = 3;
+const MERGED_DAY_NOTICE = 'Rows without a day got the day of the row above.';
 
 const isWideRow = ({ cells }: Row): boolean => cells.filter(Boolean).length >= MIN_CELL_COUNT;
 const holdsData = ({ cells }: Row): boolean => cells.some((cell) => isEvidentTime(cell) || isDate(cell));
@@ -42,6 +45,8 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
   const columns = chooseListFormColumns(allColumns, questionnaire);
   const dayCells = [...new Set(bodyRows.map((row) => getCell(row, columns.day)))];
   const dateOrder = questionnaire.findDateOrder(dayCells);
+  const dayNames = dayCells.slice(0, SAMPLE_ROW_COUNT).map(removeTimes);
+  const parseDays = resolveDayHyphens(createDayParser(dayNames), dayNames, questionnaire);
   const table: Table = { leadingRows, entries: [], problems: [], notices: [], questions: questionnaire.questions };
   if (hasUnansweredQuestion(table.questions, answers)) return table;
 
@@ -49,11 +54,13 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
     columns,
     dateOrder,
     headerCellCount: header?.cells.length ?? Infinity,
-    parseDays: createDayParser(dayCells.slice(0, SAMPLE_ROW_COUNT)),
+    parseDays,
     is24HourFile: has24HourTimes(bodyRows, columns),
   };
+  // Only a list that starts with its days groups its rows by them.
+  const filledRows = columns.day && columns.day === allColumns[0] ? fillMergedCells(bodyRows, columns.day) : bodyRows;
   let assumesAfternoon = false;
-  for (const [index, row] of bodyRows.entries()) {
+  for (const [index, row] of filledRows.entries()) {
     const result = readListRow(row, context);
     if ('reason' in result) {
       table.problems.push({ row, reason: result.reason });
@@ -64,6 +71,10 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
     yield index / bodyRows.length;
   }
 
-  const columnNotices = listUnusedColumnNotices(allColumns, Object.values(columns));
-  return { ...table, notices: assumesAfternoon ? [AFTERNOON_NOTICE, ...columnNotices] : columnNotices };
+  const notices = [
+    ...(assumesAfternoon ? [AFTERNOON_NOTICE] : []),
+    ...(filledRows.some((row, index) => row !== bodyRows[index]) ? [MERGED_DAY_NOTICE] : []),
+    ...listUnusedColumnNotices(allColumns, Object.values(columns)),
+  ];
+  return { ...table, notices };
 }

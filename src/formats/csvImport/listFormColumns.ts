@@ -3,11 +3,13 @@ import type { Questionnaire } from './questions';
 import { chooseTimeColumns, type TimeColumns } from './timeColumns';
 
 /** A column is `null` if the file lacks it, or while the question about it has no answer. */
-export type ListFormColumns = TimeColumns & Record<'day' | 'title' | 'location' | 'notes', Column | null>;
+export type ListFormColumns = TimeColumns & Record<'day' | 'endDate' | 'title' | 'location' | 'notes', Column | null>;
 
 /** A group such as "M" or a subject such as "SU" looks like a day, so a header that says "Day" is preferred. */
 export const listDayColumns = (columns: Column[]): Column[] => {
-  const candidates = columns.filter((column) => column.kind === 'day' || holdsDates(column));
+  const candidates = columns.filter(
+    (column) => column.kind === 'day' || column.kind === 'dayTime' || holdsDates(column),
+  );
   const namedCandidates = listNamedColumns(candidates, 'day');
   // A "Day" column with nothing readable still counts, so that each row is listed with its reason.
   return [namedCandidates, candidates].find(({ length }) => length > 0) ?? listNamedColumns(columns, 'day');
@@ -20,7 +22,9 @@ const findDayColumn = (columns: Column[]): Column | undefined => {
   if (weekdayColumns.length > 0 && dateColumns.length !== 1) return findOnlyColumn(weekdayColumns);
   const [firstDateColumn] = dateColumns;
   if (weekdayColumns.length > 0 && firstDateColumn?.roles.some((role) => role !== 'day')) return undefined;
-  return findOnlyColumn(dateColumns.filter(({ roles }) => !roles.includes('end')));
+  return (
+    findNamedColumn(dateColumns, 'start') ?? findOnlyColumn(dateColumns.filter(({ roles }) => !roles.includes('end')))
+  );
 };
 
 export const chooseListFormColumns = (columns: Column[], questionnaire: Questionnaire): ListFormColumns => {
@@ -30,6 +34,8 @@ export const chooseListFormColumns = (columns: Column[], questionnaire: Question
     findOnlyColumn(dayColumns) ??
     findDayColumn(dayColumns) ??
     askColumn('day', 'Which column has the days?', dayColumns);
+  const otherDateColumns = columns.filter((column) => column !== day && holdsDates(column));
+  const endDate = day && holdsDates(day) ? (findNamedColumn(otherDateColumns, 'end') ?? null) : null;
   const { start, end } = chooseTimeColumns(columns, questionnaire);
 
   const textColumns = columns.filter(
@@ -65,5 +71,5 @@ export const chooseListFormColumns = (columns: Column[], questionnaire: Question
       ? askColumn('location', 'Which column has the locations?', locationColumns, true)
       : null);
 
-  return { day, start, end, title, location, notes: namedNotes === title ? null : (namedNotes ?? null) };
+  return { day, endDate, start, end, title, location, notes: namedNotes === title ? null : (namedNotes ?? null) };
 };

@@ -6,6 +6,7 @@ import type { ListFormColumns } from './listFormColumns';
 import { getCell, type Row, toSingleLine } from './rows';
 import { DAMAGED_REASON, quoteCell, type TableEntry } from './table';
 import { readRowTimes } from './timeColumns';
+import { removeTimes } from './timeParser';
 import { resolveRange } from './timeResolver';
 
 type Context = {
@@ -20,7 +21,7 @@ type RowResult = { entries: TableEntry[]; assumesAfternoon: boolean } | { reason
 
 const listOccurrences = (cell: string, { dateOrder, parseDays }: Context): TableEntry['occurrence'][] => {
   const date = parseDate(cell, dateOrder);
-  return date ? [{ date }] : parseDays(cell).map((day) => ({ day }));
+  return date ? [{ date }] : parseDays(removeTimes(cell)).map((day) => ({ day }));
 };
 
 const describeDayProblem = (cell: string): string => {
@@ -29,10 +30,10 @@ const describeDayProblem = (cell: string): string => {
   return `${quoteCell(cell)} isn’t a clear day or date. Write the day in full, or the date with its year`;
 };
 
-/** Whether the end cell has a date of its own that is neither the start's nor, past midnight, the next. */
+/** Whether the row has an end date that is neither the start's nor, past midnight, the next. */
 const endsOnOtherDate = (row: Row, { columns, dateOrder }: Context, reachesMidnight: boolean): boolean => {
   const startDate = parseDate(getCell(row, columns.day), dateOrder);
-  const endDate = parseDate(getCell(row, columns.end), dateOrder);
+  const endDate = parseDate(getCell(row, columns.endDate ?? columns.end), dateOrder);
   return !!startDate && !!endDate && countDaysBetween(startDate, endDate) > (reachesMidnight ? 1 : 0);
 };
 
@@ -49,6 +50,7 @@ export const readListRow = (row: Row, context: Context): RowResult => {
   if ('reason' in times) return times;
   const { startMin, endMin, assumesAfternoon } = resolveRange(times, is24HourFile);
   if (endMin === null) return { reason: 'It has no end time' };
+  if (startMin === 0 && endMin === 0) return { reason: 'It lasts all day' };
   if (endsOnOtherDate(row, context, endMin < startMin || endMin === MINUTES_PER_DAY))
     return { reason: 'It lasts several days' };
 

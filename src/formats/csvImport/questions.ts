@@ -9,6 +9,8 @@ const NO_COLUMN_OPTION = { value: 'none', label: 'None of these' };
 /** Collects the questions of one reading, and gives their answers. */
 export type Questionnaire = {
   questions: ImportQuestion[];
+  /** Returns the chosen option's value, or `undefined` if the user has not answered. */
+  askChoice: (question: ImportQuestion) => string | undefined;
   /** Returns the chosen column, or `null` if the user chose none or has not answered. */
   askColumn: (id: string, text: string, columns: Column[], isOptional?: boolean) => Column | null;
   /** Asks only if the dates in `cells` can be read both ways, or contradict each other. */
@@ -21,14 +23,19 @@ const describeColumn = ({ index, header, sampleCells: [example] }: Column): stri
 
 export const createQuestionnaire = (answers: ImportAnswers): Questionnaire => {
   const questions: ImportQuestion[] = [];
+  const askChoice: Questionnaire['askChoice'] = (question) => {
+    questions.push(question);
+    return answers[question.id];
+  };
 
   return {
     questions,
+    askChoice,
 
     askColumn: (id, text, columns, isOptional) => {
       const options = columns.map((column) => ({ value: String(column.index), label: describeColumn(column) }));
-      questions.push({ id, text, options: isOptional ? [...options, NO_COLUMN_OPTION] : options });
-      return columns.find(({ index }) => String(index) === answers[id]) ?? null;
+      const answer = askChoice({ id, text, options: isOptional ? [...options, NO_COLUMN_OPTION] : options });
+      return columns.find(({ index }) => String(index) === answer) ?? null;
     },
 
     findDateOrder: (cells) => {
@@ -48,7 +55,7 @@ export const createQuestionnaire = (answers: ImportAnswers): Questionnaire => {
 
       const describeOrder = (label: string, date: string | null) =>
         date ? `${label}: ${formatLongDate(date)}` : label;
-      questions.push({
+      const answer = askChoice({
         id: 'dateOrder',
         text: `Which date is ${quoteCell(example.cell)}?`,
         options: [
@@ -56,7 +63,7 @@ export const createQuestionnaire = (answers: ImportAnswers): Questionnaire => {
           { value: 'monthFirst', label: describeOrder('Month first', example.monthFirst) },
         ],
       });
-      return answers.dateOrder === 'monthFirst' ? 'monthFirst' : 'dayFirst';
+      return answer === 'monthFirst' ? 'monthFirst' : 'dayFirst';
     },
   };
 };
