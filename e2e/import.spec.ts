@@ -1,7 +1,7 @@
 import { buildListText, buildLongListText } from '../test/csvFiles';
+import { ART_ENTRY, buildCalendar, buildEntry } from '../test/formats/calendarImport/calendarBuilders';
+import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
 
 const importFile = async (page, content) => {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import file')]);
@@ -18,6 +18,16 @@ test('a spreadsheet is imported without its unticked event', async ({ page, open
   await expect(page.getByRole('heading', { name: 'Year 9' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Math, Monday, 9:00 to 10:00' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Art/ })).toBeHidden();
+});
+
+test('a calendar file’s weekly event is imported, and its one-off is not', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, buildCalendar(ART_ENTRY, buildEntry('SUMMARY:Exam', 'DTSTART:20270311T090000')));
+
+  await tapButton(page, 'Import');
+
+  await expect(page.getByRole('button', { name: /^Art, Tuesday, 14:00 to 15:00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Exam/ })).toBeHidden();
 });
 
 test('an ambiguous date is imported as answered', async ({ page, openApp }) => {
