@@ -8,5 +8,9 @@ export const createBrowserClock = (startTime: string | null): Clock => {
   return {
     getNow: () => new Date(Date.now() + offsetMs),
     waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
+    startTimer: (callback, delayMs) => {
+      const timeoutId = setTimeout(callback, delayMs);
+      return () => clearTimeout(timeoutId);
+    },
   };
 };

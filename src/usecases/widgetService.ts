@@ -42,7 +42,7 @@ export const createWidgetService = ({
 }: Dependencies): WidgetService => {
   const { timetableStore, settingsService, diagnosticsService } = stores;
   const store = createStore<WidgetSyncState>(() => ({ snapshot: null, hasFailedWrite: false }));
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let cancelTimer: (() => void) | undefined;
 
   const getInputs = () => {
     const { weekStart, hour24 } = settingsService.store.getState();
@@ -51,7 +51,7 @@ export const createWidgetService = ({
   };
 
   const writeSnapshot = async (): Promise<void> => {
-    clearTimeout(timeoutId);
+    cancelTimer?.();
     const { weekStart, hour24, isLoaded, ...timetables } = getInputs();
     if (!isLoaded) return;
 
@@ -74,8 +74,8 @@ export const createWidgetService = ({
   });
 
   const scheduleSync = (delayMs: number): void => {
-    clearTimeout(timeoutId);
-    timeoutId = setTimeout(syncWidgets, delayMs);
+    cancelTimer?.();
+    cancelTimer = clock.startTimer(syncWidgets, delayMs);
   };
 
   let lastInputs = getInputs();

@@ -10,3 +10,13 @@ test('getNow returns the system time at the moment of the call', () => {
 
   expect(clock.getNow()).toEqual(new Date('2027-03-10T09:41'));
 });
+
+test('a cancelled timer does not fire', () => {
+  const callback = jest.fn();
+  const cancelTimer = createSystemClock().startTimer(callback, 300);
+
+  cancelTimer();
+  jest.runAllTimers();
+
+  expect(callback).not.toHaveBeenCalled();
+});

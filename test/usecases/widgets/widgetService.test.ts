@@ -1,9 +1,10 @@
 import { toWallClockTime } from '../../../src/entities/wallClock';
 import { assignToAllWidgets } from '../../../src/entities/widgetTimetable';
 import { findWidgetState } from '../../../src/formats/widgetSnapshot/widgetState';
+import { createSystemClock } from '../../../src/infrastructures/createSystemClock';
 import { buildDraft, buildEvent, buildTimetable, parseRange, parseTime } from '../../builders';
 import { createFakeClients } from '../../fakes';
-import { launchServices, loadServices } from '../../loadServices';
+import { launchServices } from '../../loadServices';
 
 const timetables = [
   buildTimetable({ id: 'a', name: 'A', events: [buildEvent({ day: 3, ...parseRange('11:00-12:00') })] }),
@@ -17,8 +18,15 @@ const timetables = [
 
 const waitForWrite = () => jest.advanceTimersByTimeAsync(1000);
 
+/** The system clock's timers run on Jest's fake ones, so these tests cover the delays. */
+const createClients = (storedData) => {
+  const clients = createFakeClients(storedData);
+  clients.clock.startTimer = createSystemClock().startTimer;
+  return clients;
+};
+
 const loadWidgets = async (widgetTimetable = assignToAllWidgets('a')) => {
-  const services = await loadServices({ timetables, settings: { widgetTimetable } });
+  const services = await launchServices(createClients({ timetables, settings: { widgetTimetable } }));
   await waitForWrite();
   const { widgetStorage } = services.clients;
   widgetStorage.writeSnapshot.mockClear();
@@ -170,7 +178,7 @@ test('a series of failed writes is one diagnostics entry', async () => {
 });
 
 test('nothing is written after a failed load', async () => {
-  const clients = createFakeClients({ timetables });
+  const clients = createClients({ timetables });
   clients.keyValueStore.failures.listKeys = true;
   const { widgetService } = await launchServices(clients);
 
@@ -181,7 +189,7 @@ test('nothing is written after a failed load', async () => {
 });
 
 test('the first timetable is assigned to every widget', async () => {
-  const { timetableService, settingsService } = await loadServices();
+  const { timetableService, settingsService } = await launchServices(createClients());
 
   const { value } = timetableService.addCopy(buildTimetable());
 
