@@ -1,3 +1,4 @@
+import type { Timetable } from '../entities/timetable';
 import type { UnreadableRecord } from '../entities/unreadableRecord';
 import type { RecordRepository } from '../repositories/recordRepository';
 import {
@@ -9,6 +10,10 @@ import {
   SETTINGS_RECORD,
 } from '../repositories/recordTypes';
 import type { PersistedStores } from './persistedStores';
+
+/** A timetable that was created while another was unreadable can share its `sortIndex`. */
+const compareTimetables = (first: Timetable, second: Timetable): number =>
+  first.sortIndex - second.sortIndex || Date.parse(first.createdAt) - Date.parse(second.createdAt);
 
 /** Reads the records of `keys` into `stores`, and returns those that could not be read. */
 export const loadRecords = async (
@@ -40,7 +45,7 @@ export const loadRecords = async (
   if (diagnosticEntries) diagnosticsService.restoreEntries(diagnosticEntries);
   timetableStore.setState((state) => ({
     timetables: [...state.timetables, ...timetables.filter((timetable) => timetable !== undefined)].sort(
-      (first, second) => first.sortIndex - second.sortIndex,
+      compareTimetables,
     ),
   }));
   return unreadableRecords;

@@ -51,6 +51,12 @@ describe('after a restart', () => {
 
     expect((await loadServices({ timetables: [later, earlier] })).listTimetables()).toEqual([earlier, later]);
   });
+
+  it('lists timetables that share a sort index by age', async () => {
+    const [newer, older] = [buildTimetable({ createdAt: '2027-02-01T08:00:00.000Z' }), buildTimetable()];
+
+    expect((await loadServices({ timetables: [newer, older] })).listTimetables()).toEqual([older, newer]);
+  });
 });
 
 describe('after a failed write', () => {
