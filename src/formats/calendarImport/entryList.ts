@@ -7,6 +7,7 @@ import { type Component, findProperty, getText } from './components';
 import { findDateTime } from './dateTime';
 import { type EntryContext, getEntryTitle, isOverride, readEntry } from './entry';
 import { listPropertyDays } from './entryTimes';
+import { inheritTexts } from './inheritedTexts';
 import type { SchoolClock } from './schoolClock';
 import { UnusableEntryError } from './unusableEntryError';
 
@@ -33,8 +34,9 @@ export function* readEntries(entries: Component[], clock: SchoolClock, today: Ep
     if (uid !== '') context.replacedDays.set(uid, days);
   };
 
+  const seriesEntries = entries.filter((entry) => !isOverride(entry));
   // Overrides are read first, because they remove dates from the other entries.
-  const orderedEntries = [...entries.filter(isOverride), ...entries.filter((entry) => !isOverride(entry))];
+  const orderedEntries = [...inheritTexts(entries.filter(isOverride), seriesEntries), ...seriesEntries];
   for (const [index, entry] of orderedEntries.entries()) {
     try {
       if (dateCount > MAX_DATE_COUNT) throw new UnusableEntryError('The file has too many repeating events');

@@ -35,3 +35,12 @@ test('an entry without its BEGIN line gives a notice', async () => {
 
   expect(notices).toEqual(['An event whose beginning is missing from the file was skipped.']);
 });
+
+test('a moved occurrence without texts keeps those of its series', async () => {
+  const seriesEntry = buildEntry('RRULE:FREQ=WEEKLY', 'LOCATION:B204');
+  const movedEntry = buildEntry('SUMMARY', 'RECURRENCE-ID:20270308T090000', 'DTSTART:20270309T110000');
+
+  expect((await readSchedule(seriesEntry, movedEntry)).candidates).toContainEqual(
+    expect.objectContaining({ title: 'Math', location: 'B204', isOneOff: true }),
+  );
+});
