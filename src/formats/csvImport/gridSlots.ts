@@ -10,7 +10,8 @@ import { AFTERNOON_NOTICE, type ResolvedRange, resolveRange } from './timeResolv
 export type Slot = TimeRange & { row: Row };
 
 type GridSlots = { slots: Slot[]; problems: RowProblem[]; notices: string[] };
-type TimedRow = ResolvedRange & { row: Row };
+/** `precedesBreak` is set if the next row has no time, like one that only says "Lunch". */
+type TimedRow = ResolvedRange & { row: Row; precedesBreak?: boolean };
 
 /** The usual time from one row's start to the next. */
 const findStepMin = (timedRows: TimedRow[]): number => {
@@ -24,11 +25,13 @@ const findStepMin = (timedRows: TimedRow[]): number => {
   return usualStep ? Number(usualStep) : MINUTES_PER_HOUR;
 };
 
-/** A row without an end lasts until the next row. Before a gap of a whole row or more, it lasts one step. */
-const inferEndMin = (startMin: number, nextStartMin: number, stepMin: number): number =>
-  nextStartMin > startMin && nextStartMin < startMin + 2 * stepMin
+/** A row without an end lasts until the next row. Before a break, or a gap of a whole row or more, it lasts one step. */
+const inferEndMin = ({ startMin, precedesBreak }: TimedRow, nextStartMin: number, stepMin: number): number => {
+  const gapStartMin = startMin + (precedesBreak ? 1 : 2) * stepMin;
+  return nextStartMin > startMin && nextStartMin < gapStartMin
     ? nextStartMin
     : Math.min(startMin + stepMin, MINUTES_PER_DAY);
+};
 
 export function* readGridSlots(rows: Row[], columns: TimeColumns): Task<GridSlots> {
   const is24HourFile = has24HourTimes(rows, columns);
@@ -36,16 +39,21 @@ export function* readGridSlots(rows: Row[], columns: TimeColumns): Task<GridSlot
   const problems: RowProblem[] = [];
   for (const [index, row] of rows.entries()) {
     const times = row.isDamaged ? { reason: DAMAGED_REASON } : readRowTimes(row, columns);
-    if ('reason' in times) problems.push({ row, reason: times.reason });
-    else timedRows.push({ row, ...resolveRange(times, is24HourFile, timedRows.at(-1)?.startMin) });
+    const previousRow = timedRows.at(-1);
+    if ('reason' in times) {
+      problems.push({ row, reason: times.reason });
+      if (previousRow) previousRow.precedesBreak = true;
+    } else {
+      timedRows.push({ row, ...resolveRange(times, is24HourFile, previousRow?.startMin) });
+    }
     yield index / rows.length;
   }
 
   const stepMin = findStepMin(timedRows);
-  const slots = timedRows.map(({ row, startMin, endMin }, index) => ({
-    row,
-    startMin,
-    endMin: endMin ?? inferEndMin(startMin, timedRows[index + 1]?.startMin ?? 0, stepMin),
+  const slots = timedRows.map((timedRow, index) => ({
+    row: timedRow.row,
+    startMin: timedRow.startMin,
+    endMin: timedRow.endMin ?? inferEndMin(timedRow, timedRows[index + 1]?.startMin ?? 0, stepMin),
   }));
   const notices = [
     timedRows.some(({ assumesAfternoon }) => assumesAfternoon) && AFTERNOON_NOTICE,

@@ -85,3 +85,7 @@ test('a cell with times of its own comes with a notice', async () => {
 
   expect(schedule.notices).toEqual([expect.stringMatching('times of their row.*“Math')]);
 });
+
+test('a row without an end does not last through a break row that has no time', async () => {
+  expect(await readSlots(',Mon,Tue\n10:00,Art\n11:00,Math\nLunch\n12:30,Gym')).toContain('Mon 11:00-12:00 Math');
+});
