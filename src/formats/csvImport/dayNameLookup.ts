@@ -2,6 +2,9 @@ import { ALL_DAYS, type Day } from '../../entities/day';
 
 /** A shorter prefix of a full name, such as "ma", says too little. */
 const MIN_PREFIX_LENGTH = 3;
+/** "月曜日" is commonly written "月曜". */
+const MIN_JAPANESE_PREFIX_LENGTH = 2;
+const JAPANESE_NAME_PATTERN = /曜日$/;
 
 type Language = Map<string, Day>;
 
@@ -12,7 +15,8 @@ const createLanguage = (namesByDay: string[]): Language => {
 
   for (const { day, spellings } of names) {
     const [fullName = ''] = spellings;
-    for (let length = MIN_PREFIX_LENGTH; length < fullName.length; length++) {
+    const minLength = JAPANESE_NAME_PATTERN.test(fullName) ? MIN_JAPANESE_PREFIX_LENGTH : MIN_PREFIX_LENGTH;
+    for (let length = minLength; length < fullName.length; length++) {
       const prefix = fullName.slice(0, length);
       if (language.has(prefix)) ambiguousPrefixes.add(prefix);
       language.set(prefix, day);

@@ -19,13 +19,16 @@ import { AFTERNOON_NOTICE } from './timeResolver';
 const MIN_CELL_COUNT = 3;
 const MERGED_DAY_NOTICE = 'Rows without a day got the day of the row above.';
 
-const isWideRow = ({ cells }: Row): boolean => cells.filter(Boolean).length >= MIN_CELL_COUNT;
+const countFilledCells = ({ cells }: Row): number => cells.filter(Boolean).length;
 const holdsData = ({ cells }: Row): boolean => cells.some((cell) => isEvidentTime(cell) || isDate(cell));
 const countHeaderWords = ({ cells }: Row): number => cells.filter((cell) => findHeaderRoles(cell).length > 0).length;
 
 /** The header is the first row with known headers, else the row above the first data. A file can have none. */
 const splitAtHeader = (rows: Row[]): { leadingRows: Row[]; header: Row | undefined; bodyRows: Row[] } => {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  // With days and times in one cell, a list can have only two columns.
+  const minCellCount = Math.min(MIN_CELL_COUNT, Math.max(...sampleRows.map(countFilledCells)));
+  const isWideRow = (row: Row): boolean => countFilledCells(row) >= minCellCount;
   const namedIndex = sampleRows.findIndex((row) => countHeaderWords(row) >= MIN_CELL_COUNT && !holdsData(row));
   const dataIndex = sampleRows.findIndex((row) => isWideRow(row) && holdsData(row));
   const bodyIndex = namedIndex >= 0 ? namedIndex + 1 : Math.max(dataIndex, 0);

@@ -13,6 +13,7 @@ const RANGE_SEPARATOR = /[-‐‑–—−~〜]| (?:to|bis|a|à) (?=\d)/;
 /** The times in a label such as "Period 1 (8:00-8:45)". */
 const EMBEDDED_RANGE = /\d{1,2}[:.]\d{2}\s*(?:[ap]\.?m\.?)?\s*[-–—~]\s*\d{1,2}[:.]\d{2}\s*(?:[ap]\.?m\.?)?/;
 const CLOCK_TIME = /\d[:.]\d{2}/;
+const HOUR_RANGE = /\s\d{1,2}[-–]\d{1,2}(?!\d)/;
 
 /** Rewrites Chinese, Japanese and Korean times: "午後1時30分" becomes "1:30pm". */
 const convertCjkTimes = (text: string): string =>
@@ -40,8 +41,15 @@ const parseExactRange = (text: string): WrittenRange | null => {
 
 /** Returns `null` if `text` has a further time, which the range would not cover. */
 const parseEmbeddedRange = (text: string): WrittenRange | null => {
-  const [rangeText = ''] = EMBEDDED_RANGE.exec(text) ?? [];
-  return CLOCK_TIME.test(text.replace(rangeText, '')) ? null : parseExactRange(rangeText);
+  const match = EMBEDDED_RANGE.exec(text);
+  if (!match) return null;
+
+  const [rangeText] = match;
+  const textBefore = text.slice(0, match.index);
+  const textAfter = text.slice(match.index + rangeText.length);
+  // Before the range, "1-2" numbers the periods.
+  const hasFurtherTime = CLOCK_TIME.test(textBefore) || CLOCK_TIME.test(textAfter) || HOUR_RANGE.test(textAfter);
+  return hasFurtherTime ? null : parseExactRange(rangeText);
 };
 
 /** What precedes the first time in `text`: "MWF 9:00-9:50" gives "MWF". */

@@ -19,6 +19,7 @@ test.each([
   'Среда',
   '수요일',
   '周三',
+  '水曜',
 ])('%s is Wednesday', (name) => {
   expect(parseAlone(name)).toEqual([3]);
 });

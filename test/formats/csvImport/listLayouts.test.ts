@@ -43,3 +43,13 @@ describe('a calendar app’s export', () => {
     expect(await readSlots(text)).toEqual(['Mon 9:00-10:00 Math']);
   });
 });
+
+test('the header of a list with two columns is not reported as an unusable row', async () => {
+  expect((await readCsv('Course,Meetings\nMath,MW 9:00-10:00')).schedule.omissions).toEqual([]);
+});
+
+test('a second meeting in the same cell is not dropped silently', async () => {
+  const { schedule } = await readCsv('Course,When,Room\nArt,Tue 9:00-10:00,A\nMath,Mon 9:00-10:00 / Wed 2-3,B');
+
+  expect(schedule.omissions).toMatchObject([{ source: expect.stringMatching(/^Line 3/) }]);
+});
