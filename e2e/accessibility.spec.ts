@@ -1,0 +1,84 @@
+import { springSemester } from '../dev/samples/springSemester';
+import { buildYear11 } from '../dev/samples/year11';
+import { assignToAllWidgets } from '../src/entities/widgetTimetable';
+import { buildPreset } from '../test/builders';
+import { buildListText } from '../test/csvFiles';
+import { expectNoSeriousFinding } from './support/axe';
+import { getButton, tapButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+const year11 = buildYear11(new Date(2027, 2, 10));
+
+const importFile = async (page) => {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import file')]);
+  const buffer = Buffer.from(buildListText('Math,05/04/2027,9:00,10:00'));
+  await fileChooser.setFiles({ name: 'timetable.csv', mimeType: 'text/csv', buffer });
+  await getButton(page, 'Import').waitFor();
+};
+
+const openNewPeriods = async (page) => {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Year 10');
+  await page.getByRole('radio', { name: 'Periods' }).tap();
+  await tapButton(page, 'Next');
+};
+
+const pressBackButton = (page) => page.keyboard.press('Escape');
+
+/** A route starts on the grid of `timetable`, or on the switcher. A step is a function, or the name of a button. */
+const ROUTES = {
+  'the grid, its zoom sheet and the drawer': { timetable: springSemester, steps: ['Zoom', pressBackButton, 'Menu'] },
+  'the editor of an event': { timetable: springSemester, steps: [/^Design Studio, Tuesday/, 'Apply to group…'] },
+  'the editor of a new lesson': { timetable: year11, steps: ['Add', 'Custom color', /^Dates/, /^Alert 1/] },
+  'the alerts and the periods': {
+    timetable: year11,
+    steps: ['Timetable settings', /^Alerts/, 'Back', /^Periods/, /^Period 1/, pressBackButton, /^Different times/],
+  },
+  'the rotation and the term': {
+    timetable: year11,
+    steps: ['Timetable settings', /^Rotating weeks/, /^Copy a week/, pressBackButton, 'Back', /^Term/, /^First day/],
+  },
+  'the days off': { timetable: year11, steps: ['Timetable settings', /^Days off/, 'Add days off'] },
+  'the share screens': {
+    timetable: springSemester,
+    steps: ['Share', 'Print', 'Back', 'Image', 'Back', 'Calendar export'],
+  },
+  'the presets': { timetable: springSemester, steps: ['Menu', 'Presets', 'Add preset'] },
+  'the settings': {
+    steps: ['Settings', /^Widgets/, 'Back', /^Diagnostics/, 'Back', 'About', 'Licenses', /^Pretendard/],
+  },
+  'the timetable menu': {
+    steps: ['Options for Spring semester', 'Rename', 'Cancel', 'Options for Spring semester', 'Delete'],
+  },
+  'the new timetable screens': { steps: ['New timetable', openNewPeriods] },
+  'the comparison': { steps: ['Compare', 'Find free time'] },
+  'the import preview': { steps: [importFile] },
+};
+
+/** Resolves when `step` has changed what a screen reader would find. */
+const runStep = async (page, step) => {
+  const getAccessibilityTree = () => page.locator('body').ariaSnapshot();
+  const previousTree = await getAccessibilityTree();
+  await (typeof step === 'function' ? step(page) : tapButton(page, step));
+  await expect.poll(getAccessibilityTree).not.toBe(previousTree);
+};
+
+test.use({ reducedMotion: 'reduce' });
+
+test('axe finds nothing serious on the first launch', async ({ page, openApp }) => {
+  await openApp();
+
+  await expectNoSeriousFinding(page);
+});
+
+for (const [routeName, { timetable, steps }] of Object.entries(ROUTES)) {
+  test(`axe finds nothing serious in ${routeName}`, async ({ page, openApp }) => {
+    const lastOpenedTimetableId = timetable?.id ?? null;
+    const settings = { lastOpenedTimetableId, widgetTimetable: assignToAllWidgets(springSemester.id) };
+    await openApp({ timetables: [springSemester, year11], presets: [buildPreset()], settings });
+
+    for (const step of steps) {
+      await runStep(page, step);
+      if (step !== 'Back') await test.step(`after ${step.name ?? step}`, () => expectNoSeriousFinding(page));
+    }
+  });
+}
