@@ -6,7 +6,8 @@ import { buildAlert } from '../../builders';
 /** The random values from which an operation takes what it needs. */
 export const inputArbitrary = fc.noBias(
   fc.record({
-    isUserOperation: fc.nat(9).map((value) => value < 9),
+    // One operation in 15 happens to the device. Each of those waits for the syncs, which take most of the time.
+    isUserOperation: fc.nat(14).map((value) => value > 0),
     operationIndex: fc.nat(),
     index: fc.nat(),
     flag: fc.boolean(),

@@ -77,9 +77,9 @@ export const userOperations = {
     if (count === 1) services.timetableService.deleteTimetable(id);
   }),
   openTimetable: onAnyTimetable(({ services }, { id }) => services.timetableService.openTimetable(id)),
-  assignWidget: onAnyTimetable(({ services }, { id }, { count }) =>
-    services.widgetService.assignTimetable(pickItem(['week', 'today', 'lock'], count), id),
-  ),
+  assignWidget: onAnyTimetable(({ services }, { id }, { count, day }) => {
+    if (count === 1) services.widgetService.assignTimetable(pickItem(['week', 'today', 'lock'], day), id);
+  }),
   setTimeSettings: ({ services }, { day, flag }) =>
     services.settingsService.updateSettings({ weekStart: day, hour24: flag }),
   addEventByVoice: onAnyTimetable(({ clients, services }, { id }, { eventId, title, day, range }) => {
