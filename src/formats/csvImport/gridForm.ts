@@ -20,10 +20,11 @@ const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file t
 const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
 
 /** A cell's first line is the title, and its other lines are the location. Equal cells whose times touch are merged. */
-const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
+function* listColumnEntries(slots: Slot[], column: DayColumn): Task<TableEntry[]> {
   const entries: TableEntry[] = [];
   let cell = '';
-  for (const slot of slots) {
+  for (const [index, slot] of slots.entries()) {
+    yield index / slots.length;
     const writtenCell = getCell(slot.row, column);
     if (!DITTO_PATTERN.test(writtenCell)) cell = writtenCell;
     if (EMPTY_CELL_PATTERN.test(cell)) continue;
@@ -42,7 +43,7 @@ const listColumnEntries = (slots: Slot[], column: DayColumn): TableEntry[] => {
     }
   }
   return entries;
-};
+}
 
 /** A second grid can be another week or another person's, and can have other days in its columns. */
 const splitAtNextHeader = (rows: Row[]): [Row[], Row[]] => {
@@ -70,9 +71,11 @@ export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table |
 
   const { slots, problems, notices } = yield* scaleProgress(readGridSlots(bodyRows, timeColumns), 0, 0.8);
   const entriesByColumn: TableEntry[][] = [];
-  for (const column of dayColumns) {
-    entriesByColumn.push(listColumnEntries(slots, column));
-    yield 0.8 + (0.2 * entriesByColumn.length) / dayColumns.length;
+  const getProgress = (columnCount: number): number => 0.8 + (0.2 * columnCount) / dayColumns.length;
+  for (const [index, column] of dayColumns.entries()) {
+    entriesByColumn.push(
+      yield* scaleProgress(listColumnEntries(slots, column), getProgress(index), getProgress(index + 1)),
+    );
   }
   const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns));
   const entries = entriesByColumn.flat();
