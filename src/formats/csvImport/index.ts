@@ -18,6 +18,10 @@ const NO_TABLE_MESSAGE =
 const DAMAGED_MESSAGE =
   'Too many of its lines have a stray quotation mark. If it’s a spreadsheet, save it again as CSV.';
 
+/** The preview builds its list in one step, which cannot be cancelled. */
+const MAX_CANDIDATE_COUNT = 10_000;
+const TOO_MANY_EVENTS_MESSAGE = 'It has more than 10,000 events. Keep only the rows that you need, and save it again.';
+
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT = /^"?sep=.*/i;
 
@@ -33,6 +37,8 @@ function* readSpreadsheet(fileText: string, today: string, answers: ImportAnswer
   if (!table) return { status: 'failed', message: NO_TABLE_MESSAGE };
 
   const schedule = yield* scaleProgress(createSchedule(table, today), 0.8, 1);
+  if (schedule.candidates.length > MAX_CANDIDATE_COUNT) return { status: 'failed', message: TOO_MANY_EVENTS_MESSAGE };
+
   return { status: 'read', schedule, questions: table.questions };
 }
 

@@ -50,3 +50,7 @@ test('a 5 MB file can be cancelled at its first progress report', async () => {
 test('a file full of stray quotation marks is refused with that cause', async () => {
   expect((await readCsv('"a"b,Mon\n'.repeat(600))).message).toMatch('stray quotation mark');
 });
+
+test('a file with more events than the preview can list is refused with that cause', async () => {
+  expect((await readCsv(buildLongListText(10_001))).message).toMatch('more than 10,000 events');
+});
