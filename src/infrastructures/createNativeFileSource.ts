@@ -26,15 +26,20 @@ const createIncomingFile = (uri: string, reportedByteCount: number | null): Inco
   const isCopy = Platform.OS === 'ios';
   const copyPath = isCopy ? decodeURIComponent(uri.slice('file://'.length)) : `${CachesDirectoryPath}/${createUuid()}`;
 
-  // `stat` does not work on a content URI, so the size of such a file is that of its copy.
   let copyPromise = isCopy ? Promise.resolve() : undefined;
   const getCopyPath = async (): Promise<string> => {
     await (copyPromise ??= copyFile(uri, copyPath));
     return copyPath;
   };
 
+  // A provider that streams its content reports a size of -1. Only then is the file copied to be measured.
+  const measureFile = async (): Promise<number> => {
+    const { size } = await stat(isCopy ? copyPath : uri);
+    return size >= 0 ? size : (await stat(await getCopyPath())).size;
+  };
+
   return {
-    getByteCount: async () => reportedByteCount ?? (await stat(await getCopyPath())).size,
+    getByteCount: async () => reportedByteCount ?? measureFile(),
     readText: async () => decodeUtf8(await readFile(await getCopyPath(), 'base64')),
     deleteCopy: async () => {
       if (await exists(copyPath)) await unlink(copyPath);

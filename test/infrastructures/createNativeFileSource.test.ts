@@ -58,8 +58,17 @@ describe('a file', () => {
     expect(readFile).toHaveBeenCalledWith(FILE_PATH, 'base64');
   });
 
-  test('on Android is copied once, and measured and read from that copy', async () => {
+  test('on Android is measured without a copy', async () => {
+    stat.mockResolvedValueOnce({ size: 6_000_000 });
+
+    expect(await (await pickOnPlatform('android', CONTENT_URI)).getByteCount()).toBe(6_000_000);
+    expect(stat.mock.calls).toEqual([[CONTENT_URI]]);
+    expect(copyFile).not.toHaveBeenCalled();
+  });
+
+  test('that an Android provider streams is copied once, and measured and read from that copy', async () => {
     const file = await pickOnPlatform('android', CONTENT_URI);
+    stat.mockResolvedValueOnce({ size: -1 });
 
     await file.getByteCount();
     await file.readText();

@@ -8,6 +8,7 @@ import { findDateTime } from './dateTime';
 import { type EntryContext, getEntryTitle, isOverride, readEntry } from './entry';
 import { listPropertyDays } from './entryTimes';
 import { inheritTexts } from './inheritedTexts';
+import { findOutdatedEntries } from './revisions';
 import type { SchoolClock } from './schoolClock';
 import { UnusableEntryError } from './unusableEntryError';
 
@@ -37,9 +38,11 @@ export function* readEntries(entries: Component[], clock: SchoolClock, today: Ep
   const seriesEntries = entries.filter((entry) => !isOverride(entry));
   // Overrides are read first, because they remove dates from the other entries.
   const orderedEntries = [...inheritTexts(entries.filter(isOverride), seriesEntries), ...seriesEntries];
+  const outdatedEntries = findOutdatedEntries(orderedEntries);
   for (const [index, entry] of orderedEntries.entries()) {
     try {
       if (dateCount > MAX_DATE_COUNT) throw new UnusableEntryError('The file has too many repeating events');
+      if (outdatedEntries.has(entry)) throw new UnusableEntryError('The file has a newer version of it');
       if (isOverride(entry)) recordReplacedDays(entry);
       for (const series of readEntry(entry, context)) {
         seriesList.push(series);

@@ -32,6 +32,15 @@ test('an omission names the title and the date', async () => {
   expect(omissions).toMatchObject([{ source: '“Math” on Mon 1 Mar 2027' }]);
 });
 
+test('an earlier revision of an entry is left out', async () => {
+  const revision = buildEntry('SEQUENCE:1', 'DTSTART:20270301T110000');
+
+  expect(await readSchedule(buildEntry(), revision)).toMatchObject({
+    candidates: [parseRange('11:00-12:00')],
+    omissions: [{ reason: 'The file has a newer version of it' }],
+  });
+});
+
 test('a task is left out', async () => {
   const { omissions } = await readSchedule('BEGIN:VTODO', 'SUMMARY:Essay', 'END:VTODO', ART_ENTRY);
 
