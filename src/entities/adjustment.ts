@@ -1,7 +1,7 @@
 import type { Placement } from './event';
 import { findBoundTimes } from './periodBinding';
 import { getColumnIndex, type GridGeometry } from './worklets/gridGeometry';
-import { moveToDay, placeOnTimes } from './worklets/placement';
+import { createTimePlacement,moveToDay } from './worklets/placement';
 import { MINUTES_PER_DAY, STEP_MINUTES } from './worklets/time';
 
 const ADJUSTMENT_MINUTES = 15;
@@ -41,5 +41,5 @@ export const adjustPlacement = (
 
   const isValid =
     times && times.startMin >= 0 && times.endMin <= MINUTES_PER_DAY && times.endMin - times.startMin >= STEP_MINUTES;
-  return isValid ? placeOnTimes(day, times, periods) : null;
+  return isValid ? createTimePlacement(day, times, periods) : null;
 };

@@ -5,7 +5,7 @@ import { listPeriodsOnDay } from './periodPlan';
 import { EVERY_WEEK } from './recurrence';
 import { createTitleIndex, findPrefillSource } from './suggestions';
 import type { Timetable } from './timetable';
-import { placeOnTimes } from './worklets/placement';
+import { createTimePlacement } from './worklets/placement';
 
 type SpokenFields = Pick<TimetableEvent, 'title' | 'day' | 'startMin' | 'endMin'>;
 
@@ -16,7 +16,7 @@ export const createCommandEvent = (
 ): EventContent => {
   const source = findPrefillSource(createTitleIndex(events), title);
   return {
-    ...placeOnTimes(day, { startMin, endMin }, periodPlan ? listPeriodsOnDay(periodPlan, day) : []),
+    ...createTimePlacement(day, { startMin, endMin }, periodPlan ? listPeriodsOnDay(periodPlan, day) : []),
     title,
     color: source?.color ?? findLeastUsedColor(events),
     location: source?.location ?? '',

@@ -2,7 +2,7 @@ import { type Day, sortDays } from './day';
 import type { Placement } from './event';
 import { listPeriodsOnDay } from './periodPlan';
 import { getVisibleRange, isPeriodDisplay, type Timetable } from './timetable';
-import { placeOnTimes } from './worklets/placement';
+import { createTimePlacement } from './worklets/placement';
 import { hasOverlap, MINUTES_PER_HOUR, type TimeRange } from './worklets/time';
 
 const listVisibleHours = ({ rangeStartMin, rangeEndMin }: Timetable): TimeRange[] =>
@@ -19,5 +19,5 @@ export const getDefaultPlacement = (timetable: Timetable, today: Day): Placement
   const freeSlot = slots.find(
     (slot) => !timetable.events.some((event) => event.day === day && hasOverlap(event, slot)),
   );
-  return placeOnTimes(day, freeSlot ?? slots[0] ?? getVisibleRange(timetable), periods);
+  return createTimePlacement(day, freeSlot ?? slots[0] ?? getVisibleRange(timetable), periods);
 };

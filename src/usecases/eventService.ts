@@ -32,7 +32,13 @@ export type EventService = {
     scope?: WeekScope,
   ) => Result;
   /** Moves or resizes the event. `label` names the undo step. */
-  placeEvent: (timetableId: string, label: string, eventId: string, placement: Placement, scope: WeekScope) => Result;
+  applyPlacement: (
+    timetableId: string,
+    label: string,
+    eventId: string,
+    placement: Placement,
+    scope: WeekScope,
+  ) => Result;
   /** The returned `restoreEvent` reverts this deletion and keeps any later edit. */
   deleteEvent: (
     timetableId: string,
@@ -114,7 +120,7 @@ export const createEventService = ({
         return writeDraft(changed, event.id, { ...parsedDraft, title, color }, scope);
       }),
 
-    placeEvent: (timetableId, label, eventId, placement, scope) =>
+    applyPlacement: (timetableId, label, eventId, placement, scope) =>
       editService.applyEdit(timetableId, label, (timetable) =>
         moveEvent(applyWeekScope(timetable, eventId, scope, createUuid()), eventId, placement, scope.weekFirstDate),
       ),

@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { BlockFrame, GridGeometry } from './gridGeometry';
-import { type DragOutcome, hasSameTimes, moveToDay, placeOnTimes } from './placement';
+import { createTimePlacement,type DragOutcome, hasSameTimes, moveToDay } from './placement';
 import { findSnap, SNAP_MINUTES } from './snapping';
 import { clamp, roundToStep, STEP_MINUTES, type TimeRange } from './time';
 import { getAxisRange, getMinute, getOffset } from './timeAxis';
@@ -51,7 +51,7 @@ const createOutcome = (
   'worklet';
   const { axis } = geometry;
   const unchanged = hasSameTimes(times, frame) ? moveToDay(axis, frame, day) : null;
-  return { placement: unchanged ?? placeOnTimes(day, times, axis.periodsByDay[day]), guideMin };
+  return { placement: unchanged ?? createTimePlacement(day, times, axis.periodsByDay[day]), guideMin };
 };
 
 /** Does not snap, so that a 5-minute gap can be drawn. Gives `null` until the finger has covered a step. */
@@ -68,7 +68,7 @@ export const drawOnClock = (geometry: GridGeometry, day: Day, fromY: number, toY
   const aligned = edgeMinutes.find((minute) =>
     findSnap(geometry, { day, eventId: null, edgeMinutes: [minute], minShift: 0, maxShift: 0 }),
   );
-  return { placement: placeOnTimes(day, times, axis.periodsByDay[day]), guideMin: aligned ?? null };
+  return { placement: createTimePlacement(day, times, axis.periodsByDay[day]), guideMin: aligned ?? null };
 };
 
 export const moveOnClock = (

@@ -3,7 +3,7 @@ import { drawOnClock, moveOnClock, resizeOnClock } from './clockDrag';
 import { getDayAt, type GridGeometry, listFramesOnDay, type Point } from './gridGeometry';
 import type { TouchTarget } from './hitTest';
 import { drawOnPeriods, moveOnPeriods, resizeOnPeriods } from './periodDrag';
-import { type DragOutcome, hasSameTimes, placeOnDay, placeOnTimes } from './placement';
+import { copyPlacementToDay, createTimePlacement,type DragOutcome, hasSameTimes } from './placement';
 import { clamp, MINUTES_PER_HOUR } from './time';
 import { getAxisRange, getMinute } from './timeAxis';
 
@@ -31,7 +31,7 @@ export const getTapPlacement = (geometry: GridGeometry, point: Point): Placement
   );
   const duration = Math.min(MINUTES_PER_HOUR, range.endMin - range.startMin);
   const startMin = clamp(freeFromMin, range.startMin, range.endMin - duration);
-  return placeOnTimes(day, { startMin, endMin: startMin + duration }, axis.periodsByDay[day]);
+  return createTimePlacement(day, { startMin, endMin: startMin + duration }, axis.periodsByDay[day]);
 };
 
 const withoutGuide = (placement: Placement | null): DragOutcome | null => {
@@ -66,7 +66,7 @@ export const resolveDrag = (geometry: GridGeometry, { origin, target }: Drag, po
 export const resolveHold = (geometry: GridGeometry, { origin, target }: Drag): DragOutcome | null => {
   'worklet';
   const placement =
-    target.kind === 'empty' ? getTapPlacement(geometry, origin) : placeOnDay(target.frame.day, target.frame);
+    target.kind === 'empty' ? getTapPlacement(geometry, origin) : copyPlacementToDay(target.frame.day, target.frame);
   return withoutGuide(placement);
 };
 

@@ -1,7 +1,7 @@
 import type { Day } from '../day';
 import type { Placement } from '../event';
 import { findNearest, type Rectangle } from './gridGeometry';
-import { moveToDay, placeOnDay, placeOnPeriods } from './placement';
+import { copyPlacementToDay, createPeriodPlacement,moveToDay } from './placement';
 import type { TimeRange } from './time';
 import { type AxisRow, getEndOffset, getOffset, type TimeAxis } from './timeAxis';
 
@@ -27,11 +27,11 @@ const findIndexAt = (rows: AxisRow[], y: number): number => {
   return findNearestIndex(rows, (row) => Math.max(row.top - y, y - row.top - row.height));
 };
 
-const placeOnIndices = (axis: TimeAxis, day: Day, firstIndex: number, lastIndex: number): Placement | null => {
+const findPeriodPlacement = (axis: TimeAxis, day: Day, firstIndex: number, lastIndex: number): Placement | null => {
   'worklet';
   const first = axis.periodsByDay[day].find((period) => period.index === firstIndex);
   const last = axis.periodsByDay[day].find((period) => period.index === lastIndex);
-  return first && last ? placeOnPeriods(day, first, last) : null;
+  return first && last ? createPeriodPlacement(day, first, last) : null;
 };
 
 const getSpan = (axis: TimeAxis, { day, startMin, endMin }: Placement): Span => {
@@ -58,7 +58,12 @@ const isBelowOneStep = (rows: AxisRow[], deltaY: number): boolean => {
 export const drawOnPeriods = (axis: TimeAxis, day: Day, fromY: number, toY: number): Placement | null => {
   'worklet';
   const rows = listPeriodRows(axis);
-  return placeOnIndices(axis, day, findIndexAt(rows, Math.min(fromY, toY)), findIndexAt(rows, Math.max(fromY, toY)));
+  return findPeriodPlacement(
+    axis,
+    day,
+    findIndexAt(rows, Math.min(fromY, toY)),
+    findIndexAt(rows, Math.max(fromY, toY)),
+  );
 };
 
 export const moveOnPeriods = (axis: TimeAxis, original: Placement, day: Day, deltaY: number): Placement | null => {
@@ -71,7 +76,7 @@ export const moveOnPeriods = (axis: TimeAxis, original: Placement, day: Day, del
   const extraCount = lastIndex - firstIndex;
   const candidates = rows.slice(0, rows.length - extraCount);
   const movedIndex = findNearestIndex(candidates, (row) => Math.abs(row.top - span.top - deltaY));
-  return placeOnIndices(axis, day, movedIndex, movedIndex + extraCount);
+  return findPeriodPlacement(axis, day, movedIndex, movedIndex + extraCount);
 };
 
 export const resizeOnPeriods = (
@@ -83,14 +88,14 @@ export const resizeOnPeriods = (
   'worklet';
   const { day } = original;
   const rows = listPeriodRows(axis);
-  if (isBelowOneStep(rows, deltaY)) return placeOnDay(day, original);
+  if (isBelowOneStep(rows, deltaY)) return copyPlacementToDay(day, original);
 
   const span = getSpan(axis, original);
   const [firstIndex, lastIndex] = findCoveredIndices(rows, span);
   if (edge === 'startMin') {
     const startIndex = findNearestIndex(rows, (row) => Math.abs(row.top - span.top - deltaY));
-    return placeOnIndices(axis, day, Math.min(startIndex, lastIndex), lastIndex);
+    return findPeriodPlacement(axis, day, Math.min(startIndex, lastIndex), lastIndex);
   }
   const endIndex = findNearestIndex(rows, (row) => Math.abs(row.top + row.height - span.top - span.height - deltaY));
-  return placeOnIndices(axis, day, firstIndex, Math.max(endIndex, firstIndex));
+  return findPeriodPlacement(axis, day, firstIndex, Math.max(endIndex, firstIndex));
 };

@@ -11,18 +11,18 @@ export type DragOutcome = {
   guideMin: number | null;
 };
 
-export const placeOnPeriods = (day: Day, first: Period, last: Period): Placement => {
+export const createPeriodPlacement = (day: Day, first: Period, last: Period): Placement => {
   'worklet';
   return { day, startMin: first.startMin, endMin: last.endMin, startPeriod: first.index, endPeriod: last.index };
 };
 
 /** Bound to `periods` if both edges lie on period edges, otherwise on clock times. */
-export const placeOnTimes = (day: Day, { startMin, endMin }: TimeRange, periods: Period[]): Placement => {
+export const createTimePlacement = (day: Day, { startMin, endMin }: TimeRange, periods: Period[]): Placement => {
   'worklet';
   const first = periods.find((period) => period.startMin === startMin);
   const last = periods.find((period) => period.endMin === endMin);
   return first && last
-    ? placeOnPeriods(day, first, last)
+    ? createPeriodPlacement(day, first, last)
     : { day, startMin, endMin, startPeriod: null, endPeriod: null };
 };
 
@@ -32,7 +32,7 @@ export const hasSameTimes = (first: TimeRange, second: TimeRange): boolean => {
 };
 
 /** The same times and binding on another day. */
-export const placeOnDay = (day: Day, { startMin, endMin, startPeriod, endPeriod }: Placement): Placement => {
+export const copyPlacementToDay = (day: Day, { startMin, endMin, startPeriod, endPeriod }: Placement): Placement => {
   'worklet';
   return { day, startMin, endMin, startPeriod, endPeriod };
 };
@@ -49,6 +49,6 @@ export const moveToDay = (axis: TimeAxis, placement: Placement, day: Day): Place
     return first && last ? [first, last] : null;
   };
   const periodsOnDay = findPeriods(axis.periodsByDay[day]);
-  if (periodsOnDay) return placeOnPeriods(day, periodsOnDay[0], periodsOnDay[1]);
-  return findPeriods(axis.periodsByDay[placement.day]) ? null : placeOnDay(day, placement);
+  if (periodsOnDay) return createPeriodPlacement(day, periodsOnDay[0], periodsOnDay[1]);
+  return findPeriods(axis.periodsByDay[placement.day]) ? null : copyPlacementToDay(day, placement);
 };

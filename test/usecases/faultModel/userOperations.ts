@@ -38,7 +38,7 @@ export const userOperations = {
   ),
   moveEvent: onEvent((services, id, event, { day, range, flag }) => {
     const placement = { day, ...range, startPeriod: null, endPeriod: null };
-    services.eventService.placeEvent(id, 'Move event', event.id, placement, getScope(services, flag));
+    services.eventService.applyPlacement(id, 'Move event', event.id, placement, getScope(services, flag));
   }),
   duplicateEvent: onEvent(({ eventService }, id, event) => eventService.duplicateEvent(id, event.id, toDraft(event))),
   deleteEvent: onEvent((services, id, event, { flag }) =>

@@ -42,7 +42,7 @@ const groupIntoSeries = (events: TimetableEvent[], { weekStart, hour24 }: PageFo
 };
 
 /** Fills rows from left to right. An entry takes as many columns as its text needs, and then as many lines. */
-const placeEntries = (allSeries: EventSeries[], width: number, fontScale: number): ListEntry[] => {
+const layoutEntries = (allSeries: EventSeries[], width: number, fontScale: number): ListEntry[] => {
   const { fontSize, lineHeight, markerWidth, columnGap, paddingTop } = LIST_METRICS;
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   const columnWidth = width / columnCount;
@@ -83,7 +83,7 @@ export const layoutEventList = (
   fontScale: number,
   format: PageFormat,
 ): EventListLayout => {
-  const allEntries = placeEntries(groupIntoSeries(events, format), maxSize.width, fontScale);
+  const allEntries = layoutEntries(groupIntoSeries(events, format), maxSize.width, fontScale);
   const fullHeight = getBottom(allEntries.at(-1));
   if (fullHeight <= maxSize.height) return { entries: allEntries, omittedCount: 0, height: fullHeight };
 

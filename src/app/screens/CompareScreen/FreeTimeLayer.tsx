@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { listFreeRanges } from '../../../entities/comparison';
 import type { Timetable } from '../../../entities/timetable';
 import { getPlacementRectangle, type GridGeometry } from '../../../entities/worklets/gridGeometry';
-import { placeOnTimes } from '../../../entities/worklets/placement';
+import { createTimePlacement } from '../../../entities/worklets/placement';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../styles/theme';
 
@@ -18,7 +18,7 @@ export const FreeTimeLayer = ({ axis, columns, comparison, minDuration }: Props)
       <View
         key={`${day}-${range.startMin}`}
         testID="free-time"
-        style={[styles.frame, getPlacementRectangle(axis, columns, placeOnTimes(day, range, []))]}
+        style={[styles.frame, getPlacementRectangle(axis, columns, createTimePlacement(day, range, []))]}
       >
         <View style={[styles.fill, { backgroundColor: colors.freeTime }]} />
       </View>

@@ -48,10 +48,15 @@ export const useGridActions = (
     onOpenEditor(target);
   };
 
-  const placeEvent = (event: TimetableEvent, placement: Placement, verb: 'Move' | 'Resize', onPlaced?: () => void) => {
+  const applyPlacement = (
+    event: TimetableEvent,
+    placement: Placement,
+    verb: 'Move' | 'Resize',
+    onApplied?: () => void,
+  ) => {
     const onChoose = (scope: WeekScope) => {
-      const result = eventService.placeEvent(timetable.id, `${verb} event`, event.id, placement, scope);
-      if (result.ok) onPlaced?.();
+      const result = eventService.applyPlacement(timetable.id, `${verb} event`, event.id, placement, scope);
+      if (result.ok) onApplied?.();
       else showSnackbar({ text: result.message });
     };
     if (!hasPlacement(event, placement)) requestScope({ event, verb, placement, onChoose });
@@ -72,13 +77,13 @@ export const useGridActions = (
     if (target.kind === 'empty') return openEditor({ kind: 'new', placement });
     setLastDroppedId(target.frame.eventId);
     const event = findEvent(timetable, target.frame.eventId);
-    if (event) placeEvent(event, placement, target.kind === 'block' ? 'Move' : 'Resize');
+    if (event) applyPlacement(event, placement, target.kind === 'block' ? 'Move' : 'Resize');
   });
 
   const adjustEvent = useLatestCallback((event: TimetableEvent, adjustment: Adjustment) => {
     const placement = adjustPlacement(geometry, event, adjustment);
     if (!placement) return AccessibilityInfo.announceForAccessibility('No room for that change');
-    placeEvent(event, placement, adjustment.startsWith('move') ? 'Move' : 'Resize', () =>
+    applyPlacement(event, placement, adjustment.startsWith('move') ? 'Move' : 'Resize', () =>
       AccessibilityInfo.announceForAccessibility(
         describeEvent({ ...event, ...placement }, timetable.periodPlan, hour24),
       ),
