@@ -63,7 +63,7 @@ export const createServices = (clients: Clients): Services => {
   const editService = createEditService(timetableStore, clock);
   const eventService = createEventService({ timetableStore, editService, presetService, clock });
   const storageService = createStorageService({ stores, keyValueStore, fileSharer });
-  const timetableService = createTimetableService({ timetableStore, settingsService, clock });
+  const timetableService = createTimetableService({ timetableStore, settingsService, storageService, clock });
   const backupService = createBackupService(fileSharer);
   const calendarService = createCalendarService({ deviceCalendar, fileSharer, diagnosticsService, clock });
   const importPreviewService = createImportPreviewService(clients);

@@ -10,6 +10,7 @@ import { findTimetableError } from '../entities/timetableValidation';
 import { assignToAllWidgets } from '../entities/widgetTimetable';
 import { LOCKED_REFUSAL, MISSING_REFUSAL, type Result, SUCCESS } from './result';
 import type { SettingsService } from './settingsService';
+import type { StorageService } from './storageService';
 import { selectTimetable, type TimetableStore } from './timetableStore';
 
 type TimetableContent = Omit<Timetable, 'id' | 'sortIndex' | 'createdAt' | 'updatedAt'>;
@@ -28,9 +29,19 @@ export type TimetableService = {
 
 const assignNewId = (event: TimetableEvent): TimetableEvent => ({ ...event, id: createUuid() });
 
-type Dependencies = { timetableStore: TimetableStore; settingsService: SettingsService; clock: Clock };
+type Dependencies = {
+  timetableStore: TimetableStore;
+  settingsService: SettingsService;
+  storageService: StorageService;
+  clock: Clock;
+};
 
-export const createTimetableService = ({ timetableStore, settingsService, clock }: Dependencies): TimetableService => {
+export const createTimetableService = ({
+  timetableStore,
+  settingsService,
+  storageService,
+  clock,
+}: Dependencies): TimetableService => {
   const addTimetable = (content: TimetableContent): Result<Timetable> => {
     const { timetables } = timetableStore.getState();
     const now = clock.getNow().toISOString();
@@ -41,7 +52,11 @@ export const createTimetableService = ({ timetableStore, settingsService, clock 
     if (message) return { ok: false, message };
     timetableStore.setState({ timetables: [...timetables, timetable] });
     // The first timetable goes to every widget, so that a new widget needs no visit to Settings.
-    if (timetables.length === 0) settingsService.updateSettings({ widgetTimetable: assignToAllWidgets(timetable.id) });
+    const hasUnreadableTimetable = storageService.store
+      .getState()
+      .unreadableRecords.some(({ kind }) => kind === 'timetable');
+    const isFirst = timetables.length === 0 && !hasUnreadableTimetable;
+    if (isFirst) settingsService.updateSettings({ widgetTimetable: assignToAllWidgets(timetable.id) });
     return { ok: true, value: timetable };
   };
 

@@ -1,5 +1,7 @@
+import { getTimetableKey } from '../../src/repositories/recordTypes';
 import { buildEvent, buildTimetable } from '../builders';
-import { loadServices } from '../loadServices';
+import { createFakeClients } from '../fakes';
+import { launchServices, loadServices } from '../loadServices';
 
 describe('a copy', () => {
   it('is unlocked and has new ids', async () => {
@@ -40,4 +42,16 @@ it('clears the history when another timetable is opened', async () => {
   timetableService.openTimetable(first.id);
 
   expect(editService.undo().ok).toBe(false);
+});
+
+it('leaves the widgets to an unreadable timetable when another is added', async () => {
+  const unreadable = buildTimetable();
+  const widgetTimetable = { week: unreadable.id, today: unreadable.id, lock: unreadable.id };
+  const clients = createFakeClients({ timetables: [unreadable], settings: { widgetTimetable } });
+  clients.keyValueStore.failures.readKeys = [getTimetableKey(unreadable.id)];
+  const { timetableService, settingsService } = await launchServices(clients);
+
+  timetableService.addCopy(buildTimetable());
+
+  expect(settingsService.store.getState().widgetTimetable).toEqual(widgetTimetable);
 });
