@@ -1,7 +1,7 @@
 import type { Placement } from './event';
 import { findBoundTimes } from './periodBinding';
 import { getColumnIndex, type GridGeometry } from './worklets/gridGeometry';
-import { createTimePlacement,moveToDay } from './worklets/placement';
+import { createTimePlacement, moveToDay } from './worklets/placement';
 import { MINUTES_PER_DAY, STEP_MINUTES } from './worklets/time';
 
 const ADJUSTMENT_MINUTES = 15;

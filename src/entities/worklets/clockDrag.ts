@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import type { BlockFrame, GridGeometry } from './gridGeometry';
-import { createTimePlacement,type DragOutcome, hasSameTimes, moveToDay } from './placement';
+import { createTimePlacement, type DragOutcome, hasSameTimes, moveToDay } from './placement';
 import { findSnap, SNAP_MINUTES } from './snapping';
 import { clamp, roundToStep, STEP_MINUTES, type TimeRange } from './time';
 import { getAxisRange, getMinute, getOffset } from './timeAxis';

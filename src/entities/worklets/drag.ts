@@ -3,7 +3,7 @@ import { drawOnClock, moveOnClock, resizeOnClock } from './clockDrag';
 import { getDayAt, type GridGeometry, listFramesOnDay, type Point } from './gridGeometry';
 import type { TouchTarget } from './hitTest';
 import { drawOnPeriods, moveOnPeriods, resizeOnPeriods } from './periodDrag';
-import { copyPlacementToDay, createTimePlacement,type DragOutcome, hasSameTimes } from './placement';
+import { copyPlacementToDay, createTimePlacement, type DragOutcome, hasSameTimes } from './placement';
 import { clamp, MINUTES_PER_HOUR } from './time';
 import { getAxisRange, getMinute } from './timeAxis';
 

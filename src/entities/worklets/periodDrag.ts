@@ -1,7 +1,7 @@
 import type { Day } from '../day';
 import type { Placement } from '../event';
 import { findNearest, type Rectangle } from './gridGeometry';
-import { copyPlacementToDay, createPeriodPlacement,moveToDay } from './placement';
+import { copyPlacementToDay, createPeriodPlacement, moveToDay } from './placement';
 import type { TimeRange } from './time';
 import { type AxisRow, getEndOffset, getOffset, type TimeAxis } from './timeAxis';
 

@@ -5,7 +5,14 @@ import { toIsoDate } from '../../../src/entities/isoDate';
 import { listOccurrences } from '../../../src/entities/occurrences';
 import { toWallClockTime } from '../../../src/entities/wallClock';
 import { createWidgetSnapshot, getSnapshotFirstDate } from '../../../src/formats/widgetSnapshot';
-import { buildEvent, buildLesson, buildPeriodPlan, buildPeriodTimetable, buildTimetable, parseRange } from '../../builders';
+import {
+  buildEvent,
+  buildLesson,
+  buildPeriodPlan,
+  buildPeriodTimetable,
+  buildTimetable,
+  parseRange,
+} from '../../builders';
 import schoolYearFixture from '../../fixtures/widgets/schoolYearSnapshot.json';
 import snapshotFixture from '../../fixtures/widgets/snapshot.json';
 import { SCHOOL_YEAR_SOURCE, SNAPSHOT_SOURCE } from '../../fixtures/widgets/snapshotSource';
