@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createStore } from 'zustand/vanilla';
 import { v4 as createUuid } from 'uuid';
 
 import { timetableSchema } from '../../src/entities/timetable';
@@ -34,6 +35,7 @@ const importIntoEmptyStore = async (text) => {
   const timetableService = createTimetableService({
     timetableStore,
     settingsService: createSettingsService(),
+    storageService: { store: createStore(() => ({ unreadableRecords: [] })) },
     clock: createFakeClock(),
   });
   const importPreviewService = createImportPreviewService({
