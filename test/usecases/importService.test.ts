@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createStore } from 'zustand/vanilla';
 import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
 
 import { timetableSchema } from '../../src/entities/timetable';
 import { findTimetableError } from '../../src/entities/timetableValidation';
