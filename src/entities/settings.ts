@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   alertCheckpoint: alertCheckpointSchema.nullable().default(null),
   /** The timetables whose grid no longer offers "Turn on alerts". */
   dismissedAlertOfferIds: z.array(z.string()).default([]),
+  /** Siri's command files that are handled and could not be deleted. They must not be applied again. */
+  undeletedCommandFileNames: z.array(z.string()).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -31,4 +33,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isHoldHintDismissed: false,
   alertCheckpoint: null,
   dismissedAlertOfferIds: [],
+  undeletedCommandFileNames: [],
 };

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clients } from '../clients';
 import { createCommandEvent } from '../entities/commandEvent';
@@ -39,19 +40,21 @@ export const createCommandService = ({
   clock,
   widgetStorage,
 }: Dependencies): CommandService => {
-  const { timetableStore, presetService, diagnosticsService } = stores;
+  const { timetableStore, settingsService, presetService, diagnosticsService } = stores;
   const store = createStore<CommandState>(() => ({ appliedCommand: null, refusalMessages: [] }));
-  // A file that could not be deleted yet must not restore an event that the user has since removed.
+  // A file that is not deleted yet must not restore an event that the user has since removed.
   const handledFileNames = new Set<string>();
+  const listUndeletedNames = (): string[] => settingsService.store.getState().undeletedCommandFileNames;
+  const isHandled = (name: string): boolean => handledFileNames.has(name) || listUndeletedNames().includes(name);
 
   const reportRefusal = (message: string): void =>
     store.setState(({ refusalMessages }) => ({ refusalMessages: [...refusalMessages, message] }));
 
   const applyCommand = (command: AddEventCommand): void => {
     const { timetableId, eventId, title } = command;
-    const findEvent = () =>
+    const findCommandEvent = () =>
       selectTimetable(timetableStore.getState(), timetableId)?.events.find(({ id }) => id === eventId);
-    if (findEvent()) return;
+    if (findCommandEvent()) return;
 
     const result = editService.applyEdit(timetableId, 'Add event', (timetable) =>
       addEvents(timetable, [
@@ -64,7 +67,7 @@ export const createCommandService = ({
     );
     if (!result.ok) return reportRefusal(`Couldn’t add “${title}”. ${result.message}`);
 
-    const event = findEvent();
+    const event = findCommandEvent();
     if (event) presetService.recordUse(event);
     store.setState({ appliedCommand: command });
   };
@@ -72,11 +75,24 @@ export const createCommandService = ({
   const isTimetableUnreadable = ({ timetableId }: AddEventCommand): boolean =>
     storageService.store.getState().unreadableRecords.some(({ key }) => key === getTimetableKey(timetableId));
 
+  const deleteFiles = async (names: string[]): Promise<void> => {
+    const undeletedCommandFileNames: string[] = [];
+    for (const name of names) {
+      await widgetStorage.deleteCommandFile(name).catch((error: unknown) => {
+        diagnosticsService.recordError('commands.delete', error);
+        undeletedCommandFileNames.push(name);
+      });
+    }
+    if (!shallow(undeletedCommandFileNames, listUndeletedNames())) {
+      settingsService.updateSettings({ undeletedCommandFileNames });
+    }
+  };
+
   const applyCommandFiles = async (): Promise<void> => {
     if (storageService.store.getState().loadStatus !== 'loaded') return;
 
     const files = await widgetStorage.listCommandFiles();
-    for (const { name, text } of files.filter((file) => !handledFileNames.has(file.name))) {
+    for (const { name, text } of files.filter((file) => !isHandled(file.name))) {
       const command = parseCommandFile(text);
       // The file waits until the user has recovered or deleted that timetable.
       if (command && isTimetableUnreadable(command)) continue;
@@ -86,9 +102,9 @@ export const createCommandService = ({
       else reportRefusal('Couldn’t read an event from Siri. Add it again');
     }
 
-    const handledFiles = files.filter(({ name }) => handledFileNames.has(name));
-    if (handledFiles.length === 0 || !(await storageService.waitUntilSaved())) return;
-    for (const { name } of handledFiles) await widgetStorage.deleteCommandFile(name);
+    // Until the timetable is saved, the file is the only copy of its event.
+    const handledNames = files.map(({ name }) => name).filter(isHandled);
+    if (handledNames.length > 0 && (await storageService.waitUntilSaved())) await deleteFiles(handledNames);
   };
 
   const applyCommands = createSerialRunner(applyCommandFiles, (error) =>

@@ -133,6 +133,32 @@ test('a file that could not be deleted does not restore an undone event', async 
   expect(listEvents()).toEqual([]);
 });
 
+test('a file that could not be deleted does not restore a deleted event after a restart', async () => {
+  const clients = createClients();
+  queueCommand(clients);
+  clients.widgetStorage.failures.deleteCommandFile = true;
+  const { eventService, storageService, listEvents } = await launchAndApply(clients);
+  eventService.deleteEvent('semester', listEvents()[0]);
+  await storageService.waitUntilSaved();
+
+  const restarted = await launchAndApply(clients);
+
+  expect(restarted.listEvents()).toEqual([]);
+});
+
+test('the name of a file is forgotten once a later launch has deleted it', async () => {
+  const clients = createClients();
+  queueCommand(clients);
+  clients.widgetStorage.failures.deleteCommandFile = true;
+  await launchAndApply(clients);
+  clients.widgetStorage.failures.deleteCommandFile = false;
+
+  const { settingsService } = await launchAndApply(clients);
+
+  expect(clients.widgetStorage.commandFiles.size).toBe(0);
+  expect(settingsService.store.getState().undeletedCommandFileNames).toEqual([]);
+});
+
 test('a command for an unreadable timetable waits for its recovery', async () => {
   const clients = createClients();
   queueCommand(clients);
