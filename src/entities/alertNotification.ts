@@ -1,5 +1,5 @@
 import { formatOffset } from './alert';
-import type { Firing } from './alertCheckpoint';
+import type { PendingFiring } from './alertCheckpoint';
 import { getAlertSound, type SoundId } from './alertSound';
 import type { UpcomingAlert } from './upcomingAlerts';
 import { getWeeklyTime, type WallClockTime, type WeeklyTime } from './wallClock';
@@ -71,8 +71,9 @@ export const parseNotificationId = (id: string): EventReference => {
   return { timetableId, eventId };
 };
 
-/** `null` for a weekly notification and for the reminder. */
-export const parseDatedFiring = (id: string): Firing | null => {
+/** `null` for the reminder. */
+export const parsePendingFiring = (id: string): PendingFiring | null => {
+  if (isReminderId(id)) return null;
   const [, eventId = '', slot, fireTime] = id.split('/');
-  return Number.isInteger(Number(fireTime)) ? { eventId, slot: Number(slot), fireTime: Number(fireTime) } : null;
+  return { eventId, slot: Number(slot), fireTime: fireTime === 'weekly' ? null : Number(fireTime) };
 };

@@ -1,15 +1,22 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { selectAlerts } from './alertCap';
-import { type AlertCheckpoint, includesFiring, listDeliveredFirings, toFiring } from './alertCheckpoint';
-import { type AlertNotification, createNotification, createReminder, parseDatedFiring } from './alertNotification';
+import {
+  type AlertCheckpoint,
+  createCheckpoint,
+  includesFiring,
+  listDeliveredFirings,
+  listFiringsAfter,
+  toFiring,
+} from './alertCheckpoint';
+import { type AlertNotification, createNotification, createReminder, parsePendingFiring } from './alertNotification';
 import { hasEnabledAlerts } from './alertPlan';
 import type { Timetable } from './timetable';
 import { listUpcomingAlerts, type UpcomingAlert } from './upcomingAlerts';
-import { getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from './wallClock';
+import { getTimestamp, getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from './wallClock';
 
 /** Android can deliver late, and a sync can run in the very minute of an alert. */
-const LATE_DELIVERY_MINUTES = 15;
+const LATE_DELIVERY_MS = 15 * millisecondsInMinute;
 
 type ScheduleInputs = {
   timetables: Timetable[];
@@ -38,9 +45,14 @@ export type AlertSchedule = {
   checkpoint: AlertCheckpoint | null;
 };
 
-const isAwaitingDelivery = (pendingId: string, now: WallClockTime): boolean => {
-  const firing = parseDatedFiring(pendingId);
-  return firing !== null && firing.fireTime <= now && firing.fireTime > now - LATE_DELIVERY_MINUTES;
+/** Android delivers a time that daylight saving skips or repeats up to an hour after the clock has passed it. */
+const isAwaitingDelivery = (
+  pendingId: string,
+  now: WallClockTime,
+  { timestamp, timeZone }: ScheduleInputs,
+): boolean => {
+  const fireTime = parsePendingFiring(pendingId)?.fireTime ?? Infinity;
+  return fireTime <= now && getTimestamp(fireTime, timeZone) > timestamp - LATE_DELIVERY_MS;
 };
 
 /** The notifications that should be pending. */
@@ -49,18 +61,17 @@ export const createAlertSchedule = (inputs: ScheduleInputs): AlertSchedule => {
   const now = getWallClockTime(timestamp, timeZone);
   const utcOffsetMin = now - Math.floor(timestamp / millisecondsInMinute);
 
+  const knownRepeats = listFiringsAfter(checkpoint?.deliveredFirings ?? [], now);
   // Twice the cap still includes the first omitted alert once the delivered ones are removed.
-  const candidates = listUpcomingAlerts(timetables, now, 2 * maxPendingCount);
-  const pendingFirings = pendingIds.flatMap((id) => parseDatedFiring(id) ?? []);
-  const datedCandidates = candidates.filter(({ isWeekly }) => !isWeekly);
+  const candidates = listUpcomingAlerts(timetables, now, 2 * maxPendingCount, knownRepeats);
+  const pendingFirings = pendingIds.flatMap((id) => parsePendingFiring(id) ?? []);
   const deliveredFirings = checkpoint
-    ? listDeliveredFirings(checkpoint, datedCandidates, { now, utcOffsetMin, pendingFirings })
+    ? listDeliveredFirings(checkpoint, candidates, { now, utcOffsetMin, pendingFirings })
     : [];
-  const upcomingAlerts = candidates.filter(
-    (alert) => alert.isWeekly || !includesFiring(deliveredFirings, toFiring(alert)),
-  );
+  const repeats = listFiringsAfter(deliveredFirings, now);
+  const upcomingAlerts = candidates.filter((alert) => !includesFiring(repeats, toFiring(alert)));
 
-  const retainedIds = pendingIds.filter((id) => unreadableIds.includes(id) || isAwaitingDelivery(id, now));
+  const retainedIds = pendingIds.filter((id) => unreadableIds.includes(id) || isAwaitingDelivery(id, now, inputs));
   const capacity = Math.max(0, maxPendingCount - retainedIds.length);
   const { selectedAlerts, omittedAlerts, reminderAlert } = selectAlerts(upcomingAlerts, now, capacity);
 
@@ -70,15 +81,13 @@ export const createAlertSchedule = (inputs: ScheduleInputs): AlertSchedule => {
   const entries = selectedAlerts.map((alert) => ({ alert, notification: createNotification(alert, options) }));
   const reminders = reminderAlert ? [{ alert: null, notification: createReminder(reminderAlert, options) }] : [];
 
-  const lastFireTime = selectedAlerts.filter(({ isWeekly }) => !isWeekly).at(-1)?.fireTime;
-  const hasDatedAlerts = lastFireTime !== undefined || deliveredFirings.length > 0;
   return {
     timetableIds,
     upcomingAlerts,
     entries: [...entries, ...reminders],
     retainedIds,
     overCapAlerts: omittedAlerts.filter(({ fireTime }) => fireTime <= now + MINUTES_PER_WEEK),
-    checkpoint: hasDatedAlerts ? { utcOffsetMin, lastFireTime: lastFireTime ?? 0, deliveredFirings } : null,
+    checkpoint: createCheckpoint(selectedAlerts, deliveredFirings, utcOffsetMin),
   };
 };
 

@@ -1,4 +1,5 @@
 import type { Alert } from './alert';
+import { type Firing, includesFiring, toFiring } from './alertCheckpoint';
 import { comparePlannedAlerts, hasEnabledAlerts, planAlertsInRange, type PlannedAlert } from './alertPlan';
 import { ALL_DAYS } from './day';
 import type { TimetableEvent } from './event';
@@ -15,7 +16,7 @@ const SEARCH_STEP_MINUTES = 2 * MINUTES_PER_WEEK;
 const SEARCH_RANGE_MINUTES = 104 * MINUTES_PER_WEEK;
 
 /** Splits the alerts into the weekly ones and the events that hold the dated ones. */
-const partitionAlerts = (timetable: Timetable, now: WallClockTime) => {
+const partitionAlerts = (timetable: Timetable, now: WallClockTime, deliveredFirings: Firing[]) => {
   const today = getIsoDate(now);
   const occursWeeklyFrom = createWeeklyCheck(timetable);
   const midnightByDay = ALL_DAYS.map((day) => toWallClockTime(findDateOfDay(today, day), 0));
@@ -28,7 +29,9 @@ const partitionAlerts = (timetable: Timetable, now: WallClockTime) => {
       const timeInThisWeek = (midnightByDay[event.day] ?? 0) + event.startMin - alert.offsetMin;
       const fireTime = timeInThisWeek > now ? timeInThisWeek : timeInThisWeek + MINUTES_PER_WEEK;
       const date = getIsoDate(fireTime + alert.offsetMin);
-      if (occursWeeklyFrom(event, date)) weeklyAlerts.push({ timetable, event, alert, date, fireTime, isWeekly: true });
+      const isWeekly =
+        occursWeeklyFrom(event, date) && !includesFiring(deliveredFirings, toFiring({ event, alert, fireTime }));
+      if (isWeekly) weeklyAlerts.push({ timetable, event, alert, date, fireTime, isWeekly });
       else datedAlerts.push(alert);
     }
     if (datedAlerts.length > 0) datedEvents.push({ ...event, alerts: datedAlerts });
@@ -58,17 +61,19 @@ const listDatedAlerts = (timetable: Timetable, now: WallClockTime, minCount: num
 
 /**
  * The alerts after `now`, soonest first. Of each timetable, it has every weekly alert, every dated firing of the next two
- * weeks, and at least `minDatedCount` dated firings if that many happen within two years.
+ * weeks, and at least `minDatedCount` dated firings if that many happen within two years. An alert whose next firing
+ * is in `deliveredFirings` is dated, because a weekly trigger cannot skip it.
  */
 export const listUpcomingAlerts = (
   timetables: Timetable[],
   now: WallClockTime,
   minDatedCount: number,
+  deliveredFirings: Firing[] = [],
 ): UpcomingAlert[] =>
   timetables
     .filter(hasEnabledAlerts)
     .flatMap((timetable) => {
-      const { weeklyAlerts, datedEvents } = partitionAlerts(timetable, now);
+      const { weeklyAlerts, datedEvents } = partitionAlerts(timetable, now, deliveredFirings);
       return [...weeklyAlerts, ...listDatedAlerts({ ...timetable, events: datedEvents }, now, minDatedCount)];
     })
     .sort(comparePlannedAlerts);

@@ -82,3 +82,20 @@ test('a delivered alert is not scheduled again in the hour that daylight saving 
 
   expect(listDeliveryTimes(clients, '2027-10-31T12:00Z')).toEqual([]);
 });
+
+describe.each([
+  { name: 'skips', launchTime: '2027-03-27T12:00Z', syncTime: '2027-03-28T01:10Z' },
+  { name: 'repeats', launchTime: '2027-10-30T12:00Z', syncTime: '2027-10-31T00:50Z' },
+])('an alert at 2:30 in the hour that daylight saving $name', ({ launchTime, syncTime }) => {
+  test('is not cancelled by a sync before Android delivers it', async () => {
+    const { alertService, clients, scheduler } = await launchInBerlin(launchTime, {
+      day: 0,
+      ...parseRange('2:40-3:40'),
+    });
+
+    clients.clock.setNow(new Date(syncTime));
+    await alertService.syncAlerts();
+
+    expect(scheduler.calls.cancelledIds).toEqual([]);
+  });
+});

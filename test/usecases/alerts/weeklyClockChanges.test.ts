@@ -1,0 +1,54 @@
+import { buildAlertTimetable } from '../../alertBuilders';
+import { collectDeliveries } from '../../alertDeliveries';
+import { launchAndSync, launchAt } from '../../alertServices';
+
+/** With a weekly alert on Monday 8:50. */
+const launchInBerlin = (now) => launchAt(now, 'Europe/Berlin', [buildAlertTimetable()]);
+
+const listDeliveryTimes = (clients, endTime) => collectDeliveries(clients, new Date(endTime)).map(({ time }) => time);
+
+/** The app syncs at 9:00 in Berlin, and again in London, where it is 8:00. */
+const travelWestAtNine = async ({ alertService, storageService, clients }) => {
+  listDeliveryTimes(clients, '2027-03-15T08:00Z');
+  await alertService.syncAlerts();
+  clients.deviceSettings.getTimeZone.mockReturnValue('Europe/London');
+  await alertService.syncAlerts();
+  await storageService.waitUntilSaved();
+};
+
+test('a delivered weekly alert next fires a week later after travel west, also after a restart', async () => {
+  const services = await launchInBerlin('2027-03-15T06:00Z');
+  await travelWestAtNine(services);
+
+  await launchAndSync(services.clients);
+
+  expect(listDeliveryTimes(services.clients, '2027-03-23T00:00Z')).toEqual(['2027-03-22T08:50:00.000Z']);
+});
+
+test('the alert is weekly again once the repeated time has passed', async () => {
+  const services = await launchInBerlin('2027-03-15T06:00Z');
+  await travelWestAtNine(services);
+
+  services.clients.clock.setNow(new Date('2027-03-15T09:00Z'));
+  await services.alertService.syncAlerts();
+
+  expect(services.listPending()).toMatchObject([{ trigger: { kind: 'weekly' } }]);
+});
+
+test('a weekly alert that was scheduled after its time fires in the hour gained by travel west', async () => {
+  const services = await launchInBerlin('2027-03-15T07:55Z');
+
+  await travelWestAtNine(services);
+
+  expect(listDeliveryTimes(services.clients, '2027-03-16T00:00Z')).toEqual(['2027-03-15T08:50:00.000Z']);
+});
+
+test('a weekly alert whose time passed in the previous zone only after the departure still fires', async () => {
+  const { alertService, clients } = await launchInBerlin('2027-03-14T12:00Z');
+
+  clients.deviceSettings.getTimeZone.mockReturnValue('America/New_York');
+  clients.clock.setNow(new Date('2027-03-15T11:00Z'));
+  await alertService.syncAlerts();
+
+  expect(listDeliveryTimes(clients, '2027-03-16T00:00Z')).toEqual(['2027-03-15T12:50:00.000Z']);
+});
