@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 /** Warnings that libraries print only in a browser, about code that is correct on a phone. */
 const WEB_ONLY_WARNINGS = [
@@ -111,4 +111,10 @@ export const applyBrowserWorkarounds = (): void => {
   mapEscapeToBackButton();
   // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // react-native-web lacks the first two, and reports a screen reader in every browser.
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: () => {},
+    sendAccessibilityEvent: () => {},
+    isScreenReaderEnabled: async () => false,
+  });
 };

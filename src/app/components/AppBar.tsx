@@ -1,26 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../styles/theme';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { Typography } from './Typography';
 
 type Props = { title: string; subtitle?: string; left: ReactNode; right?: ReactNode };
 
 export const AppBar = ({ title, subtitle, left, right }: Props): ReactElement => (
-  <View style={styles.bar}>
-    {left}
-    <View style={styles.titles}>
-      <Typography role="heading" variant="heading" numberOfLines={1}>
-        {title}
-      </Typography>
-      {!!subtitle && (
-        <Typography variant="caption" color="secondaryText" numberOfLines={1} isTabular>
-          {subtitle}
+  <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+    <View style={styles.bar}>
+      {left}
+      <View style={styles.titles}>
+        <Typography role="heading" variant="heading" numberOfLines={1}>
+          {title}
         </Typography>
-      )}
+        {!!subtitle && (
+          <Typography variant="caption" color="secondaryText" numberOfLines={1} isTabular>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {right}
     </View>
-    {right}
-  </View>
+  </MaxFontScaleContext>
 );
 
 const styles = StyleSheet.create({

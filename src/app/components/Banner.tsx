@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { sizes, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,17 +22,12 @@ type Props = {
 export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, style }: Props): ReactElement => {
   const { colors } = useTheme();
   const isDanger = tone === 'danger';
+  useAnnouncement(text);
 
   return (
     <View style={[styles.banner, { backgroundColor: isDanger ? colors.dangerTint : colors.field }, style]}>
       <Icon name={icon} size={18} color={isDanger ? colors.danger : colors.text} />
-      <Typography
-        role={isDanger ? 'alert' : undefined}
-        aria-live="polite"
-        variant="label"
-        weight="medium"
-        style={styles.text}
-      >
+      <Typography role={isDanger ? 'alert' : undefined} variant="label" weight="medium" style={styles.text}>
         {text}
       </Typography>
       {action && (

@@ -4,8 +4,8 @@ import { Modal } from 'react-native-paper';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { radii, spacing } from '../styles/theme';
+import { FocusedHeading } from './FocusedHeading';
 import { ModalLayer } from './ModalLayer';
-import { Typography } from './Typography';
 
 type Props = PropsWithChildren<{ isOpen: boolean; title: string; onDismiss: () => void }>;
 
@@ -21,9 +21,7 @@ export const Dialog = ({ isOpen, title, onDismiss, children }: Props): ReactElem
       contentContainerStyle={[styles.dialog, { backgroundColor: colors.background }]}
     >
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        <Typography role="heading" variant="heading">
-          {title}
-        </Typography>
+        <FocusedHeading variant="heading">{title}</FocusedHeading>
         {children}
       </ScrollView>
     </Modal>

@@ -1,14 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../styles/theme';
 import { Typography } from './Typography';
 
 /** The validation message below a field. Renders nothing without `message`. */
 export const FieldError = ({ message }: { message?: string }): ReactElement | null => {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
 

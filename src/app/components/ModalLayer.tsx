@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { FocusScope } from '../contexts/FocusScopeContext';
 import { useIsTopModal } from '../contexts/ModalStackContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
 import { ANIMATION_DURATION_MS } from '../styles/theme';
@@ -61,7 +62,7 @@ export const ModalLayer = ({ isOpen, label, onRequestClose, renderContent }: Pro
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >
-        {renderLastOpenContent.current(isOpen)}
+        <FocusScope isCovered={!isTopModal}>{renderLastOpenContent.current(isOpen)}</FocusScope>
       </View>
     </Portal>
   );

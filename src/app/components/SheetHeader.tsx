@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../styles/theme';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
+import { MAX_BAR_FONT_SCALE, spacing } from '../styles/theme';
 import { Button } from './Button';
-import { Typography } from './Typography';
+import { FocusedHeading } from './FocusedHeading';
 
 type Props = {
   title: string;
@@ -14,15 +15,17 @@ type Props = {
 
 /** The header of a sheet or a side pane. It includes its own side margins. */
 export const SheetHeader = ({ title, onCancel, cancelLabel = 'Cancel', confirm }: Props): ReactElement => (
-  <View style={styles.header}>
-    <View style={styles.side}>
-      <Button variant="secondaryText" label={cancelLabel} onPress={onCancel} />
+  <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <Button variant="secondaryText" label={cancelLabel} onPress={onCancel} />
+      </View>
+      <FocusedHeading weight="semiBold" numberOfLines={2} style={styles.title}>
+        {title}
+      </FocusedHeading>
+      <View style={[styles.side, styles.end]}>{confirm && <Button variant="text" {...confirm} />}</View>
     </View>
-    <Typography role="heading" weight="semiBold" numberOfLines={2} style={styles.title}>
-      {title}
-    </Typography>
-    <View style={[styles.side, styles.end]}>{confirm && <Button variant="text" {...confirm} />}</View>
-  </View>
+  </MaxFontScaleContext>
 );
 
 const styles = StyleSheet.create({

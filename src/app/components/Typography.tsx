@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type Ref, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { type ColorToken, fontFamilies, MAX_FONT_SCALE, typography } from '../styles/theme';
+import { type ColorToken, fontFamilies, typography } from '../styles/theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -11,6 +12,7 @@ type Props = TextProps & {
   color?: ColorToken;
   /** Gives all digits the same width. Use it for times. */
   isTabular?: boolean;
+  ref?: Ref<Text>;
 };
 
 export const Typography = ({
@@ -22,10 +24,11 @@ export const Typography = ({
   ...textProps
 }: Props): ReactElement => {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

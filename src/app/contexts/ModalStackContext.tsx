@@ -12,6 +12,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { FocusScope } from './FocusScopeContext';
+
 const ModalIdsContext = createContext<string[]>([]);
 const SetModalIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => {});
 
@@ -21,13 +23,14 @@ const SetModalIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() 
  */
 export const ModalStackProvider = ({ children }: PropsWithChildren): ReactElement => {
   const [modalIds, setModalIds] = useState<string[]>([]);
+  const isCovered = modalIds.length > 0;
 
   return (
     <SetModalIdsContext value={setModalIds}>
       <ModalIdsContext value={modalIds}>
         <Portal.Host>
-          <View aria-hidden={modalIds.length > 0} collapsable={false} style={styles.content}>
-            {children}
+          <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
+            <FocusScope isCovered={isCovered}>{children}</FocusScope>
           </View>
         </Portal.Host>
       </ModalIdsContext>

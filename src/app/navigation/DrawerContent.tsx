@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Mark from '../assets/mark.svg';
 import { Divider } from '../components/Divider';
+import { FocusedHeading } from '../components/FocusedHeading';
 import { ListRow } from '../components/ListRow';
-import { Typography } from '../components/Typography';
 import { useServices } from '../contexts/ServiceContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
 import { sizes, spacing } from '../styles/theme';
@@ -32,12 +32,17 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
   };
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}>
+    <View
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      collapsable={false}
+      style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+    >
       <View style={styles.header}>
         <Mark width={28} height={28} aria-hidden />
-        <Typography role="heading" variant="heading">
+        <FocusedHeading isActive={isOpen} variant="heading">
           Sketchweek
-        </Typography>
+        </FocusedHeading>
       </View>
       <ScrollView contentContainerStyle={styles.timetables}>
         {timetables.map((timetable) => (

@@ -112,6 +112,8 @@ export const ANIMATION_DURATION_MS = 220;
 export const SHORT_ANIMATION_DURATION_MS = 150;
 
 export const MAX_FONT_SCALE = 2;
+/** For bars and other rows that can neither wrap nor scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 // Each weight is a family of its own. Adding `fontWeight` makes Android fall back to the system font.
 export const fontFamilies = {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../../src/app/components/Button';
 import { Sheet } from '../../../src/app/components/Sheet';
@@ -29,6 +30,35 @@ it('replaces its message with the one that its action shows', async () => {
 
   expect(screen.getByText('Event restored')).toBeOnTheScreen();
   expect(screen.queryByText('Event deleted')).not.toBeOnTheScreen();
+});
+
+it('announces its message', async () => {
+  await renderComponent(<Page />);
+
+  await pressButton('Delete');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Event deleted', {
+    priority: 'high',
+  });
+});
+
+it('disappears after its timeout', async () => {
+  await renderComponent(<Page />);
+  await pressButton('Delete');
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.queryByText('Event deleted')).not.toBeOnTheScreen();
+});
+
+it('offers its action for longer while a screen reader is on', async () => {
+  await renderComponent(<Page />);
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await pressButton('Delete');
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 it('disappears when a sheet opens', async () => {

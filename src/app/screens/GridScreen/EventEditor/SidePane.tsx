@@ -20,6 +20,7 @@ export const SidePane = ({ label, header, onRequestClose, children }: Props): Re
     <KeyboardAvoidingView
       role="region"
       aria-label={label}
+      onAccessibilityEscape={onRequestClose}
       behavior="padding"
       style={[
         styles.pane,
