@@ -47,7 +47,12 @@ export const Button = ({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, background && [styles.solid, { backgroundColor: colors[background] }], style]}
+      style={[
+        styles.button,
+        background && [styles.solid, { backgroundColor: colors[background] }],
+        isBusy && styles.busy,
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={colors[foreground]} />}
@@ -70,5 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   solid: { minHeight: 50, paddingHorizontal: spacing.screenMargin, borderRadius: radii.button },
+  // A busy button reports progress, so it keeps its contrast while it is disabled.
+  busy: { opacity: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

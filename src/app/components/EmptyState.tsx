@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
+import { useFontScale } from '../hooks/useFontScale';
 import { radii, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
+
+const MAX_TEXT_WIDTH = 320;
 
 type Props = PropsWithChildren<{ icon: IconName; title: string; message: string; tone?: 'neutral' | 'danger' }>;
 
@@ -13,16 +16,17 @@ type Props = PropsWithChildren<{ icon: IconName; title: string; message: string;
 export const EmptyState = ({ icon, title, message, tone = 'neutral', children }: Props): ReactElement => {
   const { colors } = useTheme();
   const isDanger = tone === 'danger';
+  const textStyle = [styles.text, { maxWidth: MAX_TEXT_WIDTH * useFontScale() }];
 
   return (
     <View style={styles.container}>
       <View style={[styles.tile, { backgroundColor: isDanger ? colors.dangerTint : colors.accentTint }]}>
         <Icon name={icon} size={36} color={isDanger ? colors.danger : colors.accent} />
       </View>
-      <Typography role="heading" variant="title" style={styles.text}>
+      <Typography role="heading" variant="title" style={textStyle}>
         {title}
       </Typography>
-      <Typography color="secondaryText" style={styles.text}>
+      <Typography color="secondaryText" style={textStyle}>
         {message}
       </Typography>
       <View style={styles.actions}>{children}</View>
@@ -39,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   tile: { padding: spacing.screenMargin, marginBottom: spacing.md, borderRadius: radii.card },
-  text: { maxWidth: 320, textAlign: 'center' },
+  text: { textAlign: 'center' },
   actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.lg },
 });

@@ -1,31 +1,38 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
+import { useFontScale } from '../hooks/useFontScale';
 import { sizes, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** A `description` wraps down to this width, times the font scale, before `value` and `children` move below it. */
+const MIN_DESCRIPTION_WIDTH = 72;
 
 type Props = PropsWithChildren<{
   label: string;
   description?: string;
   icon?: IconName;
   value?: string;
+  /** A switch, a check mark or an icon. It stays at the end of the row at every text size. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
   isDanger?: boolean;
   isDisabled?: boolean;
-  /** Makes the whole row one button. Omit it if `children` contains a control. */
+  /** Makes the whole row one button. Omit it if `children` or `accessory` contains a control. */
   onPress?: () => void;
 }>;
 
-/** `children` are placed at the end of the row. Without a `description`, they move to a second line if space is short. */
+/** `value` and `children` are placed at the end of the row, or below `label` if they do not fit beside it. */
 export const ListRow = ({
   label,
   description,
   icon,
   value,
+  accessory,
   hasChevron,
   isDanger,
   isDisabled,
@@ -33,12 +40,18 @@ export const ListRow = ({
   children,
 }: Props): ReactElement => {
   const { colors } = useTheme();
+  const minDescriptionWidth = MIN_DESCRIPTION_WIDTH * useFontScale();
+  const isTextGroup = !!(value || description) && !onPress && !children && !accessory;
 
   const row = (
-    <View style={[styles.row, !description && styles.wrapping]}>
-      <View style={styles.leading}>
-        {icon && <Icon name={icon} size={20} color={isDanger ? colors.danger : colors.secondaryText} />}
-        <View style={styles.shrinking}>
+    <View accessible={isTextGroup} style={styles.row}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} color={isDanger ? colors.danger : colors.secondaryText} />
+        </View>
+      )}
+      <View style={styles.content}>
+        <View style={[styles.labels, !!description && { flexBasis: minDescriptionWidth }]}>
           <Typography color={isDanger ? 'danger' : 'text'}>{label}</Typography>
           {!!description && (
             <Typography variant="caption" color="secondaryText">
@@ -46,16 +59,15 @@ export const ListRow = ({
             </Typography>
           )}
         </View>
-      </View>
-      <View style={styles.trailing}>
         {!!value && (
-          <Typography color="secondaryText" isTabular style={styles.shrinking}>
+          <Typography color="secondaryText" isTabular style={styles.value}>
             {value}
           </Typography>
         )}
-        {children}
-        {hasChevron && <Icon name="chevronRight" size={20} color={colors.secondaryText} />}
+        {!!children && <View style={styles.controls}>{children}</View>}
       </View>
+      {accessory}
+      {hasChevron && <Icon name="chevronRight" size={20} color={colors.secondaryText} />}
     </View>
   );
 
@@ -76,21 +88,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    gap: spacing.xs + 2,
     minHeight: sizes.row,
     paddingVertical: spacing.xs,
   },
-  wrapping: { flexWrap: 'wrap' },
-  leading: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2, maxWidth: '100%' },
-  shrinking: { flexShrink: 1 },
+  icon: { marginRight: spacing.xs + 2 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  value: { flexShrink: 1, paddingVertical: spacing.xs },
+  // Without `flexShrink`, `labels` is the only flexible child. Yoga gives such a child a basis of 0, so nothing wraps.
+  controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

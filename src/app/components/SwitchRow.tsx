@@ -29,16 +29,21 @@ export const SwitchRow = ({ label, description, icon, value, onChange, isDisable
       disabled={isDisabled}
       onPress={() => onChange(!value)}
     >
-      <ListRow label={label} description={description} icon={icon}>
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={value}
-            color={colors.switchThumb}
-            thumbColor={colors.switchThumb}
-            trackColor={{ true: colors.accent, false: colors.control }}
-          />
-        </View>
-      </ListRow>
+      <ListRow
+        label={label}
+        description={description}
+        icon={icon}
+        accessory={
+          <View aria-hidden pointerEvents="none">
+            <Switch
+              value={value}
+              color={colors.switchThumb}
+              thumbColor={colors.switchThumb}
+              trackColor={{ true: colors.accent, false: colors.control }}
+            />
+          </View>
+        }
+      />
     </Touchable>
   );
 };

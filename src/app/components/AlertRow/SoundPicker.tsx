@@ -40,9 +40,11 @@ export const SoundPicker = ({ value, onChange }: Props): ReactElement => {
             aria-checked={id === selectedId}
             onPress={() => chooseSound(id)}
           >
-            <ListRow icon="sound" label={name}>
-              {id === selectedId && <Icon name="check" color={colors.accent} />}
-            </ListRow>
+            <ListRow
+              icon="sound"
+              label={name}
+              accessory={id === selectedId && <Icon name="check" color={colors.accent} />}
+            />
           </Touchable>
         ))}
       </ListSection>

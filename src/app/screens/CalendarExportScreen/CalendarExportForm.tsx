@@ -107,9 +107,8 @@ export const CalendarExportForm = ({ timetable }: { timetable: Timetable }): Rea
             isDanger
             isDisabled={calendarExport.isPending || calendarRemoval.isPending}
             onPress={calendarRemoval.start}
-          >
-            {calendarRemoval.isPending && <ActivityIndicator color={colors.danger} />}
-          </ListRow>
+            accessory={calendarRemoval.isPending && <ActivityIndicator color={colors.danger} />}
+          />
         </ListSection>
       </ScrollContent>
       {calendarExport.modals}

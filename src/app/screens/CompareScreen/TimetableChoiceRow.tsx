@@ -27,9 +27,11 @@ export const TimetableChoiceRow = ({ timetable, color, isDisabled, onPress }: Pr
       disabled={isDisabled}
       onPress={onPress}
     >
-      <ListRow label={timetable.name} description={summary}>
-        <CheckMark isChecked={color !== null} color={color ?? undefined} />
-      </ListRow>
+      <ListRow
+        label={timetable.name}
+        description={summary}
+        accessory={<CheckMark isChecked={color !== null} color={color ?? undefined} />}
+      />
     </Touchable>
   );
 };

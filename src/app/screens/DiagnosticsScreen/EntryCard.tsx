@@ -24,9 +24,11 @@ export const EntryCard = ({ entry }: { entry: DiagnosticEntry }): ReactElement =
   return (
     <ListSection isCard>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <ListRow label={entry.operation} description={`${entry.errorName} · ${timeText}`}>
-          <Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />
-        </ListRow>
+        <ListRow
+          label={entry.operation}
+          description={`${entry.errorName} · ${timeText}`}
+          accessory={<Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />}
+        />
       </Touchable>
       {isExpanded && (
         <Typography variant="caption" color="secondaryText" selectable style={styles.stack}>

@@ -35,14 +35,19 @@ export const DateRows = ({ recurrence, days, onChange }: Props): ReactElement =>
       {renderBound('firstDate', 'First date')}
       {renderBound('lastDate', 'Last date')}
       {skippedDates.map((date) => (
-        <ListRow key={date} label="Skipped" value={formatLongDate(date)}>
-          <IconButton
-            icon="close"
-            label={`Don’t skip ${formatLongDate(date)}`}
-            size={18}
-            onPress={() => onChange(toggleSkippedDate(recurrence, date))}
-          />
-        </ListRow>
+        <ListRow
+          key={date}
+          label="Skipped"
+          value={formatLongDate(date)}
+          accessory={
+            <IconButton
+              icon="close"
+              label={`Don’t skip ${formatLongDate(date)}`}
+              size={18}
+              onPress={() => onChange(toggleSkippedDate(recurrence, date))}
+            />
+          }
+        />
       ))}
       <DateRow
         key={skippedDates.length}

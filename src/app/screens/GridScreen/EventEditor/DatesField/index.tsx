@@ -50,11 +50,16 @@ export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
           onPress={toggleRows}
           style={styles.summary}
         >
-          <ListRow icon="calendar" label="Dates" description={summary}>
-            <View style={isExpanded && styles.flipped}>
-              <Icon name="chevronDown" size={20} color={colors.secondaryText} />
-            </View>
-          </ListRow>
+          <ListRow
+            icon="calendar"
+            label="Dates"
+            description={summary}
+            accessory={
+              <View style={isExpanded && styles.flipped}>
+                <Icon name="chevronDown" size={20} color={colors.secondaryText} />
+              </View>
+            }
+          />
         </Touchable>
         {shownDate && isWithinBounds(shownDate, recurrence.firstDate, recurrence.lastDate) && (
           <SkipDateButton
