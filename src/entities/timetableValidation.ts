@@ -6,7 +6,8 @@ export const EVENT_COUNT_MESSAGE = 'A timetable can hold up to 1,000 events';
 /** Android's storage cannot read back a row above about 2 MB. */
 const MAX_BYTE_COUNT = 1_500_000;
 
-const countJsonBytes = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
+const textEncoder = new TextEncoder();
+const countJsonBytes = (value: unknown): number => textEncoder.encode(JSON.stringify(value)).length;
 
 // Events are immutable, so an edit measures only those that it created.
 const byteCountCache = new WeakMap<TimetableEvent, number>();

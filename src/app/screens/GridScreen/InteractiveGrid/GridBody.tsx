@@ -1,7 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import { getMinimumAxisHeight } from '../../../../entities/axisLayout';
 import { getDay } from '../../../../entities/day';
@@ -11,7 +9,6 @@ import type { WeekView } from '../../../../entities/weekView';
 import type { Column } from '../../../../entities/worklets/gridGeometry';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
-import { GridFrame } from '../../../components/WeekGrid/GridFrame';
 import { GutterLayer } from '../../../components/WeekGrid/GutterLayer';
 import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
@@ -25,8 +22,10 @@ import { SelectionLayer } from './SelectionLayer';
 import { useBlockOptions } from './useBlockOptions';
 import { useDragSession } from './useDragSession';
 import { useGridActions } from './useGridActions';
-import { useGridGesture } from './useGridGesture';
 import { useGridScroll } from './useGridScroll';
+import { GridSurface } from './GridSurface';
+import { useHoldHintDismissal } from './useHoldHintDismissal';
+import { useUiValue } from './useUiValue';
 import { useWeekLayout } from './useWeekLayout';
 
 type Props = {
@@ -61,9 +60,10 @@ export const GridBody = (props: Props): ReactElement => {
 
   const session = useDragSession(geometry, handleDrop);
   const scroll = useGridScroll(axis.height, height, session);
-  const gesture = useGridGesture({ selectedFrame, isLocked, session, scroll, onTap: handleTap });
+  const selectedUiFrame = useUiValue(selectedFrame);
   const blockOptions = useBlockOptions(timetable, { hour24, fontScale, onOpen: openEvent, onAdjust: adjustEvent });
   const { activeTarget, outcome } = session;
+  useHoldHintDismissal(scroll.isScrollable && activeTarget?.kind === 'empty');
 
   const scrollToInitialOffset = useEffectEvent(() => {
     if (scroll.isScrollable)
@@ -73,45 +73,42 @@ export const GridBody = (props: Props): ReactElement => {
 
   return (
     <View style={{ height }}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={{ height }}>
-          <Animated.ScrollView
-            ref={scroll.scrollViewRef}
-            testID="grid-scroll-view"
-            scrollEnabled={scroll.isScrollable && !activeTarget}
-            bounces={false}
-            overScrollMode="never"
-            onScroll={scroll.handleScroll}
-          >
-            <GridFrame axis={axis}>
-              <ColumnsLayer columns={columns} today={now ? getDay(now) : undefined} />
-              <IdlePeriodsLayer axis={axis} columns={columns} />
-              <LinesLayer axis={axis} columns={columns} hour24={hour24} />
-              <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
-              {now && <NowLineLayer axis={axis} columns={columns} now={now} />}
-              <BlocksLayer
-                blocksByColumn={layout.blocksByColumn}
-                inactiveEventIds={view.inactiveEventIds}
-                options={blockOptions}
-              />
-              {draftPlacement && <DraftLayer axis={axis} columns={columns} placement={draftPlacement} />}
-              {selectedFrame && !activeTarget && (
-                <SelectionLayer frame={selectedFrame} gridHeight={axis.height} hasHandles={!isLocked} />
-              )}
-              {activeTarget && (
-                <DragLayer
-                  axis={axis}
-                  columns={columns}
-                  block={activeTarget.kind === 'empty' ? undefined : findBlock(layout, activeTarget.frame.eventId)}
-                  outcome={outcome}
-                  hour24={hour24}
-                  fontScale={fontScale}
-                />
-              )}
-            </GridFrame>
-          </Animated.ScrollView>
-        </View>
-      </GestureDetector>
+      <GridSurface
+        height={height}
+        axis={axis}
+        geometry={session.geometry}
+        worklets={session.worklets}
+        selectedFrame={selectedUiFrame}
+        isLocked={isLocked}
+        scroll={scroll}
+        isScrollEnabled={scroll.isScrollable && !activeTarget}
+        onTap={handleTap}
+      >
+        <ColumnsLayer columns={columns} today={now ? getDay(now) : undefined} />
+        <IdlePeriodsLayer axis={axis} columns={columns} />
+        <LinesLayer axis={axis} columns={columns} hour24={hour24} />
+        <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
+        {now && <NowLineLayer axis={axis} columns={columns} now={now} />}
+        <BlocksLayer
+          blocksByColumn={layout.blocksByColumn}
+          inactiveEventIds={view.inactiveEventIds}
+          options={blockOptions}
+        />
+        {draftPlacement && <DraftLayer axis={axis} columns={columns} placement={draftPlacement} />}
+        {selectedFrame && !activeTarget && (
+          <SelectionLayer frame={selectedFrame} gridHeight={axis.height} hasHandles={!isLocked} />
+        )}
+        {activeTarget && (
+          <DragLayer
+            axis={axis}
+            columns={columns}
+            block={activeTarget.kind === 'empty' ? undefined : findBlock(layout, activeTarget.frame.eventId)}
+            outcome={outcome}
+            hour24={hour24}
+            fontScale={fontScale}
+          />
+        )}
+      </GridSurface>
       {!isLocked && !activeTarget && !editorTarget && (
         <GridHints
           hasRotation={timetable.rotationWeekCount > 1}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
@@ -53,10 +53,11 @@ export const useDragSession = (
     [geometry, activeDrag, hasLeftOrigin, outcome, playTick, playImpact, onEnd],
   );
 
-  const cancelDrag = useCallback(() => {
+  const cancelDrag = useLatestCallback(() => {
+    if (!activeTarget) return;
     activeDrag.set(null);
     setActiveTarget(null);
-  }, [activeDrag]);
+  });
 
   // A rotation or an edit from elsewhere moves the grid under the finger.
   useEffect(() => cancelDrag, [cancelDrag, renderedGeometry]);

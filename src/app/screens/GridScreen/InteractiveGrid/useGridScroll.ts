@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import Animated, {
   type AnimatedRef,
   type FrameInfo,
@@ -71,5 +71,8 @@ export const useGridScroll = (
   const isAutoScrollEnabled = isScrollable && activeTarget !== null;
   useEffect(() => autoScroll.setActive(isAutoScrollEnabled), [autoScroll, isAutoScrollEnabled]);
 
-  return { isScrollable, scrollViewRef, handleScroll, finger, toContentPoint };
+  return useMemo(
+    () => ({ isScrollable, scrollViewRef, handleScroll, finger, toContentPoint }),
+    [isScrollable, scrollViewRef, handleScroll, finger, toContentPoint],
+  );
 };
