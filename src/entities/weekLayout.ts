@@ -3,7 +3,7 @@ import { listEventsOnDay, type TimetableEvent } from './event';
 import { type Block, layoutBlocks } from './gridLayout';
 import { getMinuteOfDay } from './minute';
 import type { Timetable } from './timetable';
-import type { BlockFrame, Column, GridGeometry } from './worklets/gridGeometry';
+import type { BlockFrame, Column, GridGeometry, Rectangle } from './worklets/gridGeometry';
 import { MINUTES_PER_HOUR } from './worklets/time';
 import { getOffset, type TimeAxis } from './worklets/timeAxis';
 
@@ -16,9 +16,24 @@ const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean => JSON.stringif
 export const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
   first.length === second.length && first.every((item, index) => item === second[index]);
 
+const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>
+  first.left === second.left &&
+  first.top === second.top &&
+  first.width === second.width &&
+  first.height === second.height;
+
+/** Replaces each of `blocks` with its equal in `previousBlocks`, if there is one. */
+const reuseBlocks = (blocks: Block[], previousBlocks: Block[]): Block[] => {
+  const previousByEvent = new Map(previousBlocks.map((block) => [block.event, block]));
+  return blocks.map((block) => {
+    const previous = previousByEvent.get(block.event);
+    return previous && isSameRectangle(previous.frame, block.frame) ? previous : block;
+  });
+};
+
 /**
  * Places the timetable's events in `columns`, on an axis of `height`. The unchanged parts of `previous` keep their
- * identity, so an edit renders only its own columns and copies only those to the UI thread.
+ * identity, so an edit renders only the blocks that it changes and copies only those to the UI thread.
  */
 export const layoutWeek = (
   timetable: Timetable,
@@ -35,7 +50,8 @@ export const layoutWeek = (
     const candidate = reusable?.columnLayouts[index];
     if (candidate?.column === column && hasSameItems(candidate.events, events)) return candidate;
 
-    const blocks = layoutBlocks(listEventsOnDay(events, column.day), column, axis);
+    const newBlocks = layoutBlocks(listEventsOnDay(events, column.day), column, axis);
+    const blocks = candidate ? reuseBlocks(newBlocks, candidate.blocks) : newBlocks;
     return { column, events, blocks, frames: blocks.map((block) => block.frame) };
   });
 

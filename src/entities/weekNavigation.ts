@@ -1,13 +1,9 @@
 import type { TimetableEvent } from './event';
 import { countDaysBetween, shiftDate } from './isoDate';
 import { listOccurrences } from './occurrences';
-import { hasOwnDates, runsInRotationWeek } from './recurrence';
+import { runsInRotationWeek } from './recurrence';
 import type { Timetable } from './timetable';
 import { getWeekIndexOfDay, listFollowingWeeks } from './weekView';
-
-/** Whether one calendar week of `timetable` can look different from another. */
-export const hasDistinctWeeks = ({ rotationWeekCount, daysOff, events }: Timetable): boolean =>
-  rotationWeekCount > 1 || daysOff.length > 0 || events.some(hasOwnDates);
 
 /** The first date of the first week, from the one that begins on `firstDate`, whose view holds `event`. */
 export const findEventWeekDate = (

@@ -1,7 +1,7 @@
 import { ALL_DAYS, type Day } from './day';
 import { findDateOfDay, shiftDate } from './isoDate';
 import { listOccurrences } from './occurrences';
-import { runsInRotationWeek } from './recurrence';
+import { hasOwnDates, runsInRotationWeek } from './recurrence';
 import { createRotationLookup } from './rotation';
 import { findDaysOff } from './schoolYear';
 import type { Timetable } from './timetable';
@@ -34,8 +34,14 @@ export const getMainWeekIndex = (timetable: Timetable, firstDate: string): numbe
   return createRotationLookup(timetable)(dates[Math.floor(dates.length / 2)] ?? firstDate);
 };
 
+/** Whether one calendar week of `timetable` can look different from another. */
+export const hasDistinctWeeks = ({ rotationWeekCount, daysOff, events }: Timetable): boolean =>
+  rotationWeekCount > 1 || daysOff.length > 0 || events.some(hasOwnDates);
+
 /** `firstDate` comes from `getWeekFirstDate`. */
 export const createWeekView = (timetable: Timetable, firstDate: string): WeekView => {
+  if (!hasDistinctWeeks(timetable)) return { firstDate, weekIndex: 0, timetable, inactiveEventIds: new Set() };
+
   const getRotationWeek = createRotationLookup(timetable);
   const weekIndexByDay = ALL_DAYS.map((day) => getRotationWeek(findDateOfDay(firstDate, day)));
   const events = timetable.events.filter((event) => runsInRotationWeek(event, weekIndexByDay[event.day] ?? 0));

@@ -59,6 +59,28 @@ it('keeps the blocks of the columns that an edit does not touch', () => {
   expect(after.blocksByColumn[1]).toBe(before.blocksByColumn[1]);
 });
 
+it('keeps a block that an edit in its column neither changes nor moves', () => {
+  const [morning, noon] = [buildEvent(parseRange('9:00-10:00')), buildEvent(parseRange('12:00-13:00'))];
+  const timetable = buildTimetable({ events: [morning, noon] });
+  const columns = layoutColumns(timetable.days, 0, 500);
+  const before = layoutWeek(timetable, columns, 600);
+
+  const after = layoutWeek(updateEvent(timetable, morning.id, { endMin: 660 }), columns, 600, before);
+
+  expect(after.blocksByColumn[0][1]).toBe(before.blocksByColumn[0][1]);
+});
+
+it('narrows an unchanged event when an edit makes another overlap it', () => {
+  const [morning, noon] = [buildEvent(parseRange('9:00-10:00')), buildEvent(parseRange('12:00-13:00'))];
+  const timetable = buildTimetable({ events: [morning, noon] });
+  const columns = layoutColumns(timetable.days, 0, 500);
+  const before = layoutWeek(timetable, columns, 600);
+
+  const after = layoutWeek(updateEvent(timetable, morning.id, { endMin: 780 }), columns, 600, before);
+
+  expect(after.blocksByColumn[0][1].frame.width).toBe(48);
+});
+
 it('gives a widened day 60% of the width and shares the rest equally', () => {
   expect(layoutColumns([1, 2, 3], 0, 500, 2).map((column) => column.width)).toEqual([100, 300, 100]);
 });

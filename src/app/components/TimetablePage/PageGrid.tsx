@@ -32,7 +32,7 @@ export const PageGrid = ({ layout }: { layout: PageLayout }): ReactElement => {
           <IdlePeriodsLayer axis={axis} columns={columns} />
           <LinesLayer axis={axis} columns={columns} hour24={hour24} />
           <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
-          <BlocksLayer blocksByColumn={week.blocksByColumn} options={blockOptions} />
+          <BlocksLayer columns={columns} blocksByColumn={week.blocksByColumn} options={blockOptions} />
         </GridFrame>
       </View>
     </FixedFontScaleContext>

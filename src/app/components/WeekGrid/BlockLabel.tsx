@@ -8,9 +8,9 @@ type Props = { text: BlockText; color: string };
 
 /** The sizes in `text` already include the font scale. */
 export const BlockLabel = ({ text, color }: Props): ReactElement => {
-  const { title, details, lineHeight, width } = text;
-  const titleStyle = { color, lineHeight, width, fontSize: text.titleFontSize };
-  const detailStyle = { color, lineHeight, width, fontSize: text.detailFontSize };
+  const { title, details, lineHeight } = text;
+  const titleStyle = { color, lineHeight, fontSize: text.titleFontSize };
+  const detailStyle = { color, lineHeight, fontSize: text.detailFontSize };
 
   return (
     <>

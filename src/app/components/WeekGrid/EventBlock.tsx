@@ -1,11 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Block } from '../../../entities/gridLayout';
 import { isUnassigned } from '../../../entities/periodBinding';
 import { findDaySchedule, type PeriodPlan } from '../../../entities/periodPlan';
-import type { Rectangle } from '../../../entities/worklets/gridGeometry';
-import { useTheme } from '../../contexts/ThemeContext';
+import type { Theme } from '../../styles/theme';
 import { radii } from '../../styles/theme';
 import { getBlockColors } from './blockColors';
 import { BlockLabel } from './BlockLabel';
@@ -23,13 +22,19 @@ export type BlockOptions = {
   getViewProps?: (block: Block, isInactive: boolean) => ViewProps;
 };
 
-type Props = { block: Block; isInactive: boolean; options: BlockOptions };
+type Props = {
+  block: Block;
+  columnLeft: number;
+  isInactive: boolean;
+  options: BlockOptions;
+  colors: Theme['colors'];
+};
 
-const EventBlockView = ({ block, isInactive, options }: Props): ReactElement => {
+export const EventBlock = memo(({ block, columnLeft, isInactive, options, colors }: Props) => {
   const { event, frame } = block;
   const { left, top, width, height } = frame;
   const isFlagged = isUnassigned(event, options.periodPlan);
-  const { fillColor, textColor } = getBlockColors(event.color, isInactive, useTheme().colors);
+  const { fillColor, textColor } = getBlockColors(event.color, isInactive, colors);
   const text = layoutBlockText(event, frame, {
     hour24: options.hour24,
     fontScale: options.fontScale,
@@ -44,30 +49,15 @@ const EventBlockView = ({ block, isInactive, options }: Props): ReactElement => 
       {...options.getViewProps?.(block, isInactive)}
       style={[
         styles.block,
-        { left, top, width, height, backgroundColor: fillColor },
-        text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop },
+        { left: left - columnLeft, top, width, height, backgroundColor: fillColor },
+        text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop, paddingRight: text.paddingRight },
       ]}
     >
       {isFlagged && <View style={[styles.unassignedBorder, { borderColor: textColor }]} />}
       {text && <BlockLabel text={text} color={textColor} />}
     </View>
   );
-};
-
-const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>
-  first.left === second.left &&
-  first.top === second.top &&
-  first.width === second.width &&
-  first.height === second.height;
-
-export const EventBlock = memo(
-  EventBlockView,
-  (previous, next) =>
-    previous.options === next.options &&
-    previous.isInactive === next.isInactive &&
-    previous.block.event === next.block.event &&
-    isSameRectangle(previous.block.frame, next.block.frame),
-);
+});
 
 const styles = StyleSheet.create({
   block: { position: 'absolute', borderRadius: radii.block },

@@ -32,7 +32,7 @@ export type BlockText = {
   lineHeight: number;
   paddingLeft: number;
   paddingTop: number;
-  /** The width of the text, which may run closer to the block's right edge than to its left. */
+  paddingRight: number;
   width: number;
 };
 
@@ -90,7 +90,17 @@ export const layoutBlockText = (
   if (hasOwnTimes) addDetail(event.location, 1);
 
   const paddingTop = clamp((size.height - (totalLineCount - freeLineCount) * lineHeight) / 2, 0, paddingLeft);
-  return { title, details, titleFontSize, detailFontSize, lineHeight, paddingLeft, paddingTop, width };
+  return {
+    title,
+    details,
+    titleFontSize,
+    detailFontSize,
+    lineHeight,
+    paddingLeft,
+    paddingTop,
+    paddingRight: RIGHT_PADDING,
+    width,
+  };
 };
 
 /** Whether a block of `size` shows the whole title, even if its letters are wider than estimated. */

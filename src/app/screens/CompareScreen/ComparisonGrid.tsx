@@ -59,7 +59,7 @@ export const ComparisonGrid = ({ comparison, minDuration, preferredHeight, getBl
             <LinesLayer axis={axis} columns={columns} hour24={hour24} />
             <FreeTimeLayer axis={axis} columns={columns} comparison={comparison} minDuration={minDuration} />
             <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
-            <BlocksLayer blocksByColumn={blocksByColumn} options={blockOptions} />
+            <BlocksLayer columns={columns} blocksByColumn={blocksByColumn} options={blockOptions} />
           </GridFrame>
         </>
       )}

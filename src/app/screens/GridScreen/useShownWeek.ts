@@ -5,8 +5,8 @@ import { findEvent } from '../../../entities/eventEdits';
 import { getWeekFirstDate, shiftDate, toIsoDate } from '../../../entities/isoDate';
 import { getRotationReferenceDate } from '../../../entities/rotationCalendar';
 import type { Timetable } from '../../../entities/timetable';
-import { findEventWeekDate, findNearestOccurrenceDate, hasDistinctWeeks } from '../../../entities/weekNavigation';
-import { createWeekView, findRotationWeekDate, type WeekView } from '../../../entities/weekView';
+import { findEventWeekDate, findNearestOccurrenceDate } from '../../../entities/weekNavigation';
+import { createWeekView, findRotationWeekDate, hasDistinctWeeks, type WeekView } from '../../../entities/weekView';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../hooks/useSettings';
 

@@ -51,6 +51,7 @@ export const PreviewGrid = memo(({ timetable }: { timetable: Timetable }) => {
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
               <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
               <BlocksLayer
+                columns={columns}
                 blocksByColumn={blocksByColumn}
                 options={{ hour24, fontScale, isPeriodDisplay: false, periodPlan: null }}
               />

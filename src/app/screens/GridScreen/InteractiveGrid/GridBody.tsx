@@ -18,12 +18,12 @@ import { useScopeDialog } from '../useScopeDialog';
 import { DraftLayer } from './DraftLayer';
 import { DragLayer } from './DragLayer';
 import { GridHints } from './GridHints';
+import { GridSurface } from './GridSurface';
 import { SelectionLayer } from './SelectionLayer';
 import { useBlockOptions } from './useBlockOptions';
 import { useDragSession } from './useDragSession';
 import { useGridActions } from './useGridActions';
 import { useGridScroll } from './useGridScroll';
-import { GridSurface } from './GridSurface';
 import { useHoldHintDismissal } from './useHoldHintDismissal';
 import { useUiValue } from './useUiValue';
 import { useWeekLayout } from './useWeekLayout';
@@ -90,6 +90,7 @@ export const GridBody = (props: Props): ReactElement => {
         <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
         {now && <NowLineLayer axis={axis} columns={columns} now={now} />}
         <BlocksLayer
+          columns={columns}
           blocksByColumn={layout.blocksByColumn}
           inactiveEventIds={view.inactiveEventIds}
           options={blockOptions}

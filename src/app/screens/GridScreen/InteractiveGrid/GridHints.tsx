@@ -12,10 +12,13 @@ import { radii, sizes, spacing } from '../../../styles/theme';
 type Props = { hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
 
 /** Floats over the grid, so that showing or hiding a hint does not resize the rows. */
-export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactElement => {
+export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactElement | null => {
   const { colors } = useTheme();
   const { settingsService } = useServices();
   const { isHoldHintDismissed } = useSettings();
+  const hasHoldHint = isScrollable && !isHoldHintDismissed;
+  if (!isEmpty && !hasHoldHint) return null;
+
   // The outline separates a hint from the lunch band, which has the same color.
   const floatingStyle = { backgroundColor: colors.field, borderWidth: 1, borderColor: colors.control };
 
@@ -31,7 +34,7 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
           </View>
         )}
       </View>
-      {isScrollable && !isHoldHintDismissed && (
+      {hasHoldHint && (
         <Banner
           icon="info"
           text="Swipe to scroll. Hold, then drag to draw."

@@ -33,7 +33,7 @@ export const LiftedBlock = ({ axis, columns, block, outcome, hour24, fontScale }
   const color = getTextColor(event.color);
   const origin = getPlacementRectangle(axis, columns, frame);
   const text = layoutBlockText(event, origin, { hour24, fontScale, hasStartTime: false, isUnassigned: false });
-  const { lineHeight, paddingLeft, paddingTop } = text ?? { lineHeight: 1, paddingLeft: 0, paddingTop: 0 };
+  const { lineHeight = 1, paddingLeft, paddingTop = 0, paddingRight } = text ?? {};
 
   const scale = useSharedValue(1);
   useEffect(() => scale.set(withTiming(LIFT_SCALE, ANIMATION)), [scale]);
@@ -42,24 +42,29 @@ export const LiftedBlock = ({ axis, columns, block, outcome, hour24, fontScale }
     const placement = outcome.get()?.placement;
     return placement ? getPlacementRectangle(axis, columns, placement) : origin;
   });
-  // Only a change of column restarts the animation.
+  // A style is computed again only when a number that it reads has changed, so a vertical move needs no layout.
   const columnLeft = useDerivedValue(() => rectangle.get().left);
+  const width = useDerivedValue(() => rectangle.get().width);
+  const height = useDerivedValue(() => Math.round(rectangle.get().height));
   const left = useDerivedValue(() => withTiming(columnLeft.get(), ANIMATION));
-
-  const frameStyle = useAnimatedStyle(() => {
-    const { top, width, height } = rectangle.get();
-    return { width, height, transform: [{ translateX: left.get() }, { translateY: top }, { scaleX: scale.get() }] };
-  });
-
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: left.get() }, { translateY: rectangle.get().top }, { scaleX: scale.get() }],
+  }));
+  const sizeStyle = useAnimatedStyle(() => ({ width: width.get(), height: height.get() }));
   // Resizing hides whole lines of the title.
   const titleStyle = useAnimatedStyle(() => ({
-    maxHeight: Math.max(0, Math.floor((rectangle.get().height - paddingTop) / lineHeight)) * lineHeight,
+    maxHeight: Math.max(0, Math.floor((height.get() - paddingTop) / lineHeight)) * lineHeight,
   }));
 
   return (
     <Animated.View
       testID="drag-block"
-      style={[styles.block, { paddingLeft, paddingTop, backgroundColor: event.color }, frameStyle]}
+      style={[
+        styles.block,
+        { paddingLeft, paddingTop, paddingRight, backgroundColor: event.color },
+        sizeStyle,
+        positionStyle,
+      ]}
     >
       {text && (
         <>

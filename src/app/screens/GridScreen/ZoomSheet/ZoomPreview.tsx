@@ -66,6 +66,7 @@ export const ZoomPreview = ({
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
               <GutterLayer axis={gutterAxis} columns={columns} hour24={hour24} fontScale={fontScale} />
               <BlocksLayer
+                columns={columns}
                 blocksByColumn={columns.map((column) =>
                   layoutBlocks(listEventsOnDay(timetable.events, column.day), column, axis),
                 )}
