@@ -1,5 +1,6 @@
 import { loadIcal } from '../ical';
 import type { Task } from '../scheduleImport/timeSlices';
+import { listContentLines } from './contentLines';
 import { repairLine } from './lineRepair';
 
 /** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
@@ -17,22 +18,6 @@ const NAME_PATTERN = /^[\w-]+(?=[:;])/;
 /** These are always direct children of the calendar, even after a sibling that lacks its END line. */
 const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
 
-/** Joins folded lines and skips empty ones. ical.js does that only for a whole file, which it cannot pause in. */
-function* listContentLines(text: string): Generator<{ line: string; endIndex: number }> {
-  const physicalLinePattern = /[^\r\n]+/g;
-  let line = '';
-  for (let match = physicalLinePattern.exec(text); match; match = physicalLinePattern.exec(text)) {
-    const [physicalLine] = match;
-    if (physicalLine.startsWith(' ') || physicalLine.startsWith('\t')) {
-      line += physicalLine.slice(1);
-    } else {
-      yield { line: line.trim(), endIndex: match.index };
-      line = physicalLine;
-    }
-  }
-  yield { line: line.trim(), endIndex: text.length };
-}
-
 const parseProperty = (name: string, line: string): Property => {
   try {
     const [, parameters, , ...values] = loadIcal().parse.property(repairLine(name, line)) as ParsedLine;
@@ -41,6 +26,12 @@ const parseProperty = (name: string, line: string): Property => {
     return { name, zoneName: null, hasRange: false, values: [] };
   }
 };
+
+const getComponentName = (line: string): string =>
+  line
+    .slice(line.indexOf(':') + 1)
+    .trim()
+    .toLowerCase();
 
 /** Parses line by line, so a damaged line affects only its own entry. */
 export function* parseFile(text: string): Task<ParsedFile> {
@@ -51,14 +42,8 @@ export function* parseFile(text: string): Task<ParsedFile> {
 
   for (const { line, endIndex } of listContentLines(text)) {
     const name = NAME_PATTERN.exec(line)?.[0].toLowerCase();
-    const getComponentName = (): string =>
-      line
-        .slice(line.indexOf(':') + 1)
-        .trim()
-        .toLowerCase();
-
     if (name === 'begin') {
-      const component: Component = { name: getComponentName(), properties: [], children: [], isComplete: false };
+      const component: Component = { name: getComponentName(line), properties: [], children: [], isComplete: false };
       if (component.name === 'vcalendar') {
         openComponents.splice(0);
         calendars.push(component);
@@ -69,10 +54,10 @@ export function* parseFile(text: string): Task<ParsedFile> {
       openComponents.push(component);
     } else if (name === 'end') {
       const component = openComponents.at(-1);
-      if (component?.name === getComponentName()) {
+      if (component?.name === getComponentName(line)) {
         component.isComplete = true;
         openComponents.pop();
-      } else if (getComponentName() === 'vevent' && openComponents[1]?.name !== 'vevent') {
+      } else if (getComponentName(line) === 'vevent' && openComponents[1]?.name !== 'vevent') {
         hasUnmatchedEventEnd = true;
       }
     } else if (name && line.length <= MAX_LINE_LENGTH) {

@@ -11,6 +11,7 @@ import {
   readFirstInterval,
   readStart,
 } from './entryTimes';
+import { convertHtmlNotes } from './htmlNotes';
 import { readRepeatRule } from './repeatRule';
 import { expandRule, type SeriesDates } from './ruleExpansion';
 import type { SchoolClock } from './schoolClock';
@@ -34,10 +35,17 @@ export const getEntryTitle = (entry: Component): string => getSingleLine(entry, 
 
 export const isOverride = (entry: Component): boolean => findProperty(entry, 'recurrence-id') !== undefined;
 
+/** The app's own export has plain notes, whatever they look like. */
+const readNotes = (entry: Component): string => {
+  const description = getText(entry, 'description');
+  const ownNotes = removeExportMarker(description);
+  return ownNotes === description ? convertHtmlNotes(description) : ownNotes;
+};
+
 const readTexts = (entry: Component): EntryTexts => ({
   title: getEntryTitle(entry),
   location: getSingleLine(entry, 'location'),
-  notes: removeExportMarker(getText(entry, 'description')),
+  notes: readNotes(entry),
 });
 
 const checkEntry = (entry: Component): void => {

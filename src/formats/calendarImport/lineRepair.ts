@@ -1,3 +1,5 @@
+import { decodeQuotedPrintable, isQuotedPrintable } from './quotedPrintable';
+
 const DATE_PROPERTY_NAMES = new Set(['dtstart', 'dtend', 'exdate', 'rdate', 'recurrence-id']);
 /** "2027-03-01T09:00:00", where RFC 5545 has no separators. */
 const EXTENDED_DATE_TIME = /\d{4}-\d\d-\d\d(?:T\d\d:\d\d(?::\d\d)?)?/g;
@@ -8,6 +10,7 @@ const UNQUOTED_ZONE_NAME = /;TZID=([^":;]*[+-]\d\d?:\d\d(?!\d)[^":;]*)/i;
 export const repairLine = (name: string, line: string): string => {
   // The format ignores letter case in a rule, but ical.js does not.
   if (name === 'rrule') return line.toUpperCase().replaceAll(' ', '');
+  if (isQuotedPrintable(line)) return decodeQuotedPrintable(line);
   if (!DATE_PROPERTY_NAMES.has(name)) return line;
 
   return line
