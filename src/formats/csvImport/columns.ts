@@ -30,7 +30,8 @@ const findKind = (cells: string[], roles: HeaderRole[]): CellKind => {
     return /^\d+$/.test(cell) ? 'number' : 'text';
   };
 
-  const kinds = cells.map(getCellKind);
+  const kindByCell = new Map([...new Set(cells)].map((cell) => [cell, getCellKind(cell)]));
+  const kinds = cells.map((cell) => kindByCell.get(cell) ?? 'text');
   const [usualKind] = rankByFrequency(kinds.filter((other) => other !== 'text'));
   const kind = kinds.find((other) => other === usualKind) ?? 'text';
   const share = kinds.filter((other) => other === kind).length / kinds.length;
@@ -70,9 +71,13 @@ export const holdsTimes = (column: Column): boolean => {
   return hasTimeCells && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
 };
 
-export const listUnusedColumnNotices = (columns: Column[], usedColumns: (Column | null)[]): string[] =>
+export const listUnusedColumnNotices = (
+  columns: Column[],
+  usedColumns: (Column | null)[],
+  isTransposed = false,
+): string[] =>
   createListNotices(
-    'Columns that aren’t imported',
+    `${isTransposed ? 'Rows' : 'Columns'} that aren’t imported`,
     columns
       .filter((column) => !usedColumns.includes(column) && column.sampleCells.length > 0)
       .map(({ header, index }) => header || `Column ${index + 1}`),

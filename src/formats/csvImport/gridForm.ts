@@ -6,7 +6,7 @@ import { type DayColumn, findGridHeaderIndex, listGridDayColumns, MAX_LEADING_RO
 import { listGridNotices } from './gridNotices';
 import { readGridSlots, type Slot } from './gridSlots';
 import { createQuestionnaire } from './questions';
-import { getCell, type Row, toSingleLine } from './rows';
+import { getAxisNames, getCell, type Row, toSingleLine } from './rows';
 import { SAMPLE_ROW_COUNT, type Table, type TableEntry } from './table';
 import { chooseTimeColumns } from './timeColumns';
 
@@ -15,7 +15,7 @@ const EMPTY_CELL_PATTERN = /^[\s./–—-]*$/;
 
 const DITTO_PATTERN = /^(?:["“”〃]|''|ditto)$/i;
 
-const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
+export const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
 
 const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
 
@@ -58,7 +58,7 @@ export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table |
   if (!header) return null;
 
   const [bodyRows, surplusRows] = splitAtNextHeader(rows.slice(headerIndex + 1));
-  const dayColumns = listGridDayColumns(header);
+  const dayColumns = listGridDayColumns(header.cells);
   const otherColumns = listColumns(header, bodyRows).filter(
     ({ index }) => !dayColumns.some((other) => other.index === index),
   );
@@ -77,12 +77,12 @@ export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table |
       yield* scaleProgress(listColumnEntries(slots, column), getProgress(index), getProgress(index + 1)),
     );
   }
-  const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns));
+  const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns), header.isColumn);
   const entries = entriesByColumn.flat();
   return {
     ...table,
     entries,
     problems: [...problems, ...surplusRows.map((row) => ({ row, reason: SECOND_GRID_REASON }))],
-    notices: [...notices, ...listGridNotices(dayColumns, entries), ...columnNotices],
+    notices: [...notices, ...listGridNotices(dayColumns, entries, getAxisNames(header)), ...columnNotices],
   };
 }

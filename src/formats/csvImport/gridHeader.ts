@@ -13,9 +13,9 @@ export type DayColumn = { index: number; day: Day };
 /** A header such as "Mon 8/3" or "Monday (8 March)" starts with its day. */
 const removeTrailingDate = (cell: string): string => cell.split(/[\s,(]\d/, 1)[0] ?? '';
 
-/** The columns that `row` heads with a day. There are none unless it names two or more days and has no time. */
-export const listGridDayColumns = (row: Row): DayColumn[] => {
-  const cells = row.cells.slice(0, MAX_COLUMN_COUNT);
+/** The columns that `headerCells` head with a day. There are none unless they name two or more days and no time. */
+export const listGridDayColumns = (headerCells: string[]): DayColumn[] => {
+  const cells = headerCells.slice(0, MAX_COLUMN_COUNT);
   if (cells.some(isEvidentTime)) return [];
 
   const names = cells.map(removeTrailingDate);
@@ -35,4 +35,5 @@ export const listGridDayColumns = (row: Row): DayColumn[] => {
   }));
 };
 
-export const findGridHeaderIndex = (rows: Row[]): number => rows.findIndex((row) => listGridDayColumns(row).length > 0);
+export const findGridHeaderIndex = (rows: Row[]): number =>
+  rows.findIndex(({ cells }) => listGridDayColumns(cells).length > 0);

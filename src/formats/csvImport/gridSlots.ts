@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '../../entities/worklets/time';
 import { rankByFrequency } from '../scheduleImport/frequency';
 import type { Task } from '../scheduleImport/timeSlices';
-import type { Row } from './rows';
+import { getAxisNames, type Row } from './rows';
 import { DAMAGED_REASON, type RowProblem } from './table';
 import { has24HourTimes, readRowTimes, type TimeColumns } from './timeColumns';
 import { AFTERNOON_NOTICE, type ResolvedRange, resolveRange } from './timeResolver';
@@ -55,10 +55,11 @@ export function* readGridSlots(rows: Row[], columns: TimeColumns): Task<GridSlot
     startMin: timedRow.startMin,
     endMin: timedRow.endMin ?? inferEndMin(timedRow, timedRows[index + 1]?.startMin ?? 0, stepMin),
   }));
+  const { rowName } = getAxisNames(rows[0]);
   const notices = [
     timedRows.some(({ assumesAfternoon }) => assumesAfternoon) && AFTERNOON_NOTICE,
     timedRows.some(({ endMin }) => endMin === null) &&
-      `Rows without an end time last until the next row, or ${stepMin} minutes before a gap.`,
+      `A ${rowName} without an end time lasts until the next ${rowName}, or ${stepMin} minutes before a gap.`,
   ];
   return { slots, problems, notices: notices.filter((notice) => notice !== false) };
 }

@@ -7,6 +7,7 @@ import { readListForm } from './listForm';
 import { collapseMarkedDays } from './markedDays';
 import { normalizeText, parseRows } from './rows';
 import { createSchedule } from './schedule';
+import { readSidewaysGrid } from './sidewaysGrid';
 
 /** `questions` include the answered ones. While one has no answer, `schedule` has no candidates. */
 type CsvReadResult =
@@ -14,7 +15,7 @@ type CsvReadResult =
   | Exclude<ScheduleReadResult, { status: 'read' }>;
 
 const NO_TABLE_MESSAGE =
-  'It isn’t a Sketchweek backup file, a calendar file (.ics) or a spreadsheet (.csv) with days and times. A spreadsheet needs a title, day, start and end in each row, or days across the top and times down the side.';
+  'It isn’t a Sketchweek backup file, a calendar file (.ics) or a spreadsheet (.csv) with days and times. A spreadsheet needs a title, day, start and end in each row, or a grid with days along one side and times along the other.';
 const DAMAGED_MESSAGE =
   'Too many of its lines have a stray quotation mark. If it’s a spreadsheet, save it again as CSV.';
 
@@ -33,6 +34,7 @@ function* readSpreadsheet(fileText: string, today: string, answers: ImportAnswer
   const rows = yield* scaleProgress(collapseMarkedDays(parsedRows), 0.25, 0.3);
   const table =
     (yield* scaleProgress(readGridForm(rows, answers), 0.3, 0.8)) ??
+    (yield* scaleProgress(readSidewaysGrid(rows, answers), 0.3, 0.8)) ??
     (yield* scaleProgress(readListForm(rows, answers), 0.3, 0.8));
   if (!table) return { status: 'failed', message: NO_TABLE_MESSAGE };
 

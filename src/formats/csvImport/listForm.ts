@@ -4,9 +4,10 @@ import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
 import { isDate } from './dateParser';
 import { resolveDayHyphens } from './dayHyphen';
 import { createDayParser } from './dayParser';
+import { getDurationUnit, listDurationNotices } from './durationColumn';
 import { findHeaderRoles } from './headerRoles';
 import { chooseListFormColumns, listDayColumns } from './listFormColumns';
-import { readListRow } from './listRow';
+import { type ListRowContext, readListRow } from './listRow';
 import { fillMergedCells } from './mergedCells';
 import { createQuestionnaire } from './questions';
 import { getCell, type Row } from './rows';
@@ -53,9 +54,10 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
   const table: Table = { leadingRows, entries: [], problems: [], notices: [], questions: questionnaire.questions };
   if (hasUnansweredQuestion(table.questions, answers)) return table;
 
-  const context = {
+  const context: ListRowContext = {
     columns,
     dateOrder,
+    durationUnit: columns.duration ? getDurationUnit(columns.duration) : 'minutes',
     headerCellCount: header?.cells.length ?? Infinity,
     parseDays,
     is24HourFile: has24HourTimes(bodyRows, columns),
@@ -77,6 +79,7 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
   const notices = [
     ...(assumesAfternoon ? [AFTERNOON_NOTICE] : []),
     ...(filledRows.some((row, index) => row !== bodyRows[index]) ? [MERGED_DAY_NOTICE] : []),
+    ...(columns.duration ? listDurationNotices(columns.duration) : []),
     ...listUnusedColumnNotices(allColumns, Object.values(columns)),
   ];
   return { ...table, notices };

@@ -1,9 +1,11 @@
-import { type Column, findNamedColumn, findOnlyColumn, holdsDates, listNamedColumns } from './columns';
+import { type Column, findNamedColumn, findOnlyColumn, holdsDates, holdsRanges, listNamedColumns } from './columns';
+import { findDurationColumn } from './durationColumn';
 import type { Questionnaire } from './questions';
 import { chooseTimeColumns, type TimeColumns } from './timeColumns';
 
 /** A column is `null` if the file lacks it, or while the question about it has no answer. */
-export type ListFormColumns = TimeColumns & Record<'day' | 'endDate' | 'title' | 'location' | 'notes', Column | null>;
+export type ListFormColumns = TimeColumns &
+  Record<'day' | 'endDate' | 'duration' | 'title' | 'location' | 'notes', Column | null>;
 
 /** A group such as "M" or a subject such as "SU" looks like a day, so a header that says "Day" is preferred. */
 export const listDayColumns = (columns: Column[]): Column[] => {
@@ -36,13 +38,16 @@ export const chooseListFormColumns = (columns: Column[], questionnaire: Question
     askColumn('day', 'Which column has the days?', dayColumns);
   const otherDateColumns = columns.filter((column) => column !== day && holdsDates(column));
   const endDate = day && holdsDates(day) ? (findNamedColumn(otherDateColumns, 'end') ?? null) : null;
-  const { start, end } = chooseTimeColumns(columns, questionnaire);
+  const durationColumn = findDurationColumn(columns);
+  const { start, end } = chooseTimeColumns(
+    columns.filter((column) => column !== durationColumn),
+    questionnaire,
+  );
+  const duration = start && !end && !holdsRanges(start) ? (durationColumn ?? null) : null;
 
   const textColumns = columns.filter(
     (column) =>
-      !dayColumns.includes(column) &&
-      column !== start &&
-      column !== end &&
+      ![...dayColumns, start, end, durationColumn].includes(column) &&
       (column.kind === 'text' ||
         column.kind === 'number' ||
         column.kind === 'day' ||
@@ -71,5 +76,14 @@ export const chooseListFormColumns = (columns: Column[], questionnaire: Question
       ? askColumn('location', 'Which column has the locations?', locationColumns, true)
       : null);
 
-  return { day, endDate, start, end, title, location, notes: namedNotes === title ? null : (namedNotes ?? null) };
+  return {
+    day,
+    endDate,
+    start,
+    end,
+    duration,
+    title,
+    location,
+    notes: namedNotes === title ? null : (namedNotes ?? null),
+  };
 };

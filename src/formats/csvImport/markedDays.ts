@@ -19,7 +19,7 @@ export function* collapseMarkedDays(rows: Row[]): Task<Row[]> {
   const header = rows[headerIndex];
   if (!header?.cells.some((cell) => findHeaderRoles(cell).includes('title'))) return rows;
 
-  const dayColumns = listGridDayColumns(header);
+  const dayColumns = listGridDayColumns(header.cells);
   const replaceDayCells = (row: Row, dayCell: string): Row => ({
     ...row,
     cells: row.cells.flatMap((cell, index) => {

@@ -6,7 +6,19 @@ export const WINDOW_LENGTH = 16_000;
 const MAX_DAMAGED_ROW_COUNT = 500;
 
 /** `cells` are trimmed, without the empty ones at the end. A damaged row has none. */
-export type Row = { lineNumber: number; cells: string[]; isDamaged: boolean };
+export type Row = {
+  lineNumber: number;
+  cells: string[];
+  isDamaged: boolean;
+  /** Set in a transposed grid, where the row is the file's column number `lineNumber`. */
+  isColumn?: boolean;
+};
+
+/** What the user calls the rows and the columns that the reader sees. */
+export type AxisNames = { rowName: string; columnName: string };
+
+export const getAxisNames = (row: Row | undefined): AxisNames =>
+  row?.isColumn ? { rowName: 'column', columnName: 'row' } : { rowName: 'row', columnName: 'column' };
 
 type ParsedRow = { cells: string[]; text: string };
 

@@ -33,5 +33,8 @@ export const quoteCell = (cell: string): string => `“${shortenText(toSingleLin
 
 export const toOmission = ({ row, reason }: RowProblem): ImportOmission => {
   const content = row.cells.filter(Boolean).join(', ');
-  return { source: `Line ${row.lineNumber}${content && `: ${quoteCell(content)}`}`, reason };
+  return {
+    source: `${row.isColumn ? 'Column' : 'Line'} ${row.lineNumber}${content && `: ${quoteCell(content)}`}`,
+    reason,
+  };
 };
