@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { TimetableEvent } from './event';
-import { type DateRange } from './isoDate';
+import type { DateRange } from './isoDate';
 import { getMinuteOfDay } from './minute';
-import { listOccurrences } from './occurrences';
+import { listRecurrenceGroups } from './recurrenceGroups';
 import type { Timetable } from './timetable';
 import { splitIntoWeeklyRules, type WeeklyRule } from './weeklyRule';
 import type { TimeRange } from './worklets/time';
@@ -37,20 +37,24 @@ const toCalendarEntry = (event: TimetableEvent, timetableId: string, includeAler
   alertOffsets: includeAlerts ? [...new Set(event.alerts.map((alert) => alert.offsetMin))] : [],
 });
 
-/** The events that take place within the dates of `options`, in the order of their first occurrence. */
-export const listExportedEvents = (timetable: Timetable, options: CalendarExportOptions): ExportedEvent[] => {
-  const exportedEvents = new Map<string, ExportedEvent>();
-  for (const { date, event } of listOccurrences(timetable, options)) {
-    const exported = exportedEvents.get(event.id);
-    if (exported) {
-      exported.dates.push(date);
-    } else {
-      const entry = toCalendarEntry(event, timetable.id, options.includeAlerts);
-      exportedEvents.set(event.id, { event, entry, dates: [date] });
-    }
-  }
-  return [...exportedEvents.values()];
+const compareFirstOccurrences = (first: ExportedEvent, second: ExportedEvent): number => {
+  if (first.dates[0] === second.dates[0]) return first.event.startMin - second.event.startMin;
+  return first.dates[0] < second.dates[0] ? -1 : 1;
 };
+
+/** The events that take place within the dates of `options`, in the order of their first occurrence. */
+export const listExportedEvents = (timetable: Timetable, options: CalendarExportOptions): ExportedEvent[] =>
+  listRecurrenceGroups(timetable, options)
+    .flatMap(({ events, dates: [firstDate, ...laterDates] }) => {
+      if (!firstDate) return [];
+      const dates: ExportedEvent['dates'] = [firstDate, ...laterDates];
+      return events.map((event) => ({
+        event,
+        entry: toCalendarEntry(event, timetable.id, options.includeAlerts),
+        dates,
+      }));
+    })
+    .sort(compareFirstOccurrences);
 
 /** The instant at which local clocks show `minute` on `date`. A time that daylight saving skips moves forward. */
 export const toLocalInstant = (date: string, minute: number): Date => {

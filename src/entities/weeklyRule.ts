@@ -28,7 +28,8 @@ export const toWeeklyRule = (
   const weekOffsets = dates.map((date) => countDaysBetween(firstDate, date) / daysInWeek);
   const weekInterval = weekOffsets.reduce(getGreatestCommonDivisor, cycleWeekCount);
   const rule = { firstDate, weekInterval, occurrenceCount: Math.max(...weekOffsets) / weekInterval + 1 };
-  return { ...rule, excludedDates: listRuleDates(rule).filter((date) => !dates.includes(date)) };
+  const isComplete = rule.occurrenceCount === dates.length;
+  return { ...rule, excludedDates: isComplete ? [] : listRuleDates(rule).filter((date) => !dates.includes(date)) };
 };
 
 const splitAtInterval = (dates: string[], weekInterval: number, canRepeat: (date: string) => boolean): WeeklyRule[] => {

@@ -1,2 +1,6 @@
+type Ical = typeof import('ical.js').default;
+
+let ical: Ical | undefined;
+
 /** Required on first use, so that the library is not evaluated at start-up. */
-export const loadIcal = (): typeof import('ical.js').default => require('ical.js');
+export const loadIcal = (): Ical => (ical ??= require('ical.js'));

@@ -10,10 +10,11 @@ const getSequence = (entry: Component): number => Number(findProperty(entry, 'se
 export const findOutdatedEntries = (entries: Component[]): Set<Component> => {
   const identifiedEntries = entries.filter((entry) => getText(entry, 'uid') !== '');
   const latestSequences = new Map<string, number>();
-  for (const entry of identifiedEntries) {
+  for (const entry of identifiedEntries.filter((other) => getSequence(other) > 0)) {
     const key = getRevisionKey(entry);
     latestSequences.set(key, Math.max(latestSequences.get(key) ?? 0, getSequence(entry)));
   }
+  if (latestSequences.size === 0) return new Set();
   return new Set(
     identifiedEntries.filter((entry) => getSequence(entry) < (latestSequences.get(getRevisionKey(entry)) ?? 0)),
   );

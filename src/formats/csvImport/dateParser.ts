@@ -2,6 +2,7 @@ import { isoDateSchema } from '../../entities/isoDate';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
+const MIN_TEXT_LENGTH = '1/1/27'.length;
 const MAX_TEXT_LENGTH = 60;
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const MONTH = `(?<month>${MONTH_NAMES.join('|')})[a-z]*\\.?`;
@@ -19,7 +20,7 @@ const DATE_PATTERNS = [
 ].map((pattern) => new RegExp(PREFIX + pattern, 'i'));
 
 const matchDate = (text: string): RegExpExecArray | undefined =>
-  text.length > MAX_TEXT_LENGTH
+  text.length < MIN_TEXT_LENGTH || text.length > MAX_TEXT_LENGTH
     ? undefined
     : (DATE_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? undefined);
 

@@ -32,29 +32,37 @@ const createLanguage = (namesByDay: string[]): Language => {
   return language;
 };
 
-let cachedLanguages: Language[] | undefined;
+/** What a name means in each language that has it. */
+type Meaning = { language: Language; day: Day };
 
-const getLanguages = (): Language[] =>
+const createNameIndex = (): Map<string, Meaning[]> => {
+  const nameIndex = new Map<string, Meaning[]>();
   // Required here so that the names are not evaluated at start-up.
-  (cachedLanguages ??= Object.values<string[]>(require('./dayNames.json')).map(createLanguage));
+  for (const language of Object.values<string[]>(require('./dayNames.json')).map(createLanguage)) {
+    language.forEach((day, name) => nameIndex.set(name, [...(nameIndex.get(name) ?? []), { language, day }]));
+  }
+  return nameIndex;
+};
 
-const findDays = (languages: Language[], name: string): Day[] => [
-  ...new Set(languages.flatMap((language) => language.get(name) ?? [])),
-];
+let cachedNameIndex: Map<string, Meaning[]> | undefined;
+
+const listMeanings = (name: string): Meaning[] => (cachedNameIndex ??= createNameIndex()).get(name) ?? [];
 
 /**
  * Returns a function from a normalized name to its day. "Do" is Thursday in German and Sunday in Spanish, so the
  * languages that know the most of `sampleNames` decide. If they disagree, the function returns `undefined`.
  */
 export const createDayNameLookup = (sampleNames: string[]): ((name: string) => Day | undefined) => {
-  const languages = getLanguages();
-  const distinctNames = [...new Set(sampleNames)];
-  const matchCounts = languages.map((language) => distinctNames.filter((name) => language.has(name)).length);
-  const bestLanguages = languages.filter((_, index) => matchCounts[index] === Math.max(...matchCounts));
+  const matchCounts = new Map<Language, number>();
+  for (const { language } of [...new Set(sampleNames)].flatMap(listMeanings)) {
+    matchCounts.set(language, (matchCounts.get(language) ?? 0) + 1);
+  }
+  const maxMatchCount = Math.max(...matchCounts.values());
 
   return (name) => {
-    const preferredDays = findDays(bestLanguages, name);
-    const days = preferredDays.length > 0 ? preferredDays : findDays(languages, name);
-    return days.length === 1 ? days[0] : undefined;
+    const meanings = listMeanings(name);
+    const preferredMeanings = meanings.filter(({ language }) => matchCounts.get(language) === maxMatchCount);
+    const [first, ...others] = preferredMeanings.length > 0 ? preferredMeanings : meanings;
+    return others.every(({ day }) => day === first?.day) ? first?.day : undefined;
   };
 };

@@ -21,7 +21,7 @@ const listDaysBetween = (firstDay: Day, lastDay: Day): Day[] => {
 
 /** Reads "Monday", "Mon/Wed", "Mon-Fri", "MWF" and "월수금". `sampleCells` decide the language. */
 export const createDayParser = (sampleCells: string[]): DayParser => {
-  const shortCells = sampleCells.filter((cell) => cell.length <= MAX_TEXT_LENGTH);
+  const shortCells = [...new Set(sampleCells)].filter((cell) => cell.length <= MAX_TEXT_LENGTH);
   const sampleNames = shortCells.flatMap((cell) => [normalizeName(cell), ...splitList(cell)]);
   const findDay = createDayNameLookup(sampleNames);
   const hasEnglishInitials = !sampleNames.some((name) => NON_ENGLISH_INITIAL.test(name));

@@ -8,6 +8,7 @@ export type WrittenTime = { minute: number; hasMeridiem: boolean };
 export type WrittenRange = { start: WrittenTime; end: WrittenTime | null };
 
 const MAX_TEXT_LENGTH = 60;
+const TIME_CHARACTERS = /[\d０-９]|noon/i;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?(\d{2})(?::\d{2}(?:\.0+)?)?)?(?:h|hrs?|uhr|([ap])\.?(?:m\.?)?)?$/;
 const RANGE_SEPARATOR = /[-‐‑–—−~〜]| (?:to|bis|a|à) (?=\d)/;
 /** The times in a label such as "Period 1 (8:00-8:45)". */
@@ -57,7 +58,7 @@ export const removeTimes = (text: string): string => text.split(/\s\d{1,2}[:.]\d
 
 /** Reads "9:00", "9.00", "0900", "9h30", "9 AM" and a range of two such times. */
 export const parseTimes = (text: string): WrittenRange | null => {
-  if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
+  if (text.length > MAX_TEXT_LENGTH || !TIME_CHARACTERS.test(text)) return null;
   const timeText = convertCjkTimes(removeDate(text).normalize('NFKC').toLowerCase());
   return parseExactRange(timeText) ?? parseEmbeddedRange(timeText);
 };

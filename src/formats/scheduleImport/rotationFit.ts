@@ -19,6 +19,7 @@ const getWeekIndex = (day: EpochDay, { weekCount, startDay }: Rotation): number 
 
 /** The weeks between the first and the last date in which `series` does not run. */
 const listGapDays = (series: Series): EpochDay[] => {
+  if (getLastListedDay(series) - getFirstDay(series) === (series.days.length - 1) * 7) return [];
   const days = new Set(series.days);
   return listWeeklyDays(getFirstDay(series), getLastListedDay(series), 1).filter((day) => !days.has(day));
 };
@@ -32,6 +33,8 @@ const hasRuleInterval = ({ weekInterval }: Series): boolean => weekInterval !== 
 /** Splits the gaps of `series` into rotation weeks in which it never runs, and skipped dates. */
 export const fitToRotation = (series: Series, rotation: Rotation): RotationFit => {
   const gapDays = listGapDays(series);
+  if (gapDays.length === 0) return { weeks: null, skippedDays: [] };
+
   const weeks = [...new Set(series.days.map((day) => getWeekIndex(day, rotation)))].sort();
   const skippedDays = gapDays.filter((day) => weeks.includes(getWeekIndex(day, rotation)));
 
@@ -43,10 +46,13 @@ export const fitToRotation = (series: Series, rotation: Rotation): RotationFit =
 };
 
 const showsRotation = (series: Series, weekCount: number): boolean => {
+  // A rule states its own interval, whichever dates it excludes.
+  const isRule = series.weekInterval !== null;
+  if (isRule && !(hasRuleInterval(series) && fitsInterval(series, weekCount))) return false;
+
   const { weeks, skippedDays } = fitToRotation(series, { weekCount, startDay: getFirstDay(series) });
   if (!weeks) return false;
-  // A rule states its own interval, whichever dates it excludes.
-  if (series.weekInterval !== null) return hasRuleInterval(series) && fitsInterval(series, weekCount);
+  if (isRule) return true;
 
   const { length: dateCount } = series.days;
   return (

@@ -3,7 +3,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatDay } from '../../entities/day';
-import type { TimetableEvent } from '../../entities/event';
 import { countDaysBetween, getDayOfDate } from '../../entities/isoDate';
 import { formatLaterDate } from '../../entities/nowAndNext';
 import { isSchoolDate } from '../../entities/schoolYear';
@@ -12,10 +11,8 @@ import type { Timetable } from '../../entities/timetable';
 import { describeWeeks } from '../../entities/weekText';
 import { getMainWeekIndex, listVisibleDates } from '../../entities/weekView';
 import { formatTime } from '../../entities/worklets/time';
+import type { IndexedDate } from './dayIndex';
 import type { DateLabels, LaterEvent } from './types';
-
-/** `dayIndex` is the date's index in the snapshot's `days`. */
-export type IndexedDate = { date: string; events: TimetableEvent[]; dayIndex: number };
 
 const formatSpokenDate = (date: string, today: string): string => {
   const dayCount = countDaysBetween(today, date);
