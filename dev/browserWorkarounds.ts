@@ -82,9 +82,9 @@ const suppressMouseEventsAfterTap = (): void => {
 
 /** A sheet starts below the window. Scrolling to its focused field would shift the whole sheet for good. */
 const preventScrollOnOffscreenFocus = (): void => {
-  const focusInput = HTMLInputElement.prototype.focus;
-  HTMLInputElement.prototype.focus = function (options) {
-    focusInput.call(this, { preventScroll: this.getBoundingClientRect().bottom > window.innerHeight, ...options });
+  const focusElement = HTMLElement.prototype.focus;
+  HTMLElement.prototype.focus = function (options) {
+    focusElement.call(this, { preventScroll: this.getBoundingClientRect().bottom > window.innerHeight, ...options });
   };
 };
 

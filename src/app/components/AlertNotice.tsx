@@ -5,6 +5,7 @@ import type { Timetable } from '../../entities/timetable';
 import type { AlertBlocker } from '../../usecases/alertBlocker';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAlertBlocker } from '../hooks/useAlertBlocker';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, sizes, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -23,11 +24,12 @@ type Props = { timetable: Timetable; hasAlerts: boolean };
 export const AlertNotice = ({ timetable, hasAlerts }: Props): ReactElement | null => {
   const { colors } = useTheme();
   const { blocker, resolveBlocker } = useAlertBlocker(timetable, hasAlerts);
+  useAnnouncement(blocker ? TEXTS[blocker].prefix + TEXTS[blocker].link : undefined);
   if (!blocker) return null;
 
   const { prefix, link } = TEXTS[blocker];
   return (
-    <Touchable aria-live="polite" onPress={resolveBlocker} style={[styles.notice, { backgroundColor: colors.field }]}>
+    <Touchable onPress={resolveBlocker} style={[styles.notice, { backgroundColor: colors.field }]}>
       <Icon name="alertOff" size={18} color={colors.text} />
       <Typography variant="label" weight="medium" style={styles.text}>
         {prefix}

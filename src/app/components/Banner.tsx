@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconName } from '../assets/icons';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { sizes, spacing } from '../styles/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** `text` wraps down to this width before `action` moves below it. */
+const MIN_TEXT_WIDTH = 120;
 
 type Props = {
   icon: IconName;
@@ -27,16 +31,20 @@ export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, style 
   return (
     <View style={[styles.banner, { backgroundColor: isDanger ? colors.dangerTint : colors.field }, style]}>
       <Icon name={icon} size={18} color={isDanger ? colors.danger : colors.text} />
-      <Typography role={isDanger ? 'alert' : undefined} variant="label" weight="medium" style={styles.text}>
-        {text}
-      </Typography>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Typography variant="label" weight="semiBold" color={isDanger ? 'danger' : 'accentOnField'}>
-            {action.label}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.content}>
+          <Typography role={isDanger ? 'alert' : undefined} variant="label" weight="medium" style={styles.text}>
+            {text}
           </Typography>
-        </Touchable>
-      )}
+          {action && (
+            <Touchable onPress={() => action.onPress()} style={[styles.action, !onDismiss && styles.lastAction]}>
+              <Typography variant="label" weight="semiBold" color={isDanger ? 'danger' : 'accentOnField'}>
+                {action.label}
+              </Typography>
+            </Touchable>
+          )}
+        </View>
+      </MaxFontScaleContext>
       {onDismiss && (
         <IconButton icon="close" label="Dismiss" size={18} color={colors.secondaryText} onPress={onDismiss} />
       )}
@@ -49,9 +57,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
+    // Separates stacked banners.
+    marginBottom: 1,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  text: { flex: 1, padding: spacing.sm },
-  action: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, padding: spacing.sm },
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.sm,
+  },
+  lastAction: { paddingRight: spacing.md },
 });

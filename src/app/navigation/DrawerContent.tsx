@@ -8,9 +8,10 @@ import Mark from '../assets/mark.svg';
 import { Divider } from '../components/Divider';
 import { FocusedHeading } from '../components/FocusedHeading';
 import { ListRow } from '../components/ListRow';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useServices } from '../contexts/ServiceContext';
 import { useTimetableStore } from '../hooks/useTimetableStore';
-import { sizes, spacing } from '../styles/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { DrawerTimetableRow } from './DrawerTimetableRow';
 
 export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
@@ -40,7 +41,7 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
     >
       <View style={styles.header}>
         <Mark width={28} height={28} aria-hidden />
-        <FocusedHeading isActive={isOpen} variant="heading">
+        <FocusedHeading isActive={isOpen} variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           Sketchweek
         </FocusedHeading>
       </View>
@@ -56,9 +57,11 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
       </ScrollView>
       <View style={styles.links}>
         <Divider />
-        <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
-        <ListRow icon="presets" label="Presets" onPress={() => openScreen('Presets')} />
-        <ListRow icon="settings" label="Settings" onPress={() => openScreen('Settings')} />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
+          <ListRow icon="presets" label="Presets" onPress={() => openScreen('Presets')} />
+          <ListRow icon="settings" label="Settings" onPress={() => openScreen('Settings')} />
+        </MaxFontScaleContext>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDays } from '../../entities/day';
 import type { Timetable } from '../../entities/timetable';
+import { formatCount } from '../../entities/timetableSummary';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
@@ -33,7 +34,7 @@ export const DrawerTimetableRow = ({ timetable, isOpen, onPress }: Props): React
           {locked && <Icon name="lock" size={16} color={colors.secondaryText} />}
         </View>
         <Typography variant="caption" color="secondaryText">
-          {formatDays(days, weekStart)} · {events.length === 1 ? '1 event' : `${events.length} events`}
+          {formatDays(days, weekStart)} · {formatCount(events.length, 'event')}
         </Typography>
       </View>
       {isOpen && <Icon name="check" color={colors.accent} />}

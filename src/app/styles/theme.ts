@@ -112,6 +112,8 @@ export const ANIMATION_DURATION_MS = 220;
 export const SHORT_ANIMATION_DURATION_MS = 150;
 
 export const MAX_FONT_SCALE = 2;
+/** A long word in the `title` variant still fits on the narrowest phone. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
 /** For bars and other rows that can neither wrap nor scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 

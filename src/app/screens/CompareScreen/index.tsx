@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useHour24 } from '../../hooks/useHour24';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../hooks/useSettings';
@@ -35,6 +36,8 @@ export const CompareScreen = ({
   const [weekOffset, setWeekOffset] = useState(0);
   const [minDuration, setMinDuration] = useState(DEFAULT_MIN_DURATION);
   const firstDate = shiftDate(getWeekFirstDate(toIsoDate(useNow()), useSettings().weekStart), weekOffset * 7);
+  const weekText = weekOffset === 0 ? 'This week' : `Week of ${formatShortDate(firstDate)}`;
+  useChangeAnnouncement(weekText);
 
   const timetables = route.params.timetableIds.flatMap((id) =>
     allTimetables.filter((timetable) => timetable.id === id),
@@ -67,7 +70,7 @@ export const CompareScreen = ({
       appBar={
         <AppBar
           title="Free time"
-          subtitle={weekOffset === 0 ? 'This week' : `Week of ${formatShortDate(firstDate)}`}
+          subtitle={weekText}
           left={<BackButton />}
           right={
             <>

@@ -7,7 +7,7 @@ import { findLeastUsedColor } from '../../../entities/color';
 import { type Preset, titleAndColorSchema } from '../../../entities/preset';
 import { ColorPicker } from '../../components/ColorPicker';
 import { FormSheet } from '../../components/FormSheet';
-import { TextField } from '../../components/TextField';
+import { TitleTextField } from '../../components/TitleTextField';
 import { useServices } from '../../contexts/ServiceContext';
 import { spacing } from '../../styles/theme';
 
@@ -43,15 +43,12 @@ export const PresetSheet = ({ isOpen, preset, onClose }: Props): ReactElement =>
           control={control}
           name="title"
           render={({ field, fieldState }) => (
-            <TextField
+            <TitleTextField
               ref={field.ref}
-              label="Title"
-              variant="title"
               value={field.value}
               onChangeText={field.onChange}
               error={fieldState.error?.message}
               autoFocus={!preset}
-              returnKeyType="done"
             />
           )}
         />

@@ -6,6 +6,7 @@ import type { TimetableEvent } from '../../../../entities/event';
 import type { EventDraft } from '../../../../entities/eventDraft';
 import { listGroupEvents } from '../../../../entities/group';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { FieldError } from '../../../components/FieldError';
 import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../styles/theme';
@@ -35,16 +36,14 @@ export const EventActions = ({ event, events, onReviewGroup, onDuplicate, onDele
     <View style={styles.actions}>
       {isHintRequested && !hasGroupChange && <FieldError message="Change the title or color first" />}
       {hasGroup && <Button variant="tonal" label="Apply to group…" onPress={reviewGroup} />}
-      <View style={styles.row}>
-        <Button variant="tonal" label="Duplicate" onPress={onDuplicate} style={styles.button} />
-        <Button variant="danger" label="Delete" onPress={onDelete} style={styles.button} />
-      </View>
+      <ButtonRow>
+        <Button variant="tonal" label="Duplicate" onPress={onDuplicate} />
+        <Button variant="danger" label="Delete" onPress={onDelete} />
+      </ButtonRow>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm, paddingTop: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Typography } from '../../../components/Typography';
 import { useHour24 } from '../../../hooks/useHour24';
-import { spacing } from '../../../styles/theme';
+import { MAX_TITLE_FONT_SCALE, spacing } from '../../../styles/theme';
 import { UnassignedBanner } from './UnassignedBanner';
 
 const formatPeriods = ({ day, startPeriod, endPeriod }: TimetableEvent, plan: PeriodPlan): string | undefined => {
@@ -38,7 +38,7 @@ export const EventDetails = ({ event, timetable }: Props): ReactElement => {
     <View>
       <View style={styles.titleRow}>
         <ColorDot color={event.color} size={20} />
-        <Typography variant="title" style={styles.title}>
+        <Typography variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
           {event.title}
         </Typography>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TimetableEvent } from '../../../../entities/event';
 import { listGroupEvents } from '../../../../entities/group';
 import type { TitleAndColor } from '../../../../entities/preset';
+import { formatCount } from '../../../../entities/timetableSummary';
 import { Button } from '../../../components/Button';
 import { ListSection } from '../../../components/ListSection';
 import { Typography } from '../../../components/Typography';
@@ -43,7 +44,7 @@ export const GroupReviewList = ({ event, events, change, onApply }: Props): Reac
         ))}
       </ListSection>
       <Button
-        label={selectedIds.length === 1 ? 'Apply to 1 event' : `Apply to ${selectedIds.length} events`}
+        label={`Apply to ${formatCount(selectedIds.length, 'event')}`}
         isDisabled={selectedIds.length === 0}
         onPress={() => onApply(selectedIds)}
       />

@@ -12,18 +12,26 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../contexts/ThemeContext';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useHour24 } from '../../../hooks/useHour24';
 import { radii, spacing } from '../../../styles/theme';
 
+/** Times the font scale. Narrower blocks are stacked. */
+const MIN_BLOCK_WIDTH = 88;
+
 const describePair = ({ title, color }: TitleAndColor): string => `${title} in ${getColorName(color)}`;
 
-const TitleBlock = ({ title, color, textColor = getTextColor(color) }: TitleAndColor & { textColor?: string }) => (
-  <View style={[styles.block, { backgroundColor: color }]}>
-    <Typography variant="label" weight="semiBold" numberOfLines={2} style={{ color: textColor }}>
-      {title}
-    </Typography>
-  </View>
-);
+const TitleBlock = ({ title, color, textColor = getTextColor(color) }: TitleAndColor & { textColor?: string }) => {
+  const flexBasis = MIN_BLOCK_WIDTH * useFontScale();
+
+  return (
+    <View style={[styles.block, { flexBasis, backgroundColor: color }]}>
+      <Typography variant="label" weight="semiBold" numberOfLines={2} style={{ color: textColor }}>
+        {title}
+      </Typography>
+    </View>
+  );
+};
 
 type Props = { event: TimetableEvent; change: TitleAndColor; isSelected: boolean; onPress: () => void };
 
@@ -68,6 +76,6 @@ export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1, gap: spacing.xs },
-  comparison: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  block: { flex: 1, padding: spacing.sm, borderRadius: radii.block },
+  comparison: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  block: { flexGrow: 1, padding: spacing.sm, borderRadius: radii.block },
 });

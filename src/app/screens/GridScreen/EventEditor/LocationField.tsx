@@ -3,12 +3,16 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventDraft } from '../../../../entities/eventDraft';
-import { FieldError } from '../../../components/FieldError';
 import { Input } from '../../../components/Input';
-import { ListRow } from '../../../components/ListRow';
+import { Typography } from '../../../components/Typography';
+import { createWrappingInputProps } from '../../../components/wrappingInputProps';
+import { useFontScale } from '../../../hooks/useFontScale';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../styles/theme';
+import { InputRow } from './InputRow';
 
 export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement => {
   const { field, fieldState } = useController<EventDraft, 'location'>({ name: 'location' });
+  const isInline = useFontScale() <= MAX_BAR_FONT_SCALE;
 
   const changeLocation = (text: string) => {
     onEdit();
@@ -16,27 +20,27 @@ export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement 
   };
 
   return (
-    <View>
-      <View style={styles.row}>
-        <View aria-hidden>
-          <ListRow icon="location" label="Location" />
+    <InputRow icon="location" error={fieldState.error?.message}>
+      <View style={isInline && styles.inline}>
+        <View aria-hidden style={styles.label}>
+          <Typography>Location</Typography>
         </View>
         <Input
           ref={field.ref}
           label="Location"
           placeholder="Room or address"
           value={field.value}
-          onChangeText={changeLocation}
-          returnKeyType="done"
-          style={styles.input}
+          {...createWrappingInputProps(changeLocation)}
+          style={[styles.input, isInline && styles.inlineInput]}
         />
       </View>
-      <FieldError message={fieldState.error?.message} />
-    </View>
+    </InputRow>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  input: { flex: 1, minWidth: 0, textAlign: 'right' },
+  inline: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  label: { justifyContent: 'center', minHeight: sizes.row },
+  input: { paddingTop: 0, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  inlineInput: { flex: 1, paddingTop: spacing.lg, textAlign: 'right' },
 });

@@ -1,48 +1,32 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { EventDraft } from '../../../../entities/eventDraft';
-import { FieldError } from '../../../components/FieldError';
-import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
-import { useTheme } from '../../../contexts/ThemeContext';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { sizes, spacing } from '../../../styles/theme';
+import { InputRow } from './InputRow';
 
 export const NotesField = (): ReactElement => {
-  const { colors } = useTheme();
   const { field, fieldState } = useController<EventDraft, 'notes'>({ name: 'notes' });
 
   return (
-    <View>
-      <View style={styles.row}>
-        <View style={styles.icon}>
-          <Icon name="notes" size={20} color={colors.secondaryText} />
-        </View>
-        <Input
-          ref={field.ref}
-          label="Notes"
-          placeholder="Notes"
-          value={field.value}
-          onChangeText={field.onChange}
-          multiline
-          style={styles.input}
-        />
-      </View>
-      <FieldError message={fieldState.error?.message} />
-    </View>
+    <InputRow icon="notes" error={fieldState.error?.message}>
+      <Input
+        ref={field.ref}
+        label="Notes"
+        placeholder="Notes"
+        value={field.value}
+        onChangeText={field.onChange}
+        multiline
+        // The padding centers the first line on the icon.
+        style={[styles.input, { paddingTop: spacing.lg / useFontScale() }]}
+      />
+    </InputRow>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  icon: { justifyContent: 'center', height: sizes.row },
-  input: {
-    flex: 1,
-    minHeight: sizes.row,
-    maxHeight: 160,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-    textAlignVertical: 'top',
-  },
+  input: { minHeight: sizes.row, maxHeight: 160, paddingBottom: spacing.xs, textAlignVertical: 'top' },
 });

@@ -7,7 +7,7 @@ import type { TimetableEvent } from '../../../../entities/event';
 import type { EventDraft } from '../../../../entities/eventDraft';
 import { hasSameTitleAndColor } from '../../../../entities/preset';
 import { listSuggestions, type TitleIndex } from '../../../../entities/suggestions';
-import { TextField } from '../../../components/TextField';
+import { TitleTextField } from '../../../components/TitleTextField';
 import { useServices } from '../../../contexts/ServiceContext';
 import { SuggestionRow } from './SuggestionRow';
 import type { Prefill } from './usePrefill';
@@ -27,17 +27,12 @@ export const TitleField = ({ event, titleIndex, prefill }: Props): ReactElement 
 
   return (
     <View>
-      <TextField
+      <TitleTextField
         ref={field.ref}
-        label="Title"
-        variant="title"
         value={field.value}
         onChangeText={prefill.applyTitle}
         error={fieldState.error?.message}
         autoFocus={!event}
-        // iOS applies a pending correction on blur, which would overwrite a chosen suggestion.
-        autoCorrect={false}
-        returnKeyType="done"
       />
       {allSuggestions.length > 0 && (
         <SuggestionRow

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { FieldErrors, UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { TimetableEvent } from '../../../../entities/event';
 import { type EventDraft, needsWeekScope } from '../../../../entities/eventDraft';
@@ -61,6 +61,8 @@ export const useEditorActions = (
     form.handleSubmit((draft) => {
       const sendRequest = (scope?: WeekScope) =>
         handleResult(request(draft, scope), (value) => {
+          // The priority keeps VoiceOver from interrupting it when the closing sheet returns the focus.
+          AccessibilityInfo.announceForAccessibilityWithOptions('Event saved', { priority: 'high' });
           revealDraft(draft);
           onSuccess(value);
         });

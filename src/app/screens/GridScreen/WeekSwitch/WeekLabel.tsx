@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { formatDateRange } from '../../../../entities/isoDate';
-import { formatMonths } from '../../../../entities/weekText';
+import { describeWeeks, formatMonths } from '../../../../entities/weekText';
 import { listVisibleDates } from '../../../../entities/weekView';
 import { GridText } from '../../../components/WeekGrid/GridText';
 import { estimateTextWidth } from '../../../components/WeekGrid/textMetrics';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { opacities, sizes, typography } from '../../../styles/theme';
 import type { ShownWeek } from '../useShownWeek';
 
@@ -22,12 +23,14 @@ export const WeekLabel = ({ week: { view, isCurrent, showCurrentWeek } }: { week
   // The day header has the day numbers, so a narrow label can do with the months.
   const titleText = estimateTextWidth(rangeText, typography.label.fontSize) <= width ? rangeText : formatMonths(range);
   const caption = isCurrent ? CURRENT_CAPTION : RETURN_CAPTION;
+  useChangeAnnouncement(
+    view.timetable.rotationWeekCount > 1 ? `${rangeText}, ${describeWeeks([view.weekIndex])}` : rangeText,
+  );
 
   return (
     <Pressable
       role="button"
       aria-label={`${rangeText}, ${caption.full}`}
-      aria-live="polite"
       disabled={isCurrent}
       onPress={showCurrentWeek}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

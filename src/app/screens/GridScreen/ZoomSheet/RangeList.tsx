@@ -6,6 +6,7 @@ import { formatTimeRange } from '../../../../entities/worklets/time';
 import { listDisplayedHours, suggestZoomRange } from '../../../../entities/zoomEditing';
 import type { ZoomRange } from '../../../../entities/zoomRange';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { ListSection } from '../../../components/ListSection';
 import { Typography } from '../../../components/Typography';
 import { useHour24 } from '../../../hooks/useHour24';
@@ -53,15 +54,10 @@ export const RangeList = ({ timetable, errorMessages, onChange }: Props): ReactE
         ))}
       </ListSection>
       <View style={styles.actions}>
-        <Button
-          variant="tonal"
-          icon="add"
-          label="Add hours"
-          isDisabled={!suggestion}
-          onPress={addSuggestion}
-          style={styles.addButton}
-        />
-        <Button variant="danger" label="Reset" onPress={() => onChange([])} />
+        <ButtonRow>
+          <Button variant="tonal" icon="add" label="Add hours" isDisabled={!suggestion} onPress={addSuggestion} />
+          <Button variant="danger" label="Reset" onPress={() => onChange([])} />
+        </ButtonRow>
       </View>
     </>
   );
@@ -70,6 +66,5 @@ export const RangeList = ({ timetable, errorMessages, onChange }: Props): ReactE
 const styles = StyleSheet.create({
   emptyState: { gap: spacing.lg, paddingTop: spacing.lg },
   explanation: { textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
-  addButton: { flexGrow: 1 },
+  actions: { paddingTop: spacing.sm },
 });

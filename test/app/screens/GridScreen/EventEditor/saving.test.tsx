@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildEvent, buildLesson, buildPeriodTimetable, buildTimetable, parseRange } from '../../../../builders';
 import { enterText, openEvent, PHONE_SIZE, pressButton, pressRadio, setWindowSize } from '../../../../editorDriver';
@@ -27,6 +28,26 @@ describe('a new event', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert', { name: 'Enter a title' })).toBeOnTheScreen();
+  });
+
+  it('replaces a line break in a pasted title with a space', async () => {
+    await renderApp({ timetables: [buildTimetable()] });
+    await pressButton('Add');
+
+    await enterText('Title', 'Art\r\nhistory');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Art history');
+  });
+
+  it('is announced when it is saved', async () => {
+    await renderApp({ timetables: [buildTimetable()] });
+    await pressButton('Add');
+    await enterText('Title', 'Gym');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+    await pressButton('Save');
+
+    expect(announce).toHaveBeenCalledWith('Event saved', { priority: 'high' });
   });
 
   it('requires a day', async () => {

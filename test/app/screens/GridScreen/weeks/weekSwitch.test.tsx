@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { changeAppState } from '../../../../appState';
 import { buildEvent, buildLesson, buildPeriodTimetable, buildTimetable } from '../../../../builders';
@@ -35,6 +35,14 @@ it('opens on the current week', async () => {
 
   expect(screen.getByRole('tab', { name: 'Week B' })).toBeSelected();
   expect(getButton('8–12 Mar, This week')).toBeOnTheScreen();
+});
+
+it('announces the week that it changes to', async () => {
+  await renderRotation({ rotationStartDate: '2027-03-01' });
+
+  await pressButton('Next week');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('15–19 Mar, Week A');
 });
 
 describe('before the term', () => {

@@ -24,6 +24,6 @@ export const SkipDateButton = ({ date, isSkipped, onPress }: Props): ReactElemen
 };
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '45%', minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
+  button: { justifyContent: 'center', flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   text: { textAlign: 'right' },
 });

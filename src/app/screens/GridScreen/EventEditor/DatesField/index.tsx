@@ -11,9 +11,13 @@ import { Icon } from '../../../../components/Icon';
 import { ListRow } from '../../../../components/ListRow';
 import { Touchable } from '../../../../components/Touchable';
 import { useTheme } from '../../../../contexts/ThemeContext';
+import { useFontScale } from '../../../../hooks/useFontScale';
 import { spacing } from '../../../../styles/theme';
 import { DateRows } from './DateRows';
 import { SkipDateButton } from './SkipDateButton';
+
+/** Times the font scale. With less space, the skip button moves below the summary. */
+const MIN_SUMMARY_WIDTH = 160;
 
 type Props = {
   /** The week in which a saved event offers "Skip this date". `null` for a new event. */
@@ -23,6 +27,7 @@ type Props = {
 /** One row that sums up the event's own dates, and expands to edit them. */
 export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
   const { colors } = useTheme();
+  const minSummaryWidth = MIN_SUMMARY_WIDTH * useFontScale();
   const { trigger } = useFormContext<EventDraft>();
   const { field, fieldState } = useController<EventDraft, 'recurrence'>({ name: 'recurrence' });
   const days = useWatch<EventDraft, 'days'>({ name: 'days' });
@@ -48,7 +53,7 @@ export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
           aria-label={`Dates, ${summary}`}
           aria-expanded={isExpanded}
           onPress={toggleRows}
-          style={styles.summary}
+          style={[styles.summary, { flexBasis: minSummaryWidth }]}
         >
           <ListRow
             icon="calendar"
@@ -76,7 +81,13 @@ export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  summary: { flexGrow: 1, flexShrink: 1 },
   flipped: { transform: [{ rotate: '180deg' }] },
 });
