@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { App } from './app/App';
 import { addUncaughtErrorListener } from './infrastructures/addUncaughtErrorListener';
-import { emitLaunchUrl, registerBackgroundRefresh } from './infrastructures/backgroundRefresh';
+import { registerBackgroundRefresh } from './infrastructures/backgroundRefresh';
 import { createAsyncStorageStore } from './infrastructures/createAsyncStorageStore';
 import { createNativeDeviceCalendar } from './infrastructures/createNativeDeviceCalendar';
 import { createNativeDeviceSettings } from './infrastructures/createNativeDeviceSettings';
@@ -46,8 +46,4 @@ addUncaughtErrorListener(async (error) => {
 reportUnhandledRejections();
 registerBackgroundRefresh(() => runBackgroundRefresh(services));
 
-export const Main = (): ReactElement => {
-  // This runs after the effects in App, which add the URL listeners.
-  useEffect(emitLaunchUrl, []);
-  return <App services={services} />;
-};
+export const Main = (): ReactElement => <App services={services} />;

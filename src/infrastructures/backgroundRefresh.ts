@@ -20,9 +20,3 @@ export const registerBackgroundRefresh = (refresh: () => Promise<void>): void =>
   if (NativeBackgroundRefreshIOS) void handleNextIosTask(NativeBackgroundRefreshIOS, refresh);
   else AppRegistry.registerHeadlessTask(ANDROID_TASK_KEY, () => refresh);
 };
-
-/**
- * On iOS, `Linking.getInitialURL()` is fixed when JavaScript starts, so it misses a link or file that opens the app after
- * a refresh. Call this once the `url` listeners are added.
- */
-export const emitLaunchUrl = (): void => NativeBackgroundRefreshIOS?.emitLaunchUrl();
