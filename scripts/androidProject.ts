@@ -1,3 +1,5 @@
+/** Android's application id and namespace, and the bundle identifier on iOS. */
+export const APP_ID = 'app.sketchweek';
 export const ANDROID_BUILD_FILE = 'android/app/build.gradle';
 export const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 export const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';

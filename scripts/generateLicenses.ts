@@ -4,7 +4,7 @@ import path from 'node:path';
 import { readJson, readText, withTemporaryDirectory } from './files';
 import { createLicenseData, type Library, LICENSE_DATA_PATH, listDirectDependencies } from './licenses/licenseData';
 import { readPackageLicense } from './licenses/packageLicense';
-import { runReactNative } from './reactNativeCli';
+import { buildReleaseBundle, PLATFORMS } from './releaseBundle';
 
 const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
 
@@ -16,23 +16,14 @@ const ASSET_LIBRARIES: Library[] = [
 /** The dependency tree also contains build tools, so the source map of the release bundle decides what ships. */
 const listBundledDirectories = (platform: string): string[] =>
   withTemporaryDirectory((outputDirectory) => {
-    const sourceMapPath = path.join(outputDirectory, 'index.map');
-    runReactNative([
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=${path.join(outputDirectory, 'index.js')}`,
-      `--sourcemap-output=${sourceMapPath}`,
-    ]);
+    const { sourceMapPath } = buildReleaseBundle(platform, outputDirectory);
     const { sources } = readJson<{ sources: string[] }>(sourceMapPath);
     return sources.flatMap((sourcePath) => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? []);
   });
 
 // A direct dependency can ship native code without a module in the bundle.
 const directories = new Set([
-  ...['ios', 'android'].flatMap(listBundledDirectories),
+  ...PLATFORMS.flatMap(listBundledDirectories),
   ...listDirectDependencies().map((name) => path.resolve('node_modules', name)),
 ]);
 const packages = [...directories].map(readPackageLicense);

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
 type LinkedLibrary = {
-  name: string;
   root: string;
   platforms: { ios: object | null; android: { sourceDir: string } | null };
 };
@@ -13,3 +13,9 @@ export const runReactNative = (commandArguments: string[]): string =>
 /** Lists the libraries that CocoaPods and Gradle receive from autolinking. */
 export const listLinkedLibraries = (): LinkedLibrary[] =>
   Object.values(JSON.parse(runReactNative(['config'])).dependencies);
+
+/** Returns paths relative to the repository root. */
+export const listAndroidLibraryDirectories = (): string[] =>
+  listLinkedLibraries().flatMap(({ platforms }) =>
+    platforms.android ? [path.relative('.', platforms.android.sourceDir)] : [],
+  );

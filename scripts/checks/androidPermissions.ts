@@ -1,8 +1,6 @@
-import path from 'node:path';
-
 import { ANDROID_MANIFEST } from '../androidProject';
 import { listFiles } from '../files';
-import { listLinkedLibraries } from '../reactNativeCli';
+import { listAndroidLibraryDirectories } from '../reactNativeCli';
 import { listXmlElements } from '../xml';
 
 type Permission = { name: string | null; isRemoved: boolean };
@@ -16,9 +14,7 @@ const listPermissions = (manifestPath: string): Permission[] =>
   }));
 
 const listLibraryManifests = (): string[] =>
-  listLinkedLibraries()
-    .flatMap(({ platforms }) => platforms.android?.sourceDir ?? [])
-    .flatMap((sourceDirectory) => listFiles(path.relative('.', sourceDirectory), 'AndroidManifest.xml'));
+  listAndroidLibraryDirectories().flatMap((directory) => listFiles(directory, 'AndroidManifest.xml'));
 
 /** The app's manifest declares or removes every permission that a linked library adds, and does not request INTERNET. */
 export const checkAndroidPermissions = (): string[] => {

@@ -1,10 +1,8 @@
-import { ANDROID_BUILD_FILE, ANDROID_RESOURCE_DIRECTORY, ANDROID_SOURCE_DIRECTORY } from '../androidProject';
+import { ANDROID_BUILD_FILE, ANDROID_RESOURCE_DIRECTORY, ANDROID_SOURCE_DIRECTORY, APP_ID } from '../androidProject';
 import { readJson, readText } from '../files';
 import { getAppTarget, listConfigurations, openXcodeProject } from '../iosProject';
 
 type Comparison = [label: string, actual: unknown, expected: unknown];
-
-const APP_ID = 'app.sketchweek';
 
 const findValue = (filePath: string, pattern: RegExp): string | undefined => pattern.exec(readText(filePath))?.[1];
 

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { withTemporaryDirectory } from '../files';
-import { runReactNative } from '../reactNativeCli';
+import { buildReleaseBundle, PLATFORMS } from '../releaseBundle';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
@@ -15,24 +15,15 @@ const formatMegabytes = (byteCount: number): string => `${(byteCount / 1_000_000
 
 /** Returns the bytecode's size in bytes. */
 const measureBytecode = (platform: string, outputDirectory: string): number => {
-  const bundlePath = path.join(outputDirectory, 'index.js');
+  const { bundlePath } = buildReleaseBundle(platform, outputDirectory);
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
-  runReactNative([
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--assets-dest=${outputDirectory}`,
-  ]);
   execFileSync(HERMESC_PATH, [...HERMESC_OPTIONS, '-out', bytecodePath, bundlePath], { stdio: 'pipe' });
   return statSync(bytecodePath).size;
 };
 
 /** Both release bundles compile to Hermes bytecode of at most `MAX_BYTECODE_BYTES`. */
 export const checkBundles = (): string[] =>
-  ['ios', 'android'].flatMap((platform) => {
+  PLATFORMS.flatMap((platform) => {
     const byteCount = withTemporaryDirectory((outputDirectory) => measureBytecode(platform, outputDirectory));
     console.log(`INFO ${platform} bytecode: ${formatMegabytes(byteCount)}`);
     return byteCount > MAX_BYTECODE_BYTES
