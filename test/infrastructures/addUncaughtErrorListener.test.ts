@@ -15,7 +15,7 @@ beforeEach(() => {
   ErrorUtils.setGlobalHandler(previousHandler);
 });
 
-it('passes an uncaught error to the listener', async () => {
+test('the handler passes an uncaught error to the listener', async () => {
   const listener = jest.fn(async () => {});
 
   await reportFatalError(listener);
@@ -23,19 +23,19 @@ it('passes an uncaught error to the listener', async () => {
   expect(listener).toHaveBeenCalledWith(error);
 });
 
-it('calls the previous handler with the same arguments', async () => {
+test('the handler calls the previous handler with the same arguments', async () => {
   await reportFatalError(async () => {});
 
   expect(previousHandler.mock.calls).toEqual([[error, true]]);
 });
 
-it('does not call the previous handler while the listener is pending', async () => {
+test('the handler does not call the previous handler while the listener is pending', async () => {
   await reportFatalError(() => new Promise(() => {}));
 
   expect(previousHandler).not.toHaveBeenCalled();
 });
 
-it('calls the previous handler after the timeout if the listener never settles', async () => {
+test('the handler calls the previous handler after the timeout if the listener never settles', async () => {
   await reportFatalError(() => new Promise(() => {}));
 
   await jest.runAllTimersAsync();
@@ -43,7 +43,7 @@ it('calls the previous handler after the timeout if the listener never settles',
   expect(previousHandler).toHaveBeenCalledTimes(1);
 });
 
-it('calls the previous handler if the listener rejects', async () => {
+test('the handler calls the previous handler if the listener rejects', async () => {
   await reportFatalError(() => Promise.reject(new Error('listener failed')));
 
   expect(previousHandler).toHaveBeenCalledWith(error, true);

@@ -1,6 +1,6 @@
 import { reportUnhandledRejections } from '../../src/infrastructures/reportUnhandledRejections';
 
-it('passes an unhandled rejection to the global handler as a non-fatal error', () => {
+test('the tracker passes an unhandled rejection to the global handler as a non-fatal error', () => {
   const enablePromiseRejectionTracker = jest.fn();
   const globalHandler = jest.fn();
   const reason = new Error('rejected');
