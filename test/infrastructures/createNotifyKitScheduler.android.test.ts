@@ -2,11 +2,10 @@ import { loadScheduler, NOTIFICATION } from './notifyKitHarness';
 
 test('a notification is posted on the channel of its sound', async () => {
   const { scheduler, notifee } = loadScheduler('android');
-  const createTriggerNotification = jest.spyOn(notifee, 'createTriggerNotification');
 
   await scheduler.schedule(NOTIFICATION);
 
-  expect(createTriggerNotification.mock.calls[0][0]).toEqual({
+  expect(notifee.createTriggerNotification.mock.calls[0][0]).toEqual({
     id: 'spring/math/1/weekly/hash',
     title: 'Math in 10 min',
     body: '9:00–10:30 · B204',

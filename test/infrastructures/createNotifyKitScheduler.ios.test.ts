@@ -4,11 +4,10 @@ const PRESS_DETAIL = { notification: { id: NOTIFICATION.id }, pressAction: { id:
 
 test('a notification names its bundled sound', async () => {
   const { scheduler, notifee } = loadScheduler('ios');
-  const createTriggerNotification = jest.spyOn(notifee, 'createTriggerNotification');
 
   await scheduler.schedule(NOTIFICATION);
 
-  expect(createTriggerNotification.mock.calls[0][0]).toEqual({
+  expect(notifee.createTriggerNotification.mock.calls[0][0]).toEqual({
     id: 'spring/math/1/weekly/hash',
     title: 'Math in 10 min',
     body: '9:00–10:30 · B204',

@@ -45,6 +45,7 @@ export const loadScheduler = (platform: 'ios' | 'android') => {
   reactNative.NativeModules.NotifeeApiModule = nativeModule;
 
   const notifee: typeof import('react-native-notify-kit').default = require('react-native-notify-kit').default;
+  jest.spyOn(notifee, 'createTriggerNotification');
   const adapter: typeof import('../../src/infrastructures/createNotifyKitScheduler') = require('../../src/infrastructures/createNotifyKitScheduler');
   const { DeviceEventEmitter, Linking }: typeof import('react-native') = reactNative;
   return {
