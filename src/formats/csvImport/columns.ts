@@ -21,6 +21,11 @@ export type Column = {
 /** A few cells such as "TBA" do not change the kind of a column. */
 const MIN_KIND_SHARE = 0.5;
 
+const LEADING_CLOCK_TIME = /^\d{1,2}:\d{2}/;
+
+const hasTimeRole = (roles: HeaderRole[]): boolean =>
+  roles.some((role) => role === 'start' || role === 'end' || role === 'time');
+
 const findKind = (cells: string[], roles: HeaderRole[]): CellKind => {
   const parseDays = createDayParser(cells.map(removeTimes));
   const getCellKind = (cell: string): CellKind => {
@@ -35,9 +40,8 @@ const findKind = (cells: string[], roles: HeaderRole[]): CellKind => {
   const [usualKind] = rankByFrequency(kinds.filter((other) => other !== 'text'));
   const kind = kinds.find((other) => other === usualKind) ?? 'text';
   const share = kinds.filter((other) => other === kind).length / kinds.length;
-  // A header such as "Day" or "Start" vouches for a column with more faulty cells.
-  const isVouchedFor = roles.some((role) => role === 'day' || role === 'start' || role === 'end' || role === 'time');
-  return share >= MIN_KIND_SHARE || isVouchedFor ? kind : 'text';
+  // Under a header such as "Day" or "Start", any share of the cells may be invalid.
+  return share >= MIN_KIND_SHARE || roles.includes('day') || hasTimeRole(roles) ? kind : 'text';
 };
 
 /** The columns that have a header or content. */
@@ -64,11 +68,14 @@ export const holdsRanges = ({ sampleCells }: Column): boolean =>
 /** Plain numbers are hours only under a header that says so, and a room (1030) or a duration (1:30) is no time. */
 export const holdsTimes = (column: Column): boolean => {
   const { kind, roles } = column;
-  const hasTimeHeader = roles.some((role) => role === 'start' || role === 'end' || role === 'time');
+  const hasTimeHeader = hasTimeRole(roles);
   if (roles.includes('duration') && !holdsRanges(column)) return false;
   if (kind === 'number') return hasTimeHeader;
   const hasTimeCells = kind === 'time' || kind === 'dayTime' || kind === 'dateTime';
-  return hasTimeCells && (hasTimeHeader || roles.length === 0 || roles.includes('day'));
+  // The corner of a grid can say "Lesson" or "Class 7B".
+  const isGridCorner =
+    column.index === 0 && roles.includes('title') && LEADING_CLOCK_TIME.test(column.sampleCells[0] ?? '');
+  return hasTimeCells && (hasTimeHeader || isGridCorner || roles.length === 0 || roles.includes('day'));
 };
 
 export const listUnusedColumnNotices = (

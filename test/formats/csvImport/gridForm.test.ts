@@ -32,6 +32,7 @@ test.each([
   ['times inside a label', 'Period,Mon,Tue\nFirst (8:00-8:45),,Art'],
   ['dates in the header', 'Time,Mon 8/3,Tue 9/3\n8:00-8:45,,Art'],
   ['a title above the header', 'Year 9\n\n;lundi;mardi\n8h00-8h45;;Art'],
+  ['a class in the corner', 'Class 7B,Mon,Tue\n8:00-8:45,,Art'],
   ['a dash in a free slot', ',Mon,Tue\n8:00-8:45,-,Art'],
 ])('a grid with %s is read', async (_trait, text) => {
   expect(await readSlots(text)).toEqual(['Tue 8:00-8:45 Art']);
