@@ -17,3 +17,6 @@ export const collectDeliveries = ({ alertScheduler, clock, deviceSettings }: Fak
   }
   return deliveries;
 };
+
+export const listDeliveryTimes = (clients: FakeClients, endTime: string) =>
+  collectDeliveries(clients, new Date(endTime)).map(({ time }) => time);

@@ -5,6 +5,7 @@ import { type EventDraft, toDraft } from '../src/entities/eventDraft';
 import type { EventTiming } from '../src/entities/eventTiming';
 import { findBoundTimes } from '../src/entities/periodBinding';
 import { listPeriodsOnDay, type PeriodPlan } from '../src/entities/periodPlan';
+import { DEFAULT_PERIOD_PLAN } from '../src/entities/periodPlanEdits';
 import type { Preset } from '../src/entities/preset';
 import { EVERY_WEEK } from '../src/entities/recurrence';
 import { NO_SCHOOL_YEAR } from '../src/entities/schoolYear';
@@ -56,16 +57,7 @@ export const buildAlert = (overrides: Partial<Alert> = {}): Alert => ({
 
 /** Six periods of 45 minutes from 8:00, with 10-minute breaks and a 40-minute lunch after the third. */
 export const buildPeriodPlan = (overrides: Partial<PeriodPlan> = {}): PeriodPlan => ({
-  firstStartMin: parseTime('8:00'),
-  classLen: 45,
-  breakLen: 10,
-  count: 6,
-  lunchAfter: 3,
-  lunchLen: 40,
-  overrides: [],
-  firstNumber: 1,
-  labels: [],
-  daySchedules: [],
+  ...DEFAULT_PERIOD_PLAN,
   ...overrides,
 });
 

@@ -1,4 +1,10 @@
+import { buildPeriodPlan } from './builders';
+
 const TIMESTAMP = '2027-01-04T08:00:00Z';
+const OPTIONAL_PLAN_KEYS = ['firstNumber', 'labels', 'daySchedules'];
+const REQUIRED_PLAN_FIELDS = Object.fromEntries(
+  Object.entries(buildPeriodPlan()).filter(([key]) => !OPTIONAL_PLAN_KEYS.includes(key)),
+);
 
 /** A share file with only the required keys: one lesson, Monday in period 2. */
 export const buildShareFile = ({ timetable = {}, periodPlan = {}, event = {}, ...fields } = {}) => ({
@@ -20,13 +26,7 @@ export const buildShareFile = ({ timetable = {}, periodPlan = {}, event = {}, ..
   },
   periodPlan: periodPlan && {
     timetableId: 'timetable',
-    firstStartMin: 480,
-    classLen: 45,
-    breakLen: 10,
-    count: 6,
-    lunchAfter: 3,
-    lunchLen: 40,
-    overrides: [],
+    ...REQUIRED_PLAN_FIELDS,
     ...periodPlan,
   },
   events: [

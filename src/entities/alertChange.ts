@@ -1,5 +1,6 @@
 import { hasEnabledAlerts } from './alertPlan';
 import type { TimetableEvent } from './event';
+import { hasSameJson } from './jsonEquality';
 import type { Timetable } from './timetable';
 
 // These list what to ignore, so that a field added later counts as relevant.
@@ -9,10 +10,7 @@ const IGNORED_EVENT_FIELDS = new Set(['notes']);
 const hasSameFields = <Value extends object>(first: Value, second: Value, ignoredFields: Set<string>): boolean =>
   first === second ||
   (Object.keys(first) as (keyof Value & string)[]).every(
-    (field) =>
-      ignoredFields.has(field) ||
-      first[field] === second[field] ||
-      JSON.stringify(first[field]) === JSON.stringify(second[field]),
+    (field) => ignoredFields.has(field) || hasSameJson(first[field], second[field]),
   );
 
 const hasSameItems = <Item>(first: Item[], second: Item[], isSame: (first: Item, second: Item) => boolean): boolean =>

@@ -1,11 +1,10 @@
 import { add } from 'date-fns/add';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { CalendarExportOptions } from './calendarEntry';
-import { containsDate, type DateRange, shiftDate, toIsoDate } from './isoDate';
+import { containsDate, countDaysBetween, type DateRange, isoDateSchema, shiftDate, toIsoDate } from './isoDate';
 import { DATE_ORDER_MESSAGE } from './schoolYear';
 import type { Term } from './term';
 
@@ -30,7 +29,7 @@ const getLastDateOfYear = (firstDate: string): string => {
 };
 
 export const calendarExportOptionsSchema = z
-  .object({ firstDate: z.iso.date(), lastDate: z.iso.date(), includeAlerts: z.boolean() })
+  .object({ firstDate: isoDateSchema, lastDate: isoDateSchema, includeAlerts: z.boolean() })
   .refine(({ firstDate, lastDate }) => lastDate >= firstDate, {
     path: ['lastDate'],
     error: DATE_ORDER_MESSAGE,
@@ -67,6 +66,6 @@ export const getDefaultExportOptions = (term: Term, now: Date): CalendarExportOp
 export const getAdjustedLastDate = (range: DateRange, firstDate: string, now: Date): string => {
   if (firstDate <= range.lastDate) return range.lastDate;
 
-  const days = Math.max(0, differenceInCalendarDays(parseISO(range.lastDate), parseISO(range.firstDate)));
+  const days = Math.max(0, countDaysBetween(range.firstDate, range.lastDate));
   return toIsoDate(min([add(parseISO(firstDate), { days }), parseISO(getSelectableRange(now).lastDate)]));
 };

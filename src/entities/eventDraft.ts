@@ -6,6 +6,7 @@ import { eventSchema, type Placement, type TimetableEvent } from './event';
 import { moveRecurrence, shiftWeeks } from './eventMove';
 import { eventTimingSchema, splitAtMidnight, updatePeriodTimes } from './eventTiming';
 import { getDayOfDate } from './isoDate';
+import { hasSameJson } from './jsonEquality';
 import { EVERY_WEEK, type Recurrence, recurrenceSchema, shiftRecurrenceDates } from './recurrence';
 import type { Timetable } from './timetable';
 
@@ -82,10 +83,8 @@ const listContentsForDay = (timetable: Timetable, draft: EventDraft, day: Day): 
 export const listEventContents = (timetable: Timetable, draft: EventDraft): EventContent[] =>
   draft.days.flatMap((day) => listContentsForDay(timetable, draft, day));
 
-const isEqual = (first: unknown, second: unknown): boolean => JSON.stringify(first) === JSON.stringify(second);
-
 export const hasSameFields = (first: EventDraft, second: EventDraft, keys: (keyof EventDraft)[]): boolean =>
-  keys.every((key) => isEqual(first[key], second[key]));
+  keys.every((key) => hasSameJson(first[key], second[key]));
 
 /**
  * Whether saving `draft` over `event` leaves open which weeks it is for. A change of the weeks says so itself, and a
@@ -99,7 +98,7 @@ export const needsWeekScope = (
 ): boolean => {
   const days = { fromDay: event.day, toDay: draft.days[0] ?? event.day };
   return (
-    isEqual(draft.recurrence.weeks, moveRecurrence(timetable, weekFirstDate, event, days).weeks) &&
+    hasSameJson(draft.recurrence.weeks, moveRecurrence(timetable, weekFirstDate, event, days).weeks) &&
     !hasSameFields(draft, toDraft(event), ['title', 'color', 'days', 'timing', 'location', 'notes', 'alerts'])
   );
 };
@@ -110,9 +109,9 @@ export const needsWeekScope = (
  */
 export const rebaseDraft = (draft: EventDraft, previous: EventDraft, current: EventDraft): EventDraft => {
   const preferDraft = <Key extends keyof EventDraft>(key: Key): EventDraft[Key] =>
-    isEqual(draft[key], previous[key]) ? current[key] : draft[key];
+    hasSameJson(draft[key], previous[key]) ? current[key] : draft[key];
   const preferCurrent = <Key extends keyof EventDraft>(key: Key): EventDraft[Key] =>
-    isEqual(current[key], previous[key]) ? draft[key] : current[key];
+    hasSameJson(current[key], previous[key]) ? draft[key] : current[key];
 
   return {
     title: preferDraft('title'),

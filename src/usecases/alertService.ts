@@ -44,7 +44,7 @@ export const createAlertService = (
     coverages: [],
   }));
   const runSync = createAlertSync(dependencies);
-  const isLoaded = (): boolean => storageService.store.getState().loadStatus === 'loaded';
+  const { isLoaded } = storageService;
 
   const syncAlerts = createSerialRunner(
     async () => {

@@ -4,8 +4,8 @@ import type { DeviceSettings } from '../clients/deviceSettings';
 import { type AlertCoverage, listCoverages } from '../entities/alertCoverage';
 import { parseNotificationId } from '../entities/alertNotification';
 import { type AlertSchedule, createAlertSchedule, diffSchedule, type ScheduleEntry } from '../entities/alertSchedule';
+import { hasSameJson } from '../entities/jsonEquality';
 import { listUnscheduledAlerts, type UnscheduledAlert } from '../entities/unscheduledAlerts';
-import { getTimetableKey } from '../repositories/recordTypes';
 import type { PersistedStores } from './persistedStores';
 import type { StorageService } from './storageService';
 import { selectTimetable } from './timetableStore';
@@ -38,7 +38,7 @@ export const createAlertSync = ({
   const belongsToUnreadableTimetable = (notificationId: string): boolean => {
     const { timetableId } = parseNotificationId(notificationId);
     return (
-      storageService.store.getState().unreadableRecords.some(({ key }) => key === getTimetableKey(timetableId)) &&
+      storageService.isTimetableUnreadable(timetableId) &&
       // A retry adds the timetable to the store before it removes the record from the list.
       !selectTimetable(timetableStore.getState(), timetableId)
     );
@@ -59,7 +59,7 @@ export const createAlertSync = ({
   };
 
   const saveCheckpoint = ({ checkpoint }: AlertSchedule): void => {
-    const hasChanged = JSON.stringify(checkpoint) !== JSON.stringify(settingsService.store.getState().alertCheckpoint);
+    const hasChanged = !hasSameJson(checkpoint, settingsService.store.getState().alertCheckpoint);
     if (hasChanged) settingsService.updateSettings({ alertCheckpoint: checkpoint });
   };
 

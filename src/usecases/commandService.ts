@@ -5,7 +5,6 @@ import type { Clients } from '../clients';
 import { createCommandEvent } from '../entities/commandEvent';
 import { addEvents } from '../entities/eventEdits';
 import { type AddEventCommand, parseCommandFile } from '../formats/commandFile';
-import { getTimetableKey } from '../repositories/recordTypes';
 import type { EditService } from './editService';
 import type { PersistedStores } from './persistedStores';
 import { createSerialRunner } from './serialRunner';
@@ -72,9 +71,6 @@ export const createCommandService = ({
     store.setState({ appliedCommand: command });
   };
 
-  const isTimetableUnreadable = ({ timetableId }: AddEventCommand): boolean =>
-    storageService.store.getState().unreadableRecords.some(({ key }) => key === getTimetableKey(timetableId));
-
   const deleteFiles = async (names: string[]): Promise<void> => {
     const undeletedCommandFileNames: string[] = [];
     for (const name of names) {
@@ -89,13 +85,13 @@ export const createCommandService = ({
   };
 
   const applyCommandFiles = async (): Promise<void> => {
-    if (storageService.store.getState().loadStatus !== 'loaded') return;
+    if (!storageService.isLoaded()) return;
 
     const files = await widgetStorage.listCommandFiles();
     for (const { name, text } of files.filter((file) => !isHandled(file.name))) {
       const command = parseCommandFile(text);
       // The file waits until the user has recovered or deleted that timetable.
-      if (command && isTimetableUnreadable(command)) continue;
+      if (command && storageService.isTimetableUnreadable(command.timetableId)) continue;
 
       handledFileNames.add(name);
       if (command) applyCommand(command);

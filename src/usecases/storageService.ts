@@ -4,7 +4,7 @@ import type { FileSharer } from '../clients/fileSharer';
 import type { KeyValueStore } from '../clients/keyValueStore';
 import type { UnreadableRecord } from '../entities/unreadableRecord';
 import { createRecordRepository } from '../repositories/recordRepository';
-import { DIAGNOSTICS_RECORD } from '../repositories/recordTypes';
+import { DIAGNOSTICS_RECORD, getTimetableKey } from '../repositories/recordTypes';
 import { createWriteQueue } from '../repositories/writeQueue';
 import { type PersistedStores, saveStoreChanges } from './persistedStores';
 import { loadRecords } from './recordLoader';
@@ -20,6 +20,8 @@ export type StorageService = {
   store: StoreApi<StorageState>;
   /** Fills the stores, opens the last opened timetable and starts saving changes. Call it again after a failure. */
   loadAll: () => Promise<void>;
+  isLoaded: () => boolean;
+  isTimetableUnreadable: (timetableId: string) => boolean;
   retryFailedWrites: () => void;
   /** Resolves when no write is running, with whether every change is saved. */
   waitUntilSaved: () => Promise<boolean>;
@@ -45,8 +47,11 @@ export const createStorageService = ({ stores, keyValueStore, fileSharer }: Depe
   });
   const repository = createRecordRepository(keyValueStore, writeQueue);
 
+  const isUnreadable = (key: string): boolean =>
+    store.getState().unreadableRecords.some((record) => record.key === key);
+
   const writeUnlessUnreadable = (key: string, value: unknown): void => {
-    if (!store.getState().unreadableRecords.some((record) => record.key === key)) repository.writeRecord(key, value);
+    if (!isUnreadable(key)) repository.writeRecord(key, value);
   };
 
   // Two concurrent retries would both add the same timetable.
@@ -75,6 +80,8 @@ export const createStorageService = ({ stores, keyValueStore, fileSharer }: Depe
       }
     },
 
+    isLoaded: () => store.getState().loadStatus === 'loaded',
+    isTimetableUnreadable: (timetableId) => isUnreadable(getTimetableKey(timetableId)),
     retryFailedWrites: writeQueue.retryFailed,
     waitUntilSaved: writeQueue.waitUntilIdle,
     retryUnreadableRecords: () => (lastRetry = lastRetry.then(reloadUnreadableRecords)),

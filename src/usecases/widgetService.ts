@@ -46,8 +46,7 @@ export const createWidgetService = ({
 
   const getInputs = () => {
     const { weekStart, hour24 } = settingsService.store.getState();
-    const isLoaded = storageService.store.getState().loadStatus === 'loaded';
-    return { ...getWidgetTimetables(stores), weekStart, hour24, isLoaded };
+    return { ...getWidgetTimetables(stores), weekStart, hour24, isLoaded: storageService.isLoaded() };
   };
 
   const writeSnapshot = async (): Promise<void> => {

@@ -25,7 +25,7 @@ test.each([
 });
 
 test('no change to a timetable without alerts affects them', () => {
-  const silent = buildTimetable({ events: [buildEvent()] });
+  const withoutAlerts = buildTimetable({ events: [buildEvent()] });
 
-  expect(affectsAlerts([silent], [{ ...silent, name: 'Home', termEndDate: '2027-03-15' }])).toBe(false);
+  expect(affectsAlerts([withoutAlerts], [{ ...withoutAlerts, name: 'Home', termEndDate: '2027-03-15' }])).toBe(false);
 });

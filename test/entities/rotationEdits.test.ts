@@ -1,5 +1,5 @@
 import { getRotationSpan } from '../../src/entities/rotationCalendar';
-import { copyWeek, setRotation, setRotationPause } from '../../src/entities/rotationEdits';
+import { copyWeek, detachWeek, setRotation, setRotationPause } from '../../src/entities/rotationEdits';
 import { describeWeekChanges } from '../../src/entities/rotationSummary';
 import { buildEvent, buildTimetable } from '../builders';
 
@@ -66,5 +66,34 @@ it('describes each effect of a shorter rotation on events', () => {
     '2 events in week C will run in week A.',
     '1 event in weeks A, B and D will run every week.',
     '1 event in weeks B and D will run in week B.',
+  ]);
+});
+
+describe('setRotation', () => {
+  it('makes the given week the chosen one, right after a pause too', () => {
+    const timetable = buildTimetable({ daysOff: [WEEK_OFF], pausesRotation: true });
+
+    expect(setRotation(timetable, 2, '2027-03-15', 1).rotationStartDate).toBe(START_DATE);
+  });
+
+  it.each([
+    [[1, 2], 2, [1]],
+    [[2], 2, [0]],
+    [[2, 3], 2, null],
+    [[1], 1, null],
+  ])('fits the weeks %j to a rotation of %i as %j', (weeks, weekCount, expectedWeeks) => {
+    const timetable = buildRotation(4, { events: [buildEvent({ weeks })] });
+
+    expect(setRotation(timetable, weekCount, START_DATE, 0).events).toMatchObject([{ weeks: expectedWeeks }]);
+  });
+});
+
+it('detaches one week of an event and leaves the others to a copy', () => {
+  const event = buildEvent();
+  const timetable = buildRotation(3, { events: [event] });
+
+  expect(detachWeek(timetable, event.id, 1, 'rest').events).toEqual([
+    { ...event, weeks: [1] },
+    { ...event, id: 'rest', weeks: [0, 2] },
   ]);
 });

@@ -4,11 +4,11 @@ const setUpQueue = () => {
   const onFailureChange = jest.fn();
   return { queue: createWriteQueue({ onError: jest.fn(), onFailureChange }), onFailureChange };
 };
-const succeed = () => jest.fn().mockResolvedValue(undefined);
-const fail = () => jest.fn().mockRejectedValue(new Error('disk full'));
+const createSuccessfulOperation = () => jest.fn().mockResolvedValue(undefined);
+const createFailingOperation = () => jest.fn().mockRejectedValue(new Error('disk full'));
 
 it('starts an operation at once', () => {
-  const operation = succeed();
+  const operation = createSuccessfulOperation();
 
   setUpQueue().queue.enqueue('a', operation);
 
@@ -17,7 +17,7 @@ it('starts an operation at once', () => {
 
 it('runs only the newest of the operations that wait for a key', async () => {
   const { queue } = setUpQueue();
-  const operations = [succeed(), succeed(), succeed()];
+  const operations = [createSuccessfulOperation(), createSuccessfulOperation(), createSuccessfulOperation()];
 
   operations.forEach((operation) => queue.enqueue('a', operation));
   await queue.waitUntilIdle();
@@ -27,7 +27,7 @@ it('runs only the newest of the operations that wait for a key', async () => {
 
 it('does not hold one key back for another', () => {
   const { queue } = setUpQueue();
-  const operation = succeed();
+  const operation = createSuccessfulOperation();
 
   queue.enqueue('a', () => new Promise(() => {}));
   queue.enqueue('b', operation);
@@ -37,9 +37,9 @@ it('does not hold one key back for another', () => {
 
 it('never retries an operation that a newer one has replaced', async () => {
   const { queue } = setUpQueue();
-  const staleOperation = fail();
+  const staleOperation = createFailingOperation();
   queue.enqueue('a', staleOperation);
-  queue.enqueue('a', succeed());
+  queue.enqueue('a', createSuccessfulOperation());
   await queue.waitUntilIdle();
 
   queue.retryFailed();
@@ -49,10 +49,10 @@ it('never retries an operation that a newer one has replaced', async () => {
 
 it('reports a failure until that key is written', async () => {
   const { queue, onFailureChange } = setUpQueue();
-  queue.enqueue('a', fail());
+  queue.enqueue('a', createFailingOperation());
   await queue.waitUntilIdle();
 
-  queue.enqueue('b', succeed());
+  queue.enqueue('b', createSuccessfulOperation());
   await queue.waitUntilIdle();
 
   expect(onFailureChange).toHaveBeenLastCalledWith(true);

@@ -1,15 +1,14 @@
 import type { Day } from '../../entities/day';
 import type { ImportOmission } from '../../entities/importedSchedule';
 import type { ImportQuestion } from '../../entities/importQuestion';
-import { shortenText } from '../../entities/textShortening';
 import type { TimeRange } from '../../entities/worklets/time';
+import { quoteText } from '../scheduleImport/messages';
 import type { EntryTexts } from '../scheduleImport/series';
 import { type Row, toSingleLine } from './rows';
 
 /** The form and the columns are decided from this many rows and columns. */
 export const SAMPLE_ROW_COUNT = 200;
 export const MAX_COLUMN_COUNT = 100;
-const MAX_QUOTE_LENGTH = 40;
 
 /** An event in a row or a cell, on a weekday or on one date. `endMin` is before `startMin` if it passes midnight. */
 export type TableEntry = EntryTexts & TimeRange & { row: Row; occurrence: { day: Day } | { date: string } };
@@ -29,7 +28,7 @@ export type Table = {
 
 export const DAMAGED_REASON = 'It has a stray quotation mark, or is too long';
 
-export const quoteCell = (cell: string): string => `“${shortenText(toSingleLine(cell), MAX_QUOTE_LENGTH)}”`;
+export const quoteCell = (cell: string): string => quoteText(toSingleLine(cell));
 
 export const toOmission = ({ row, reason }: RowProblem): ImportOmission => {
   const content = row.cells.filter(Boolean).join(', ');

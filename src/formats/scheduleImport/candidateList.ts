@@ -6,7 +6,7 @@ import { createCandidate, type DateCoverage, isOneOff } from './candidate';
 import { type EpochDay, formatEpochDay } from './epochDay';
 import { createListNotices, describeSource } from './messages';
 import { fitsInterval, inferRotation, type Rotation } from './rotationFit';
-import { getFirstDay, getLastDay, type Series, splitAtMidnight } from './series';
+import { getFirstDay, getLastDay, type Series, splitSeriesAtMidnight } from './series';
 import { scaleProgress, type Task } from './timeSlices';
 
 export type CandidateList = Omit<ImportedSchedule, 'suggestedName'>;
@@ -29,18 +29,18 @@ const compareRelevance = (first: Series, second: Series): number =>
   Number(isOneOff(first)) - Number(isOneOff(second)) || getLastDay(second) - getLastDay(first) || 0;
 
 const listNotices = (seriesList: Series[], weekCount: number, coverage: DateCoverage): string[] => {
-  const misfits = seriesList.filter((series) => !isOneOff(series) && !fitsInterval(series, weekCount));
-  const misfitNotices =
+  const unfittedSeries = seriesList.filter((series) => !isOneOff(series) && !fitsInterval(series, weekCount));
+  const intervalNotices =
     coverage === 'passed'
       ? createListNotices(
           'Shown more often than in the file, whose weeks don’t fit the rotation',
-          misfits.map(({ title }) => title),
+          unfittedSeries.map(({ title }) => title),
         )
       : createListNotices(
           'Imported for about two years, because the weeks don’t fit the rotation',
-          misfits.filter(({ continuesUntil }) => continuesUntil !== null).map(({ title }) => title),
+          unfittedSeries.filter(({ continuesUntil }) => continuesUntil !== null).map(({ title }) => title),
         );
-  return [...COVERAGE_NOTICES[coverage], ...misfitNotices];
+  return [...COVERAGE_NOTICES[coverage], ...intervalNotices];
 };
 
 /** Without `declaredRotation`, the rotation is inferred from the dates. */
@@ -50,7 +50,7 @@ export function* listCandidates(
   today: EpochDay,
 ): Task<CandidateList> {
   const coverage = getCoverage(seriesList, today);
-  const parts = seriesList.flatMap(splitAtMidnight).sort(compareRelevance);
+  const parts = seriesList.flatMap(splitSeriesAtMidnight).sort(compareRelevance);
   const keptParts = parts.slice(0, MAX_EVENT_COUNT);
   const weeklyParts = keptParts.filter((series) => !isOneOff(series));
   const rotation = declaredRotation ?? (yield* scaleProgress(inferRotation(weeklyParts), 0, 0.5));
@@ -59,13 +59,13 @@ export function* listCandidates(
   const omissions: ImportOmission[] = [];
   for (const [index, series] of parts.entries()) {
     const candidate = index < MAX_EVENT_COUNT ? createCandidate(series, rotation, coverage) : undefined;
-    const omit = (reason: string) =>
+    const addOmission = (reason: string) =>
       omissions.push({ source: describeSource(series.title, getFirstDay(series)), reason });
 
-    if (!candidate) omit(EVENT_COUNT_MESSAGE);
+    if (!candidate) addOmission(EVENT_COUNT_MESSAGE);
     else if (candidate.endMin - candidate.startMin < STEP_MINUTES)
-      omit('Its part on this side of midnight is shorter than 5 minutes');
-    else if (candidate.skippedDates.length > MAX_SKIPPED_DATE_COUNT) omit('It skips more than 520 weeks');
+      addOmission('Its part on this side of midnight is shorter than 5 minutes');
+    else if (candidate.skippedDates.length > MAX_SKIPPED_DATE_COUNT) addOmission('It skips more than 520 weeks');
     else candidates.push(candidate);
     yield 0.5 + index / parts.length / 2;
   }

@@ -7,7 +7,7 @@ import { rankByFrequency } from './frequency';
 const MAX_QUOTE_LENGTH = 40;
 const MAX_LISTED_COUNT = 3;
 
-const quoteText = (text: string): string => `“${shortenText(text, MAX_QUOTE_LENGTH)}”`;
+export const quoteText = (text: string): string => `“${shortenText(text, MAX_QUOTE_LENGTH)}”`;
 
 /** "“Sports day” on Wed 10 Mar 2027". */
 export const describeSource = (title: string, day: EpochDay | undefined): string =>

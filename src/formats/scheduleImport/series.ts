@@ -20,7 +20,7 @@ export const getLastListedDay = ({ days }: Series): EpochDay => days.at(-1) ?? N
 
 export const getLastDay = (series: Series): EpochDay => series.continuesUntil ?? getLastListedDay(series);
 
-export const splitAtMidnight = (series: Series): Series[] => {
+export const splitSeriesAtMidnight = (series: Series): Series[] => {
   if (series.endMin <= MINUTES_PER_DAY) return [series];
   return [
     { ...series, endMin: MINUTES_PER_DAY },

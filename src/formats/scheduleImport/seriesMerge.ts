@@ -8,8 +8,8 @@ import type { Task } from './timeSlices';
 /** `notices` tell the user what the merge discarded. */
 export type MergedSeries = { seriesList: Series[]; notices: string[] };
 
-/** `host` is the first of `members`, and `days` are the days of all of them. */
-type Group = { host: Series; members: Series[]; days: Set<EpochDay> };
+/** `days` are the days of all `members`. */
+type Group = { firstMember: Series; members: Series[]; days: Set<EpochDay> };
 
 const getSlotKey = (series: Series): string =>
   [getWeekday(getFirstDay(series)), series.startMin, series.endMin, normalizeTitle(series.title)].join();
@@ -21,21 +21,23 @@ const getRuleKey = (series: Series): string => {
   return JSON.stringify([getSlotKey(series), weekInterval, location, notes, continuation]);
 };
 
-const canIncludeDay = ({ host }: Group, day: EpochDay): boolean => {
-  const isInPhase = (day - getFirstDay(host)) % ((host.weekInterval ?? 1) * 7) === 0;
-  return isInPhase && (host.continuesUntil === null || day <= getLastListedDay(host));
+const canIncludeDay = ({ firstMember }: Group, day: EpochDay): boolean => {
+  const isInPhase = (day - getFirstDay(firstMember)) % ((firstMember.weekInterval ?? 1) * 7) === 0;
+  return isInPhase && (firstMember.continuesUntil === null || day <= getLastListedDay(firstMember));
 };
 
 const findGroupOfSingle = (slotGroups: Group[], single: Series): Group | undefined => {
   const groups = slotGroups.filter((group) => canIncludeDay(group, getFirstDay(single)));
-  return groups.find(({ host }) => host.location === single.location) ?? groups[0];
+  return groups.find(({ firstMember }) => firstMember.location === single.location) ?? groups[0];
 };
 
-const findUsualText = ({ host, members }: Group, field: 'location' | 'notes'): string =>
-  host.weekInterval === null ? (rankByFrequency(members.map((series) => series[field]))[0] ?? '') : host[field];
+const findUsualText = ({ firstMember, members }: Group, field: 'location' | 'notes'): string =>
+  firstMember.weekInterval === null
+    ? (rankByFrequency(members.map((series) => series[field]))[0] ?? '')
+    : firstMember[field];
 
 const combineGroup = (group: Group): Series => ({
-  ...group.host,
+  ...group.firstMember,
   days: [...group.days].sort((first, second) => first - second),
   location: findUsualText(group, 'location'),
   notes: findUsualText(group, 'notes'),
@@ -58,7 +60,7 @@ export function* mergeSeries(seriesList: Series[]): Task<MergedSeries> {
     const ruleKey = series.weekInterval === null ? undefined : getRuleKey(series);
     let group = ruleKey ? groupByRule.get(ruleKey) : findGroupOfSingle(slotGroups, series);
     if (!group) {
-      group = { host: series, members: [], days: new Set() };
+      group = { firstMember: series, members: [], days: new Set() };
       slotGroups.push(group);
       groupsBySlot.set(getSlotKey(series), slotGroups);
       if (ruleKey) groupByRule.set(ruleKey, group);

@@ -1,13 +1,11 @@
 import { addEvents } from '../../../src/entities/eventEdits';
 import { buildAlertTimetable } from '../../alertBuilders';
-import { collectDeliveries } from '../../alertDeliveries';
+import { listDeliveryTimes } from '../../alertDeliveries';
 import { launchAndSync, launchAt, waitForSyncs } from '../../alertServices';
 import { buildAlert, buildEvent, parseRange } from '../../builders';
 
 const launchInBerlin = (now, event = {}) =>
   launchAt(now, 'Europe/Berlin', [buildAlertTimetable(event, { termEndDate: '2027-12-17' })]);
-
-const listDeliveryTimes = (clients, endTime) => collectDeliveries(clients, new Date(endTime)).map(({ time }) => time);
 
 /** The alert of Monday 8:50 is delivered in Berlin. Ten minutes later, the device is in London, where it is 8:00. */
 const travelWestAfterDelivery = async () => {

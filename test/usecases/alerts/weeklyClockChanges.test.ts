@@ -1,11 +1,9 @@
 import { buildAlertTimetable } from '../../alertBuilders';
-import { collectDeliveries } from '../../alertDeliveries';
+import { listDeliveryTimes } from '../../alertDeliveries';
 import { launchAndSync, launchAt } from '../../alertServices';
 
 /** With a weekly alert on Monday 8:50. */
 const launchInBerlin = (now) => launchAt(now, 'Europe/Berlin', [buildAlertTimetable()]);
-
-const listDeliveryTimes = (clients, endTime) => collectDeliveries(clients, new Date(endTime)).map(({ time }) => time);
 
 /** The app syncs at 9:00 in Berlin, and again in London, where it is 8:00. */
 const travelWestAtNine = async ({ alertService, storageService, clients }) => {

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
 import { ALL_DAYS } from '../../../src/entities/day';
-import type { TimetableEvent } from '../../../src/entities/event';
 import { toDraft } from '../../../src/entities/eventDraft';
-import { buildDraft, buildEvent } from '../../builders';
+import { buildAlert, buildDraft, buildEvent } from '../../builders';
 import { loadEvents } from './loadEvents';
 
 const GREEN = '#1B8552';
-const ALERTS: TimetableEvent['alerts'] = [{ slot: 1, offsetMin: 10, soundId: 'chime' }];
+const ALERTS = [buildAlert()];
 
 describe('applyToGroup', () => {
   it('alters only the title and color of the selected events', async () => {

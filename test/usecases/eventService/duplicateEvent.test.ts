@@ -1,9 +1,8 @@
-import type { TimetableEvent } from '../../../src/entities/event';
 import { toDraft } from '../../../src/entities/eventDraft';
-import { buildEvent } from '../../builders';
+import { buildAlert, buildEvent } from '../../builders';
 import { loadEvents } from './loadEvents';
 
-const ALERTS: TimetableEvent['alerts'] = [{ slot: 1, offsetMin: 10, soundId: 'chime' }];
+const ALERTS = [buildAlert()];
 
 describe('duplicateEvent', () => {
   it('saves the draft and adds a copy under the returned id', async () => {

@@ -1,10 +1,17 @@
-import type { TimetableEvent } from '../../../src/entities/event';
 import { toDraft } from '../../../src/entities/eventDraft';
-import { buildDraft, buildEvent, buildLesson, buildPeriodPlan, buildTiming, parseRange } from '../../builders';
+import {
+  buildAlert,
+  buildDraft,
+  buildEvent,
+  buildLesson,
+  buildPeriodPlan,
+  buildTiming,
+  parseRange,
+} from '../../builders';
 import { loadEvents } from './loadEvents';
 
 const GREEN = '#1B8552';
-const ALERTS: TimetableEvent['alerts'] = [{ slot: 1, offsetMin: 10, soundId: 'chime' }];
+const ALERTS = [buildAlert()];
 
 describe('saveDraft', () => {
   it('stores trimmed values', async () => {
