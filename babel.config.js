@@ -6,4 +6,6 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  // Bundles and evaluates only the Paper components in use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

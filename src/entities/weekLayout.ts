@@ -13,7 +13,7 @@ export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; co
 
 const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean => JSON.stringify(first) === JSON.stringify(second);
 
-export const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
+const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
   first.length === second.length && first.every((item, index) => item === second[index]);
 
 const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>

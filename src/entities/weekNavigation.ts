@@ -3,7 +3,7 @@ import { countDaysBetween, shiftDate } from './isoDate';
 import { listOccurrences } from './occurrences';
 import { runsInRotationWeek } from './recurrence';
 import type { Timetable } from './timetable';
-import { getWeekIndexOfDay, listFollowingWeeks } from './weekView';
+import { findFollowingWeek, getWeekIndexOfDay } from './weekView';
 
 /** The first date of the first week, from the one that begins on `firstDate`, whose view holds `event`. */
 export const findEventWeekDate = (
@@ -11,9 +11,9 @@ export const findEventWeekDate = (
   event: Pick<TimetableEvent, 'day' | 'weeks'>,
   firstDate: string,
 ): string =>
-  listFollowingWeeks(firstDate).find((candidate) =>
+  findFollowingWeek(firstDate, (candidate) =>
     runsInRotationWeek(event, getWeekIndexOfDay(timetable, candidate, event.day)),
-  ) ?? firstDate;
+  );
 
 /** The date of the occurrence of `event` that is nearest to `date`, if one lies within a week of it. */
 export const findNearestOccurrenceDate = (

@@ -17,9 +17,16 @@ export type WeekView = {
   inactiveEventIds: ReadonlySet<string>;
 };
 
-/** The first dates of a year of weeks, beginning with `firstDate`. */
-export const listFollowingWeeks = (firstDate: string): string[] =>
-  Array.from({ length: 53 }, (_, weekCount) => shiftDate(firstDate, weekCount * 7));
+const SEARCHED_WEEK_COUNT = 53;
+
+/** The first date of the first week, in the year from `firstDate`, for which `isMatch` holds. Else `firstDate`. */
+export const findFollowingWeek = (firstDate: string, isMatch: (weekFirstDate: string) => boolean): string => {
+  for (let weekCount = 0; weekCount < SEARCHED_WEEK_COUNT; weekCount++) {
+    const candidate = shiftDate(firstDate, weekCount * 7);
+    if (isMatch(candidate)) return candidate;
+  }
+  return firstDate;
+};
 
 export const listVisibleDates = ({ days }: Timetable, firstDate: string): string[] =>
   days.map((day) => findDateOfDay(firstDate, day)).sort();
@@ -63,8 +70,9 @@ export const createWeekView = (timetable: Timetable, firstDate: string): WeekVie
  * `weekIndex` and is not wholly off. Returns `firstDate` if the next year has none.
  */
 export const findRotationWeekDate = (timetable: Timetable, firstDate: string, weekIndex: number): string =>
-  listFollowingWeeks(firstDate).find(
+  findFollowingWeek(
+    firstDate,
     (candidate) =>
       getMainWeekIndex(timetable, candidate) === weekIndex &&
       listVisibleDates(timetable, candidate).some((date) => !findDaysOff(timetable, date)),
-  ) ?? firstDate;
+  );

@@ -1,7 +1,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Mark from '../assets/mark.svg';
@@ -10,22 +10,14 @@ import { FocusedHeading } from '../components/FocusedHeading';
 import { ListRow } from '../components/ListRow';
 import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useServices } from '../contexts/ServiceContext';
-import { useTimetableStore } from '../hooks/useTimetableStore';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
-import { DrawerTimetableRow } from './DrawerTimetableRow';
+import { DrawerTimetableList } from './DrawerTimetableList';
 
 export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
   const navigation = useNavigation();
   const { timetableService } = useServices();
   const { top, bottom, left } = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
-  const timetables = useTimetableStore((state) => state.timetables);
-  const openTimetableId = useTimetableStore((state) => state.openTimetableId);
-
-  const switchTimetable = (timetableId: string) => {
-    timetableService.openTimetable(timetableId);
-    onClose();
-  };
 
   const openScreen = (name: 'Presets' | 'Settings') => {
     onClose();
@@ -45,16 +37,7 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
           Sketchweek
         </FocusedHeading>
       </View>
-      <ScrollView contentContainerStyle={styles.timetables}>
-        {timetables.map((timetable) => (
-          <DrawerTimetableRow
-            key={timetable.id}
-            timetable={timetable}
-            isOpen={timetable.id === openTimetableId}
-            onPress={() => switchTimetable(timetable.id)}
-          />
-        ))}
-      </ScrollView>
+      <DrawerTimetableList onOpened={onClose} />
       <View style={styles.links}>
         <Divider />
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
@@ -76,6 +59,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.appBar,
     paddingHorizontal: spacing.screenMargin,
   },
-  timetables: { gap: spacing.xs, padding: spacing.sm },
   links: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDays } from '../../entities/day';
@@ -11,9 +11,9 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useSettings } from '../hooks/useSettings';
 import { radii, sizes, spacing } from '../styles/theme';
 
-type Props = { timetable: Timetable; isOpen: boolean; onPress: () => void };
+type Props = { timetable: Timetable; isOpen: boolean; onPress: (timetableId: string) => void };
 
-export const DrawerTimetableRow = ({ timetable, isOpen, onPress }: Props): ReactElement => {
+export const DrawerTimetableRow = memo(({ timetable, isOpen, onPress }: Props) => {
   const { colors } = useTheme();
   const { weekStart } = useSettings();
   const { name, days, events, locked } = timetable;
@@ -23,7 +23,7 @@ export const DrawerTimetableRow = ({ timetable, isOpen, onPress }: Props): React
       role="radio"
       aria-label={locked ? `${name}, locked` : name}
       aria-checked={isOpen}
-      onPress={onPress}
+      onPress={() => onPress(timetable.id)}
       style={[styles.row, isOpen && { backgroundColor: colors.accentTint }]}
     >
       <View style={styles.labels}>
@@ -40,7 +40,7 @@ export const DrawerTimetableRow = ({ timetable, isOpen, onPress }: Props): React
       {isOpen && <Icon name="check" color={colors.accent} />}
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,20 +1,21 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fontFamilies, radii, type Theme } from './theme';
 
 const fonts = configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 } });
 
 export const createPaperTheme = ({ colorScheme, colors }: Theme, isMotionReduced: boolean): MD3Theme => {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const raisedSurface = colorScheme === 'dark' ? colors.field : colors.background;
 
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot import MD3DarkTheme without the whole library.
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     fonts,
     roundness: radii.field,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
@@ -32,7 +33,7 @@ export const createPaperTheme = ({ colorScheme, colors }: Theme, isMotionReduced
       error: colors.danger,
       backdrop: colors.backdrop,
       // Menus use level 2 and dialogs level 3.
-      elevation: { ...baseTheme.colors.elevation, level2: raisedSurface, level3: colors.background },
+      elevation: { ...DefaultTheme.colors.elevation, level2: raisedSurface, level3: colors.background },
     },
   };
 };
