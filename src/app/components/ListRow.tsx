@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
@@ -9,28 +9,36 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+const ICON_SIZE = 20;
 /** A `description` wraps down to this width, times the font scale, before `value` and `children` move below it. */
 const MIN_DESCRIPTION_WIDTH = 72;
 
-type Props = PropsWithChildren<{
-  label: string;
-  description?: string;
-  icon?: IconName;
-  value?: string;
-  /** A switch, a check mark or an icon. It stays at the end of the row at every text size. */
-  accessory?: ReactNode;
-  hasChevron?: boolean;
-  isDanger?: boolean;
-  isDisabled?: boolean;
-  /** Makes the whole row one button. Omit it if `children` or `accessory` contains a control. */
-  onPress?: () => void;
-}>;
+/** They describe the control that `onPress` makes of the row. */
+type ControlProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'>;
+
+type Props = ControlProps &
+  PropsWithChildren<{
+    label: string;
+    description?: string;
+    icon?: IconName;
+    /** A color dot or a check mark, in the position of `icon`. */
+    marker?: ReactNode;
+    value?: string;
+    /** A switch, a check mark or an icon. It stays at the end of the row at every text size. */
+    accessory?: ReactNode;
+    hasChevron?: boolean;
+    isDanger?: boolean;
+    isDisabled?: boolean;
+    /** Makes the whole row one button. Omit it if `children` or `accessory` contains a control. */
+    onPress?: () => void;
+  }>;
 
 /** `value` and `children` are placed at the end of the row, or below `label` if they do not fit beside it. */
 export const ListRow = ({
   label,
   description,
   icon,
+  marker,
   value,
   accessory,
   hasChevron,
@@ -38,6 +46,7 @@ export const ListRow = ({
   isDisabled,
   onPress,
   children,
+  ...controlProps
 }: Props): ReactElement => {
   const { colors } = useTheme();
   const minDescriptionWidth = MIN_DESCRIPTION_WIDTH * useFontScale();
@@ -45,9 +54,13 @@ export const ListRow = ({
 
   const row = (
     <View accessible={isTextGroup} style={styles.row}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon name={icon} size={20} color={isDanger ? colors.danger : colors.secondaryText} />
+      {(icon || marker) && (
+        <View style={styles.leading}>
+          {icon ? (
+            <Icon name={icon} size={ICON_SIZE} color={isDanger ? colors.danger : colors.secondaryText} />
+          ) : (
+            marker
+          )}
         </View>
       )}
       <View style={styles.content}>
@@ -67,7 +80,7 @@ export const ListRow = ({
         {!!children && <View style={styles.controls}>{children}</View>}
       </View>
       {accessory}
-      {hasChevron && <Icon name="chevronRight" size={20} color={colors.secondaryText} />}
+      {hasChevron && <Icon name="chevronRight" size={ICON_SIZE} color={colors.secondaryText} />}
     </View>
   );
 
@@ -78,6 +91,7 @@ export const ListRow = ({
       aria-label={[label, description, value].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => onPress()}
+      {...controlProps}
     >
       {row}
     </Touchable>
@@ -92,7 +106,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.xs,
   },
-  icon: { marginRight: spacing.xs + 2 },
+  leading: { alignItems: 'center', minWidth: ICON_SIZE, marginRight: spacing.xs + 2 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   value: { flexShrink: 1, paddingVertical: spacing.xs },

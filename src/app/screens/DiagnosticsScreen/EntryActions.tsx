@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FieldError } from '../../components/FieldError';
 import { Typography } from '../../components/Typography';
@@ -19,16 +20,10 @@ export const EntryActions = ({ entryCount }: { entryCount: number }): ReactEleme
 
   return (
     <View style={styles.container}>
-      <View style={styles.buttons}>
-        <Button icon="share" label="Share" isBusy={sharing.isPending} onPress={sharing.mutate} style={styles.button} />
-        <Button
-          variant="card"
-          icon="delete"
-          label="Clear"
-          onPress={() => setIsConfirmingClear(true)}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow>
+        <Button icon="share" label="Share" isBusy={sharing.isPending} onPress={sharing.mutate} />
+        <Button variant="card" icon="delete" label="Clear" onPress={() => setIsConfirmingClear(true)} />
+      </ButtonRow>
       <FieldError message={sharing.isError ? 'The list couldn’t be shared. Try again.' : undefined} />
       <Typography role="heading" variant="caption" color="secondaryText" style={styles.count}>
         {entryCount === 1 ? '1 error' : `${entryCount} errors, newest first`}
@@ -48,7 +43,5 @@ export const EntryActions = ({ entryCount }: { entryCount: number }): ReactEleme
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.screenMargin },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
   count: { paddingTop: spacing.xl },
 });

@@ -8,7 +8,6 @@ import { formatTime } from '../../../entities/worklets/time';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHour24 } from '../../hooks/useHour24';
@@ -23,13 +22,14 @@ export const EntryCard = ({ entry }: { entry: DiagnosticEntry }): ReactElement =
 
   return (
     <ListSection isCard>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <ListRow
-          label={entry.operation}
-          description={`${entry.errorName} · ${timeText}`}
-          accessory={<Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />}
-        />
-      </Touchable>
+      <ListRow
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        label={entry.operation}
+        description={`${entry.errorName} · ${timeText}`}
+        accessory={<Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />}
+      />
+
       {isExpanded && (
         <Typography variant="caption" color="secondaryText" selectable style={styles.stack}>
           {entry.stackFrames.join('\n') || 'No further details'}

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { formatDay } from '../../../entities/day';
 import type { OfferedEvent } from '../../../entities/importedTimetable';
@@ -8,10 +7,8 @@ import { formatRotationWeek } from '../../../entities/rotation';
 import { formatCount } from '../../../entities/timetableSummary';
 import { formatTimeRange } from '../../../entities/worklets/time';
 import { CheckMark } from '../../components/CheckMark';
-import { Touchable } from '../../components/Touchable';
-import { Typography } from '../../components/Typography';
+import { ListRow } from '../../components/ListRow';
 import { useHour24 } from '../../hooks/useHour24';
-import { sizes, spacing } from '../../styles/theme';
 
 /** "Week A · From 6 Sep until 13 Dec · 2 dates skipped". Empty for an event that runs in every week. */
 const describeDates = ({ event, isOneOff }: OfferedEvent): string => {
@@ -36,33 +33,14 @@ export const OfferedEventRow = memo(({ offeredEvent, isSelected, onToggle }: Pro
   const lines = [[timeText, event.location].filter(Boolean).join(' · '), describeDates(offeredEvent)].filter(Boolean);
 
   return (
-    <Touchable
+    <ListRow
       role="checkbox"
       aria-checked={isSelected}
       aria-label={[event.title, ...lines].join(', ')}
+      marker={<CheckMark isChecked={isSelected} color={event.color} />}
+      label={event.title}
+      description={lines.join('\n')}
       onPress={() => onToggle(event.id)}
-      style={styles.row}
-    >
-      <CheckMark isChecked={isSelected} color={event.color} />
-      <View style={styles.content}>
-        <Typography weight="medium">{event.title}</Typography>
-        {lines.map((line) => (
-          <Typography key={line} variant="caption" color="secondaryText" isTabular>
-            {line}
-          </Typography>
-        ))}
-      </View>
-    </Touchable>
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    paddingVertical: spacing.sm,
-  },
-  content: { flex: 1, gap: spacing.xs / 2 },
 });

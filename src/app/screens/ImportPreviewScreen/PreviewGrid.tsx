@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getMinimumAxisHeight } from '../../../entities/axisLayout';
 import { sortDays } from '../../../entities/day';
@@ -11,7 +11,7 @@ import { BlocksLayer } from '../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../components/WeekGrid/ColumnsLayer';
 import { DayHeader } from '../../components/WeekGrid/DayHeader';
 import { GridFrame } from '../../components/WeekGrid/GridFrame';
-import { MAX_GRID_FONT_SCALE } from '../../components/WeekGrid/GridText';
+import { useGridFontScale } from '../../components/WeekGrid/GridText';
 import { getGutterWidth, GutterLayer } from '../../components/WeekGrid/GutterLayer';
 import { LinesLayer } from '../../components/WeekGrid/LinesLayer';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -26,8 +26,7 @@ export const PreviewGrid = memo(({ timetable }: { timetable: Timetable }) => {
   const { colors } = useTheme();
   const { weekStart } = useSettings();
   const hour24 = useHour24();
-  const dimensions = useWindowDimensions();
-  const fontScale = Math.min(dimensions.fontScale, MAX_GRID_FONT_SCALE);
+  const fontScale = useGridFontScale();
   const [width, setWidth] = useState(0);
 
   const columns = layoutColumns(sortDays(timetable.days, weekStart), getGutterWidth(false, hour24, fontScale), width);

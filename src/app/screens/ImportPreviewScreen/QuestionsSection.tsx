@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { hasUnansweredQuestion, type ImportAnswers } from '../../../entities/importQuestion';
 import type { ImportPreview } from '../../../usecases/importPreviewService';
 import { CheckMark } from '../../components/CheckMark';
-import { Touchable } from '../../components/Touchable';
+import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
 import { useReadProgress } from '../../hooks/useReadProgress';
-import { sizes, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 
 export const QuestionsSection = ({ preview }: { preview: ImportPreview }): ReactElement => {
   const { importPreviewService } = useServices();
@@ -40,18 +40,14 @@ export const QuestionsSection = ({ preview }: { preview: ImportPreview }): React
             {question.text}
           </Typography>
           {question.options.map(({ value, label }) => (
-            <Touchable
+            <ListRow
               key={value}
               role="radio"
               aria-checked={answers[question.id] === value}
+              marker={<CheckMark isChecked={answers[question.id] === value} />}
+              label={label}
               onPress={() => applyAnswers({ ...answers, [question.id]: value })}
-              style={styles.option}
-            >
-              <CheckMark isChecked={answers[question.id] === value} />
-              <Typography numberOfLines={2} style={styles.label}>
-                {label}
-              </Typography>
-            </Touchable>
+            />
           ))}
         </View>
       ))}
@@ -63,6 +59,4 @@ export const QuestionsSection = ({ preview }: { preview: ImportPreview }): React
 const styles = StyleSheet.create({
   section: { gap: spacing.lg },
   question: { paddingBottom: spacing.xs },
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  label: { flex: 1 },
 });

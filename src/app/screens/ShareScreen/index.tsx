@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
 import { AppBar } from '../../components/AppBar';
-import { IconButton } from '../../components/IconButton';
+import { BackButton } from '../../components/BackButton';
 import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -17,15 +17,7 @@ export const ShareScreen = (): ReactElement | null => {
   if (!timetable) return null;
 
   return (
-    <Screen
-      appBar={
-        <AppBar
-          title="Share"
-          subtitle={timetable.name}
-          left={<IconButton icon="back" label="Back" onPress={navigation.goBack} />}
-        />
-      }
-    >
+    <Screen appBar={<AppBar title="Share" subtitle={timetable.name} left={<BackButton />} />}>
       <ScrollContent>
         <ListSection>
           <OutputRow
