@@ -5,7 +5,7 @@ import type { IconName } from '../assets/icons';
 import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
@@ -20,16 +20,25 @@ type Props = {
   tone?: 'neutral' | 'danger';
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** For a banner inside a column of content, as opposed to one that spans the screen. */
+  isInset?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, style }: Props): ReactElement => {
+export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, isInset, style }: Props): ReactElement => {
   const { colors } = useTheme();
   const isDanger = tone === 'danger';
   useAnnouncement(text);
 
   return (
-    <View style={[styles.banner, { backgroundColor: isDanger ? colors.dangerTint : colors.field }, style]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: isDanger ? colors.dangerTint : colors.field },
+        isInset && styles.inset,
+        style,
+      ]}
+    >
       <Icon name={icon} size={18} color={isDanger ? colors.danger : colors.text} />
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
         <View style={styles.content}>
@@ -62,6 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  inset: { borderRadius: radii.field },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, padding: spacing.sm },
   action: {

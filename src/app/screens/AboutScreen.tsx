@@ -43,6 +43,6 @@ export const AboutScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xxl },
-  privacy: { maxWidth: 320, marginTop: spacing.lg, textAlign: 'center' },
+  privacy: { marginTop: spacing.lg, textAlign: 'center' },
   name: { marginTop: spacing.md },
 });

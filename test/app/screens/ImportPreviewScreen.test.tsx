@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildTimetable } from '../../builders';
 import { buildListText, buildLongListText } from '../../csvFiles';
@@ -56,6 +57,14 @@ test('"Import" opens a timetable with the typed name and the ticked events', asy
   await confirmImport('Autumn');
 
   expect(getOpenTimetable()).toMatchObject({ days: [2], rangeStartMin: 660, events: [{ title: 'Art' }] });
+});
+
+test('a change of the selection is announced', async () => {
+  await openPreview();
+
+  pressByRole('button', 'Untick all');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('0 of 2 ticked');
 });
 
 test('an empty name is refused beside its field', async () => {

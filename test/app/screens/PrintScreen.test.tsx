@@ -128,6 +128,13 @@ test('a page too full for every title is announced before printing', async () =>
   expect(screen.getByText(/^This page is too full to show the whole title of \d+ events$/)).toBeOnTheScreen();
 });
 
+test('several full pages share one warning', async () => {
+  const rotation = { rotationWeekCount: 2, rotationStartDate: '2027-03-01' };
+  await openPrintScreen(createClients({ ...rotation, events: buildManyEvents(200) }));
+
+  expect(screen.getByText(/too full/)).toHaveTextContent(/^2 pages are too full/);
+});
+
 test.each([1, 2, 4])('with a rotationWeekCount of %i the PDF has that many pages', async (rotationWeekCount) => {
   const { clients } = await openPrintScreen(createClients({ rotationWeekCount, rotationStartDate: '2027-03-01' }));
 

@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../../entities/timetableSummary';
-import { radii } from '../../styles/theme';
 import { Banner } from '../Banner';
-import type { PageLayout } from '../TimetablePage/pageLayout';
+import type { Page } from './page';
 
-/** Warns, before the output, that the page cannot name every event. */
-export const OmittedEventsBanner = ({ layout }: { layout: PageLayout }): ReactElement | null => {
-  const {
-    weekName,
-    list: { omittedCount },
-  } = layout;
-  if (omittedCount === 0) return null;
+/** Warns, before the output, that `pages` cannot name every event. */
+export const OmittedEventsBanner = ({ pages }: { pages: Page[] }): ReactElement | null => {
+  const fullLayouts = pages.map(({ layout }) => layout).filter(({ list }) => list.omittedCount > 0);
+  const [firstLayout] = fullLayouts;
+  if (!firstLayout) return null;
 
-  const text = `${weekName ?? 'This page'} is too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
-  return <Banner icon="warning" text={text} style={styles.banner} />;
+  const omittedCount = fullLayouts.reduce((sum, { list }) => sum + list.omittedCount, 0);
+  const subject =
+    fullLayouts.length > 1 ? `${fullLayouts.length} pages are` : `${firstLayout.weekName ?? 'This page'} is`;
+  const text = `${subject} too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
+  return <Banner icon="warning" text={text} isInset />;
 };
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: radii.field },
-});

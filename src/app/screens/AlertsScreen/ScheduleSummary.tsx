@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { useServices } from '../../contexts/ServiceContext';
-import { radii, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 
 const DATED_FOOTER = 'With a term, days off or rotating weeks, an alert counts once for each date.';
 
@@ -31,7 +31,7 @@ export const ScheduleSummary = (): ReactElement => {
           tone="danger"
           text={`${formatCount(failedCount, 'alert')} couldn’t be scheduled`}
           action={{ label: 'Retry', onPress: alertService.syncAlerts }}
-          style={styles.banner}
+          isInset
         />
       )}
       {overCapCount > 0 && (
@@ -39,7 +39,7 @@ export const ScheduleSummary = (): ReactElement => {
           icon="warning"
           tone="danger"
           text={`This device holds ${maxPendingCount} alerts, so Sketchweek picks the soonest each time it runs. That leaves out ${overCapCount} in the next seven days.`}
-          style={styles.banner}
+          isInset
         />
       )}
     </View>
@@ -48,5 +48,4 @@ export const ScheduleSummary = (): ReactElement => {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  banner: { borderRadius: radii.field },
 });

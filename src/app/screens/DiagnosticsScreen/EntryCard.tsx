@@ -9,9 +9,13 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Typography } from '../../components/Typography';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHour24 } from '../../hooks/useHour24';
 import { spacing } from '../../styles/theme';
+
+/** An operation name and a stack frame have no spaces to wrap at. */
+const MAX_IDENTIFIER_FONT_SCALE = 1.3;
 
 export const EntryCard = ({ entry }: { entry: DiagnosticEntry }): ReactElement => {
   const { colors } = useTheme();
@@ -21,21 +25,23 @@ export const EntryCard = ({ entry }: { entry: DiagnosticEntry }): ReactElement =
   const timeText = `${lightFormat(date, 'yyyy-MM-dd')}, ${formatTime(getMinuteOfDay(date), hour24)}`;
 
   return (
-    <ListSection isCard>
-      <ListRow
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        label={entry.operation}
-        description={`${entry.errorName} · ${timeText}`}
-        accessory={<Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />}
-      />
+    <MaxFontScaleContext value={MAX_IDENTIFIER_FONT_SCALE}>
+      <ListSection isCard>
+        <ListRow
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          label={entry.operation}
+          description={`${entry.errorName} · ${timeText}`}
+          accessory={<Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={20} color={colors.secondaryText} />}
+        />
 
-      {isExpanded && (
-        <Typography variant="caption" color="secondaryText" selectable style={styles.stack}>
-          {entry.stackFrames.join('\n') || 'No further details'}
-        </Typography>
-      )}
-    </ListSection>
+        {isExpanded && (
+          <Typography variant="caption" color="secondaryText" selectable style={styles.stack}>
+            {entry.stackFrames.join('\n') || 'No further details'}
+          </Typography>
+        )}
+      </ListSection>
+    </MaxFontScaleContext>
   );
 };
 

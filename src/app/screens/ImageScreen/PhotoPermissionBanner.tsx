@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../contexts/ServiceContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
-import { radii } from '../../styles/theme';
 
 export const PhotoPermissionBanner = (): ReactElement => {
   const { pageService } = useServices();
@@ -20,11 +18,7 @@ export const PhotoPermissionBanner = (): ReactElement => {
       tone="danger"
       text="Allow access to your photos to save the image"
       action={{ label: 'Open Settings', onPress: settingsAction.start }}
-      style={styles.banner}
+      isInset
     />
   );
 };
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: radii.field },
-});

@@ -1,15 +1,12 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { listRotationWeeks } from '../../../entities/rotation';
 import type { Timetable } from '../../../entities/timetable';
-import { describeWeeks } from '../../../entities/weekText';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { PagePreview } from '../../components/PagePreview';
 import { OmittedEventsBanner } from '../../components/PagePreview/OmittedEventsBanner';
 import { createPage, getCaptureSource } from '../../components/PagePreview/page';
 import { PreviewScreen } from '../../components/PreviewScreen';
+import { RotationWeekControl } from '../../components/RotationWeekControl';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { layoutPage } from '../../components/TimetablePage/pageLayout';
 import { IMAGE_PAGE_SIZE } from '../../components/TimetablePage/pageSize';
@@ -25,9 +22,6 @@ const COLOR_SCHEME_OPTIONS = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ] as const;
-
-const listWeekOptions = ({ rotationWeekCount }: Timetable) =>
-  listRotationWeeks(rotationWeekCount).map((weekIndex) => ({ value: weekIndex, label: describeWeeks([weekIndex]) }));
 
 const ImageContent = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const { pageService } = useServices();
@@ -66,18 +60,17 @@ const ImageContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
       title="Image"
       subtitle={timetable.name}
       preview={<PagePreview page={page} colorScheme={colorScheme} label={previewLabel} />}
+      secondaryOutput={{ icon: 'share', label: 'Share', action: shareAction }}
+      primaryOutput={{ icon: 'download', label: isDenied ? 'Try again' : 'Save image', action: saveAction }}
     >
-      <OmittedEventsBanner layout={page.layout} />
+      <OmittedEventsBanner pages={[page]} />
       {isDenied && <PhotoPermissionBanner />}
-      {weekName && (
-        <SegmentedControl
-          label="Week"
-          options={listWeekOptions(timetable)}
-          value={weekIndex}
-          onChange={setWeekIndex}
-          isDisabled={isPending}
-        />
-      )}
+      <RotationWeekControl
+        weekCount={timetable.rotationWeekCount}
+        value={weekIndex}
+        onChange={setWeekIndex}
+        isDisabled={isPending}
+      />
       <SegmentedControl
         label="Appearance"
         options={COLOR_SCHEME_OPTIONS}
@@ -85,23 +78,6 @@ const ImageContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
         onChange={setColorScheme}
         isDisabled={isPending}
       />
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          icon="share"
-          label="Share"
-          isBusy={shareAction.isPending}
-          isDisabled={isPending}
-          onPress={shareAction.start}
-        />
-        <Button
-          icon="download"
-          label={isDenied ? 'Try again' : 'Save image'}
-          isBusy={saveAction.isPending}
-          isDisabled={isPending}
-          onPress={saveAction.start}
-        />
-      </ButtonRow>
     </PreviewScreen>
   );
 };

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Typography } from '../../components/Typography';
 import { useHour24 } from '../../hooks/useHour24';
 import { useSettings } from '../../hooks/useSettings';
-import { radii, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { RotationPreview } from './RotationPreview';
 import type { EventSelection } from './useEventSelection';
 
@@ -36,15 +36,10 @@ export const ImportSummary = ({ selection, schedule: { notices, omissions } }: P
         </Typography>
       )}
       {error && (
-        <Banner
-          icon="warning"
-          tone="danger"
-          text={offeredEvents.length > 0 ? error : NO_EVENTS_TEXT}
-          style={styles.banner}
-        />
+        <Banner icon="warning" tone="danger" text={offeredEvents.length > 0 ? error : NO_EVENTS_TEXT} isInset />
       )}
       {notices.map((notice) => (
-        <Banner key={notice} icon="info" text={notice} style={styles.banner} />
+        <Banner key={notice} icon="info" text={notice} isInset />
       ))}
       {timetable && <RotationPreview timetable={timetable} />}
     </View>
@@ -53,5 +48,4 @@ export const ImportSummary = ({ selection, schedule: { notices, omissions } }: P
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  banner: { borderRadius: radii.field },
 });

@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { runsInRotationWeek } from '../../../entities/recurrence';
-import { formatRotationWeek, listRotationWeeks } from '../../../entities/rotation';
 import type { Timetable } from '../../../entities/timetable';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { RotationWeekControl } from '../../components/RotationWeekControl';
 import { PreviewGrid } from './PreviewGrid';
 
 /** The grid, one rotation week at a time. */
@@ -13,16 +12,10 @@ export const RotationPreview = ({ timetable }: { timetable: Timetable }): ReactE
     () => ({ ...timetable, events: timetable.events.filter((event) => runsInRotationWeek(event, weekIndex)) }),
     [timetable, weekIndex],
   );
-  const options = listRotationWeeks(timetable.rotationWeekCount).map((value) => ({
-    value,
-    label: `Week ${formatRotationWeek(value)}`,
-  }));
 
   return (
     <>
-      {options.length > 1 && (
-        <SegmentedControl label="Week" options={options} value={weekIndex} onChange={setWeekIndex} />
-      )}
+      <RotationWeekControl weekCount={timetable.rotationWeekCount} value={weekIndex} onChange={setWeekIndex} />
       <PreviewGrid timetable={weekTimetable} />
     </>
   );

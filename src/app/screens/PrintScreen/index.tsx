@@ -4,8 +4,6 @@ import { getDefaultPaperName, type Orientation, PAPER_NAMES } from '../../../ent
 import { listRotationWeeks } from '../../../entities/rotation';
 import type { Timetable } from '../../../entities/timetable';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { OmittedEventsBanner } from '../../components/PagePreview/OmittedEventsBanner';
 import { createPage, getCaptureSource } from '../../components/PagePreview/page';
 import { PreviewScreen } from '../../components/PreviewScreen';
@@ -55,10 +53,10 @@ const PrintContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
       title="Print"
       subtitle={timetable.name}
       preview={<PagesPreview pages={pages} label={previewLabel} />}
+      secondaryOutput={{ icon: 'share', label: 'Share PDF', action: shareAction }}
+      primaryOutput={{ icon: 'print', label: 'Print', action: printAction }}
     >
-      {pages.map(({ layout }) => (
-        <OmittedEventsBanner key={layout.weekName} layout={layout} />
-      ))}
+      <OmittedEventsBanner pages={pages} />
       <SegmentedControl
         label="Paper"
         options={PAPER_OPTIONS}
@@ -73,23 +71,6 @@ const PrintContent = ({ timetable }: { timetable: Timetable }): ReactElement => 
         onChange={setOrientation}
         isDisabled={isPending}
       />
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          icon="share"
-          label="Share PDF"
-          isBusy={shareAction.isPending}
-          isDisabled={isPending}
-          onPress={shareAction.start}
-        />
-        <Button
-          icon="print"
-          label="Print"
-          isBusy={printAction.isPending}
-          isDisabled={isPending}
-          onPress={printAction.start}
-        />
-      </ButtonRow>
     </PreviewScreen>
   );
 };

@@ -23,7 +23,7 @@ export const ShareScreen = (): ReactElement | null => {
           <OutputRow
             icon="print"
             title="Print"
-            description="One page for the wall, on paper or as a PDF"
+            description="A copy for the wall, on paper or as a PDF"
             onPress={() => navigation.navigate('Print')}
           />
           <OutputRow

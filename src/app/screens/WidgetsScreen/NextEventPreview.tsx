@@ -39,8 +39,8 @@ export const NextEventPreview = ({ state }: { state: WidgetState | null }): Reac
 const styles = StyleSheet.create({
   card: {
     justifyContent: 'center',
-    minWidth: 184,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 240,
     minHeight: 72,
     paddingHorizontal: spacing.md + 2,
     paddingVertical: spacing.sm,

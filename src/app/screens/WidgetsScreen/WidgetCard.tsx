@@ -18,11 +18,11 @@ export const WidgetCard = ({
 
   return (
     <View style={[styles.card, { backgroundColor: colors.background }]}>
-      <View style={styles.header}>
-        <Typography weight="bold" numberOfLines={1} style={styles.title}>
+      <View accessible style={styles.header}>
+        <Typography weight="bold" numberOfLines={1} style={styles.text}>
           {title}
         </Typography>
-        <Typography variant="caption" color="secondaryText" numberOfLines={1} style={styles.caption}>
+        <Typography variant="caption" color="secondaryText" numberOfLines={2} style={styles.text}>
           {caption}
         </Typography>
       </View>
@@ -53,9 +53,14 @@ const styles = StyleSheet.create({
     padding: spacing.md + 2,
     borderRadius: radii.card,
   },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { flex: 1 },
-  caption: { maxWidth: '70%' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
   noTimetable: { alignItems: 'center', justifyContent: 'center' },
   message: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WidgetKind } from '../../../entities/widgetTimetable';
 import { PickerRow } from '../../components/PickerRow';
 import { Select } from '../../components/Select';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useSettings } from '../../hooks/useSettings';
@@ -11,6 +12,8 @@ import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { radii, spacing } from '../../styles/theme';
 import { Wallpaper } from './Wallpaper';
 
+/** A widget has a fixed size, so larger text would only be cut off. */
+const MAX_WIDGET_FONT_SCALE = 1.3;
 const NO_TIMETABLE_OPTION = { value: '', label: 'None' };
 
 /** The choice of a widget's timetable, with `children` as its preview. */
@@ -43,7 +46,7 @@ export const WidgetSection = ({
       </View>
       <View role="group" aria-label={`${name} preview`} style={styles.preview}>
         <Wallpaper />
-        {children}
+        <MaxFontScaleContext value={MAX_WIDGET_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </View>
   );

@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
-import { radii } from '../../../styles/theme';
 
 export const UnassignedBanner = (): ReactElement => (
-  <Banner icon="warning" tone="danger" text="Unassigned period. The event keeps its last times" style={styles.banner} />
+  <Banner icon="warning" tone="danger" text="Unassigned period. The event keeps its last times" isInset />
 );
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: radii.field },
-});
