@@ -3,6 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from './editorDriver';
 import { selectPickerOption } from './picker';
 
+export const toggleCheckbox = (name: string) => userEvent.press(screen.getByRole('checkbox', { name }));
+
 /** Expands the time row with this label and picks `time`, such as "9:27", in 24-hour format. */
 export const pickTime = async (label: string, time: string) => {
   const [hour, minute] = time.split(':');

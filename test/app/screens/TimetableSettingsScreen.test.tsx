@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Timetable } from '../../../src/entities/timetable';
 import { buildEvent, buildTimetable, parseRange, parseTime } from '../../builders';
 import { enterText, pressButton } from '../../editorDriver';
-import { pickHour, pickTime } from '../../formDriver';
+import { pickHour, pickTime, toggleCheckbox } from '../../formDriver';
 import { renderApp } from '../../renderApp';
 
 const openSettings = async (overrides: Partial<Timetable> = {}) => {
@@ -12,11 +12,9 @@ const openSettings = async (overrides: Partial<Timetable> = {}) => {
   return app;
 };
 
-const toggleDay = (name: string) => userEvent.press(screen.getByRole('checkbox', { name }));
-
 const changeAllDetails = async () => {
   await enterText('Name', 'Summer');
-  await toggleDay('Saturday');
+  await toggleCheckbox('Saturday');
   await pickHour('Start', '7:00');
   await pressButton('Save');
 };
@@ -43,7 +41,7 @@ it('makes all changes one undo step', async () => {
 it('counts the events that a narrower view leaves outside', async () => {
   await openSettings({ events: [buildEvent({ day: 5 }), buildEvent(parseRange('16:00-17:00')), buildEvent()] });
 
-  await toggleDay('Friday');
+  await toggleCheckbox('Friday');
   await pickHour('End', '15:00');
 
   expect(screen.getByText('This view leaves 2 events outside. Nothing is deleted.')).toBeOnTheScreen();
@@ -53,7 +51,7 @@ it('keeps the events outside a narrower view', async () => {
   const events = [buildEvent({ day: 5 })];
   const { getOpenTimetable } = await openSettings({ events });
 
-  await toggleDay('Friday');
+  await toggleCheckbox('Friday');
   await pressButton('Save');
 
   expect(getOpenTimetable()).toMatchObject({ days: [1, 2, 3, 4], events });

@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildLesson, buildPeriodPlan, buildPeriodTimetable, parseRange } from '../../builders';
-import { enterText, pressButton } from '../../editorDriver';
-import { pickTime } from '../../formDriver';
+import { enterText, PHONE_SIZE, pressButton, setWindowSize, TABLET_SIZE } from '../../editorDriver';
+import { pickTime, toggleCheckbox } from '../../formDriver';
 import { renderApp } from '../../renderApp';
 
 const WEDNESDAY = {
@@ -21,8 +21,6 @@ const openBuilder = async (overrides = {}) => {
   return app;
 };
 
-const toggleCheckbox = (name) => userEvent.press(screen.getByRole('checkbox', { name }));
-
 const startWednesday = async () => {
   await pressButton('Different times on some days');
   await toggleCheckbox('Wednesday');
@@ -36,6 +34,16 @@ it('lists the times of a new schedule', async () => {
   await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Wed, Period 6, 13:56 to 14:41' })).toBeOnTheScreen();
+});
+
+it('keeps the sheet and its values when a rotation changes the number of columns', async () => {
+  setWindowSize(TABLET_SIZE);
+  await openBuilder();
+  await startWednesday();
+
+  setWindowSize(PHONE_SIZE);
+
+  expect(screen.getByRole('checkbox', { name: 'Wednesday' })).toBeChecked();
 });
 
 it('requires a day', async () => {

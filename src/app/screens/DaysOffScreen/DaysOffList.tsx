@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toIsoDate } from '../../../entities/isoDate';
@@ -14,6 +14,7 @@ import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useNow } from '../../hooks/useNow';
+import { useSheetState } from '../../hooks/useSheetState';
 import { spacing } from '../../styles/theme';
 import { DaysOffRow } from './DaysOffRow';
 import { DaysOffSheet } from './DaysOffSheet';
@@ -23,11 +24,7 @@ export const DaysOffList = ({ timetable }: { timetable: Timetable }): ReactEleme
   const { daysOff, locked, name } = timetable;
   const today = toIsoDate(useNow());
   const { saveEntry, deleteEntry } = useDaysOffActions(timetable, today);
-  // A new `key` gives each opening a new form.
-  const [sheet, setSheet] = useState<{ key: number; isOpen: boolean; entry?: DaysOff }>({ key: 0, isOpen: false });
-
-  const openSheet = (entry?: DaysOff) => setSheet({ key: sheet.key + 1, isOpen: true, entry });
-  const closeSheet = () => setSheet({ ...sheet, isOpen: false });
+  const sheet = useSheetState<DaysOff>();
 
   const renderSection = (title: string, entries: DaysOff[]) =>
     entries.length > 0 && (
@@ -38,7 +35,7 @@ export const DaysOffList = ({ timetable }: { timetable: Timetable }): ReactEleme
             entry={entry}
             today={today}
             isLocked={locked}
-            onEdit={() => openSheet(entry)}
+            onEdit={() => sheet.open(entry)}
             onDelete={() => deleteEntry(entry)}
           />
         ))}
@@ -46,7 +43,7 @@ export const DaysOffList = ({ timetable }: { timetable: Timetable }): ReactEleme
     );
 
   const addButton = daysOff.length > 0 && (
-    <IconButton icon="add" label="Add days off" isDisabled={locked} onPress={openSheet} />
+    <IconButton icon="add" label="Add days off" isDisabled={locked} onPress={sheet.open} />
   );
 
   return (
@@ -59,7 +56,7 @@ export const DaysOffList = ({ timetable }: { timetable: Timetable }): ReactEleme
             title="No days off yet"
             message="Add holidays and breaks. Nothing runs on those days, and alerts stay silent."
           >
-            <Button icon="add" label="Add days off" isDisabled={locked} onPress={openSheet} />
+            <Button icon="add" label="Add days off" isDisabled={locked} onPress={sheet.open} />
           </EmptyState>
         )}
         {renderSection(
@@ -74,10 +71,10 @@ export const DaysOffList = ({ timetable }: { timetable: Timetable }): ReactEleme
       <DaysOffSheet
         key={sheet.key}
         isOpen={sheet.isOpen}
-        entry={sheet.entry}
+        entry={sheet.subject}
         today={today}
-        onSubmit={(saved) => saveEntry(saved, sheet.entry) && closeSheet()}
-        onClose={closeSheet}
+        onSubmit={(saved) => saveEntry(saved, sheet.subject) && sheet.close()}
+        onClose={sheet.close}
       />
     </Screen>
   );

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +10,9 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../../styles/theme';
+import { useFontScale } from '../../hooks/useFontScale';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
+import { DateTile } from './DateTile';
 
 type Props = { entry: DaysOff; today: string; isLocked: boolean; onEdit: () => void; onDelete: () => void };
 
@@ -22,18 +22,12 @@ export const DaysOffRow = ({ entry, today, isLocked, onEdit, onDelete }: Props):
   const detail =
     firstDate === lastDate ? formatDay(getDayOfDate(firstDate), 'long') : formatCount(countDates([entry]), 'day');
   const dates = formatDateRange(entry, today);
-  const tileTextColor = lastDate < today ? 'secondaryText' : 'accentOnField';
+  // The tile repeats the first date, so it leaves its width to large text.
+  const hasTile = useFontScale() <= MAX_BAR_FONT_SCALE;
 
   const content = (
     <>
-      <View style={[styles.tile, { backgroundColor: colors.field }]}>
-        <Typography variant="micro" weight="medium" color={tileTextColor}>
-          {format(parseISO(firstDate), 'MMM')}
-        </Typography>
-        <Typography variant="heading" color={tileTextColor} isTabular>
-          {format(parseISO(firstDate), 'd')}
-        </Typography>
-      </View>
+      {hasTile && <DateTile date={firstDate} isPast={lastDate < today} />}
       <View style={styles.texts}>
         <Typography weight="medium">{name}</Typography>
         <Typography variant="label" color="secondaryText">
@@ -45,14 +39,14 @@ export const DaysOffRow = ({ entry, today, isLocked, onEdit, onDelete }: Props):
 
   if (isLocked)
     return (
-      <View accessible aria-label={`${name}, ${dates}`} style={styles.main}>
+      <View accessible aria-label={`${name}, ${dates}, ${detail}`} style={styles.main}>
         {content}
       </View>
     );
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`Edit ${name}, ${dates}`} onPress={onEdit} style={styles.main}>
+      <Touchable aria-label={`Edit ${name}, ${dates}, ${detail}`} onPress={onEdit} style={styles.main}>
         {content}
       </Touchable>
       <IconButton icon="delete" label={`Delete ${name}`} size={20} color={colors.secondaryText} onPress={onDelete} />
@@ -70,6 +64,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  tile: { alignItems: 'center', minWidth: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.field },
   texts: { flex: 1 },
 });

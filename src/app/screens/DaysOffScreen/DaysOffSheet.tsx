@@ -49,12 +49,11 @@ export const DaysOffSheet = ({ isOpen, entry, today, onSubmit, onClose }: Props)
           ref={name.field.ref}
           label="Name"
           variant="title"
-          placeholder="Name, like Autumn break"
+          placeholder="Holiday name"
           value={name.field.value}
           onChangeText={name.field.onChange}
           error={name.fieldState.error?.message}
           autoFocus={!entry}
-          returnKeyType="done"
         />
         <ListSection footer="For a single day, keep both dates the same.">
           <DateRow label="First day" value={range.firstDate} onChange={changeFirstDate} range={range} />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ScrollContent } from '../../components/ScrollContent';
+import { contentColumnStyle, ScrollContent } from '../../components/ScrollContent';
 import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../styles/theme';
 
@@ -9,7 +9,10 @@ const MIN_COLUMN_WIDTH = 350;
 
 type Props = { fields: ReactNode; list: ReactNode };
 
-/** Puts `list` beside `fields` where both fit, so that it stays in view during an edit, and otherwise below them. */
+/**
+ * Puts `list` beside `fields` where both fit, so that it stays in view during an edit, and otherwise below them.
+ * A rotation can remount both, so they must not hold a sheet or unsaved values.
+ */
 export const BuilderLayout = ({ fields, list }: Props): ReactElement => {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
@@ -22,7 +25,7 @@ export const BuilderLayout = ({ fields, list }: Props): ReactElement => {
           <ScrollContent>{fields}</ScrollContent>
         </View>
         <View style={[styles.column, listBackground]}>
-          <ScrollContent contentStyle={styles.listColumn}>{list}</ScrollContent>
+          <ScrollContent contentStyle={styles.list}>{list}</ScrollContent>
         </View>
       </View>
     );
@@ -30,8 +33,10 @@ export const BuilderLayout = ({ fields, list }: Props): ReactElement => {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
-      <View style={styles.stackedFields}>{fields}</View>
-      <View style={[styles.stackedList, listBackground]}>{list}</View>
+      <View style={[contentColumnStyle, styles.stackedFields]}>{fields}</View>
+      <View style={[styles.stack, listBackground]}>
+        <View style={[contentColumnStyle, styles.list]}>{list}</View>
+      </View>
     </ScrollView>
   );
 };
@@ -39,8 +44,7 @@ export const BuilderLayout = ({ fields, list }: Props): ReactElement => {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
-  listColumn: { paddingTop: spacing.lg },
+  list: { paddingTop: spacing.lg },
   stack: { flexGrow: 1 },
-  stackedFields: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xs },
-  stackedList: { flexGrow: 1, padding: spacing.screenMargin, paddingTop: spacing.lg },
+  stackedFields: { flexGrow: 0, paddingBottom: spacing.xs },
 });

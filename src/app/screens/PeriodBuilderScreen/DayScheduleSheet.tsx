@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { type Day, sortDays } from '../../../entities/day';
+import type { Day } from '../../../entities/day';
 import { createDaySchedule, createScheduleSchema } from '../../../entities/dayScheduleEdits';
 import type { DaySchedule, PeriodPlan } from '../../../entities/periodPlan';
 import { Button } from '../../components/Button';
-import { DayPicker } from '../../components/DayPicker';
-import { FieldError } from '../../components/FieldError';
+import { DayPickerSection } from '../../components/DayPickerSection';
 import { FormSheet } from '../../components/FormSheet';
 import { ListSection } from '../../components/ListSection';
 import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../styles/theme';
 import { PeriodToggles } from './PeriodToggles';
 import { ScheduleTimes } from './ScheduleTimes';
@@ -30,7 +28,6 @@ type Props = {
 };
 
 export const DayScheduleSheet = ({ isOpen, plan, schedule, regularDays, onSubmit, onClose }: Props): ReactElement => {
-  const { weekStart } = useSettings();
   const { showSnackbar } = useSnackbar();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createScheduleSchema(plan)),
@@ -59,17 +56,12 @@ export const DayScheduleSheet = ({ isOpen, plan, schedule, regularDays, onSubmit
       onClose={onClose}
     >
       <View style={styles.fields}>
-        <ListSection title="Days">
-          <View>
-            <DayPicker
-              label="Days"
-              days={sortDays([...regularDays, ...(schedule?.days ?? []), ...days.field.value], weekStart)}
-              value={days.field.value}
-              onChange={(chosenDays) => days.field.onChange(sortDays(chosenDays, 0))}
-            />
-            <FieldError message={days.fieldState.error?.message} />
-          </View>
-        </ListSection>
+        <DayPickerSection
+          offeredDays={[...regularDays, ...(schedule?.days ?? [])]}
+          value={days.field.value}
+          onChange={days.field.onChange}
+          error={days.fieldState.error?.message}
+        />
         <ListSection title="Periods that run">
           <PeriodToggles {...periodProps} />
         </ListSection>

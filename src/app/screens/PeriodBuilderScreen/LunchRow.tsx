@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatTimeRange, MINUTES_PER_DAY, type TimeRange } from '../../../entities/worklets/time';
 import { Icon } from '../../components/Icon';
@@ -11,11 +12,13 @@ export const LunchRow = ({ lunch }: { lunch: TimeRange }): ReactElement => {
   const hour24 = useHour24();
 
   return (
-    <TimeListRow
-      badge={<Icon name="lunch" size={18} color={colors.secondaryText} />}
-      text={lunch.endMin > MINUTES_PER_DAY ? 'Lunch' : `Lunch ${formatTimeRange(lunch, hour24)}`}
-      color="secondaryText"
-      durationMinutes={lunch.endMin - lunch.startMin}
-    />
+    <View accessible>
+      <TimeListRow
+        badge={<Icon name="lunch" size={18} color={colors.secondaryText} />}
+        text={lunch.endMin > MINUTES_PER_DAY ? 'Lunch' : `Lunch ${formatTimeRange(lunch, hour24)}`}
+        color="secondaryText"
+        durationMinutes={lunch.endMin - lunch.startMin}
+      />
+    </View>
   );
 };

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Day } from '../../../entities/day';
+import { listRegularDays, replaceDaySchedule } from '../../../entities/dayScheduleEdits';
 import {
+  type DaySchedule,
   findPlanError,
   findScheduleError,
   MAX_PERIOD_COUNT,
@@ -16,8 +18,10 @@ import type { Timetable } from '../../../entities/timetable';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/FormScreen';
 import { LockedBanner } from '../../components/LockedBanner';
+import { useSheetState } from '../../hooks/useSheetState';
 import { BuilderLayout } from './BuilderLayout';
 import { DaySchedules } from './DaySchedules';
+import { DayScheduleSheet } from './DayScheduleSheet';
 import { PeriodList } from './PeriodList';
 import { PeriodSheet } from './PeriodSheet';
 import { PlanFields } from './PlanFields';
@@ -31,7 +35,8 @@ type Props = {
 };
 
 export const PeriodPlanForm = ({ timetable, visibleDays, isSaved, onSubmit }: Props): ReactElement => {
-  const [editedPeriod, setEditedPeriod] = useState<Period | null>(null);
+  const periodSheet = useSheetState<Period>();
+  const scheduleSheet = useSheetState<number>();
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(periodPlanSchema),
     defaultValues: timetable?.periodPlan ?? DEFAULT_PERIOD_PLAN,
@@ -43,11 +48,18 @@ export const PeriodPlanForm = ({ timetable, visibleDays, isSaved, onSubmit }: Pr
   const planError = findPlanError(plan);
   const firstError = planError ?? plan.daySchedules.map((schedule) => findScheduleError(plan, schedule)).find(Boolean);
   const isLocked = timetable?.locked ?? false;
+  const regularDays = listRegularDays(plan, visibleDays);
+  const scheduleIndex = scheduleSheet.subject ?? 0;
 
   const applyCustomizations = ({ overrides, labels }: PeriodPlan) => {
     setValue('overrides', overrides, { shouldDirty: true });
     setValue('labels', labels, { shouldDirty: true });
-    setEditedPeriod(null);
+    periodSheet.close();
+  };
+
+  const applySchedule = (schedule: DaySchedule | null) => {
+    setValue('daySchedules', replaceDaySchedule(plan, scheduleIndex, schedule).daySchedules, { shouldDirty: true });
+    scheduleSheet.close();
   };
 
   return (
@@ -69,23 +81,36 @@ export const PeriodPlanForm = ({ timetable, visibleDays, isSaved, onSubmit }: Pr
             <PeriodList
               plan={plan}
               invalidIndex={planError?.index}
-              onPressPeriod={isLocked ? undefined : setEditedPeriod}
+              onPressPeriod={isLocked ? undefined : periodSheet.open}
             />
             <DaySchedules
               plan={plan}
-              visibleDays={visibleDays}
+              hasRegularDays={regularDays.length > 0}
               isLocked={isLocked}
-              onChange={({ daySchedules }) => setValue('daySchedules', daySchedules, { shouldDirty: true })}
+              onEdit={scheduleSheet.open}
             />
           </>
         }
       />
       {firstError && <Banner icon="warning" tone="danger" text={firstError.message} />}
-      <PeriodSheet
+      {periodSheet.subject && (
+        <PeriodSheet
+          key={`period-${periodSheet.key}`}
+          isOpen={periodSheet.isOpen}
+          plan={plan}
+          period={periodSheet.subject}
+          onChange={applyCustomizations}
+          onClose={periodSheet.close}
+        />
+      )}
+      <DayScheduleSheet
+        key={`schedule-${scheduleSheet.key}`}
+        isOpen={scheduleSheet.isOpen}
         plan={plan}
-        period={editedPeriod}
-        onChange={applyCustomizations}
-        onClose={() => setEditedPeriod(null)}
+        schedule={plan.daySchedules[scheduleIndex]}
+        regularDays={regularDays}
+        onSubmit={applySchedule}
+        onClose={scheduleSheet.close}
       />
     </FormScreen>
   );

@@ -8,7 +8,7 @@ import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHour24 } from '../../hooks/useHour24';
 import { radii, spacing } from '../../styles/theme';
-import { TimeListRow } from './TimeListRow';
+import { TimeListRow, useBadgeSize } from './TimeListRow';
 
 type Props = {
   period: Period;
@@ -22,6 +22,7 @@ type Props = {
 export const PeriodRow = ({ period, dayNames, isOverridden, isInvalid, onPress }: Props): ReactElement => {
   const { colors } = useTheme();
   const hour24 = useHour24();
+  const badgeSize = useBadgeSize();
   const { label, startMin, endMin } = period;
   const isAfterMidnight = endMin > MINUTES_PER_DAY;
 
@@ -35,7 +36,12 @@ export const PeriodRow = ({ period, dayNames, isOverridden, isInvalid, onPress }
   const row = (
     <TimeListRow
       badge={
-        <View style={[styles.badge, { backgroundColor: isOverridden ? colors.accent : colors.field }]}>
+        <View
+          style={[
+            styles.badge,
+            { minWidth: badgeSize, minHeight: badgeSize, backgroundColor: isOverridden ? colors.accent : colors.field },
+          ]}
+        >
           <Typography variant="label" weight="semiBold" color={isOverridden ? 'onAccent' : 'text'} isTabular>
             {label}
           </Typography>
@@ -62,8 +68,6 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 28,
-    minHeight: 28,
     paddingHorizontal: spacing.xs + 1,
     borderRadius: radii.pill,
   },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,28 +20,23 @@ import { spacing } from '../../styles/theme';
 import { TimeRow } from './TimeRow';
 
 type Props = {
+  isOpen: boolean;
   plan: PeriodPlan;
-  /** `null` closes the sheet. */
-  period: Period | null;
+  period: Period;
   onChange: (plan: PeriodPlan) => void;
   onClose: () => void;
 };
 
-export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactElement => {
-  const index = period?.index ?? 1;
-  const { control, formState, handleSubmit, reset, setValue } = useForm({
+export const PeriodSheet = ({ isOpen, plan, period, onChange, onClose }: Props): ReactElement => {
+  const { index } = period;
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createCustomizationSchema(plan, index)),
-    defaultValues: { startMin: 0, endMin: 0, label: '' },
+    defaultValues: getCustomization(plan, period),
     mode: 'onChange',
   });
   const start = useController({ control, name: 'startMin' });
   const end = useController({ control, name: 'endMin' });
   const label = useController({ control, name: 'label' });
-
-  const loadPeriod = useEffectEvent((openedPeriod: Period) => reset(getCustomization(plan, openedPeriod)));
-  useEffect(() => {
-    if (period) loadPeriod(period);
-  }, [period]);
 
   const changeStart = (startMin: number) => {
     const { endMin } = moveToStart({ startMin: start.field.value, endMin: end.field.value }, startMin);
@@ -53,7 +48,7 @@ export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactEl
 
   return (
     <FormSheet
-      isOpen={period !== null}
+      isOpen={isOpen}
       title={`Period ${getPeriodNumber(plan, index)}`}
       confirm={{ label: 'Done', onPress: submitPeriod }}
       hasChanges={formState.isDirty}
@@ -72,7 +67,7 @@ export const PeriodSheet = ({ plan, period, onChange, onClose }: Props): ReactEl
         </ListSection>
         <TextField
           label="Label"
-          placeholder="Optional, such as Reg"
+          placeholder="Optional, like Reg"
           value={label.field.value}
           onChangeText={label.field.onChange}
           error={label.fieldState.error?.message}

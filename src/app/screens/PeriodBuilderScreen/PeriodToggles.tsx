@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { togglePeriod } from '../../../entities/dayScheduleEdits';
-import { type DaySchedule, listPeriods, type PeriodPlan } from '../../../entities/periodPlan';
+import { type DaySchedule, findScheduleError, listPeriods, type PeriodPlan } from '../../../entities/periodPlan';
 import { CHIP_INSET, ChoiceChip } from '../../components/ChoiceChip';
+import { FieldError } from '../../components/FieldError';
 
 /** As many as fit the narrowest phone. */
 const MAX_COLUMN_COUNT = 7;
@@ -12,6 +13,8 @@ type Props = { plan: PeriodPlan; schedule: DaySchedule; onChange: (schedule: Day
 
 export const PeriodToggles = ({ plan, schedule, onChange }: Props): ReactElement => {
   const periods = listPeriods(plan);
+  // The error of a single period is shown beside its times.
+  const error = findScheduleError(plan, schedule);
   const rowCount = Math.ceil(periods.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(periods.length / rowCount);
   const rows = Array.from({ length: rowCount }, (_, index) =>
@@ -34,6 +37,7 @@ export const PeriodToggles = ({ plan, schedule, onChange }: Props): ReactElement
           ))}
         </View>
       ))}
+      <FieldError message={error?.index === undefined ? error?.message : undefined} />
     </View>
   );
 };

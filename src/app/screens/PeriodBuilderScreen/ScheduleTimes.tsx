@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { setClassLength, setPeriodTimes } from '../../../entities/dayScheduleEdits';
 import {
@@ -10,7 +9,6 @@ import {
   type PeriodPlan,
 } from '../../../entities/periodPlan';
 import { STEP_MINUTES } from '../../../entities/worklets/time';
-import { FieldError } from '../../components/FieldError';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Stepper } from '../../components/Stepper';
@@ -26,35 +24,32 @@ export const ScheduleTimes = ({ plan, schedule, onChange }: Props): ReactElement
   const [firstPeriod] = periods;
 
   return (
-    <View>
-      {!firstPeriod && <FieldError message={error?.message} />}
-      <ListSection title="Times" footer="A new start keeps the period’s length.">
-        <ListRow label="Make every period">
-          <Stepper
-            label="Length of every period"
-            value={firstPeriod ? Math.max(firstPeriod.endMin - firstPeriod.startMin, 0) : plan.classLen}
-            onChange={(minutes) => onChange(setClassLength(schedule, minutes))}
-            min={STEP_MINUTES}
-            max={MAX_STEPPER_MINUTES}
-            step={STEP_MINUTES}
-            unit="min"
-            isDisabled={!firstPeriod}
-          />
-        </ListRow>
-        {listPeriods(plan).map(({ index, label }) => {
-          const period = periods.find((running) => running.index === index);
-          if (!period) return <ListRow key={index} label={`Period ${label}`} value="Doesn’t run" />;
+    <ListSection title="Times" footer="A new start keeps the period’s length.">
+      <ListRow label="Make every period">
+        <Stepper
+          label="Length of every period"
+          value={firstPeriod ? Math.max(firstPeriod.endMin - firstPeriod.startMin, 0) : plan.classLen}
+          onChange={(minutes) => onChange(setClassLength(schedule, minutes))}
+          min={STEP_MINUTES}
+          max={MAX_STEPPER_MINUTES}
+          step={STEP_MINUTES}
+          unit="min"
+          isDisabled={!firstPeriod}
+        />
+      </ListRow>
+      {listPeriods(plan).map(({ index, label }) => {
+        const period = periods.find((running) => running.index === index);
+        if (!period) return <ListRow key={index} label={`Period ${label}`} value="Doesn’t run" />;
 
-          return (
-            <ScheduleTimesRow
-              key={index}
-              period={period}
-              error={error?.index === index ? error.message : undefined}
-              onChange={(times) => onChange(setPeriodTimes(schedule, index, times))}
-            />
-          );
-        })}
-      </ListSection>
-    </View>
+        return (
+          <ScheduleTimesRow
+            key={index}
+            period={period}
+            error={error?.index === index ? error.message : undefined}
+            onChange={(times) => onChange(setPeriodTimes(schedule, index, times))}
+          />
+        );
+      })}
+    </ListSection>
   );
 };

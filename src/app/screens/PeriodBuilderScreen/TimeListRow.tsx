@@ -2,20 +2,31 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '../../components/Typography';
-import { type ColorToken, sizes, spacing } from '../../styles/theme';
+import { useFontScale } from '../../hooks/useFontScale';
+import { type ColorToken, sizes, spacing, typography } from '../../styles/theme';
+
+const BADGE_MARGIN = 10;
+
+/** The diameter of a badge that holds one line of `label` text. */
+export const useBadgeSize = (): number => typography.label.lineHeight * useFontScale() + BADGE_MARGIN;
+
+/** Replaces the space before "AM" and "PM" with a no-break space, so that a range wraps only at its dash. */
+const joinDayPeriods = (text: string): string => text.replace(/ (?=[AP]M)/g, '\u00A0');
 
 type Props = { badge: ReactNode; text: string; color: ColorToken; durationMinutes: number };
 
-/** The columns that the rows of the period list share. */
+/** The columns that the rows of the period list share. The duration moves below `text` if it does not fit beside it. */
 export const TimeListRow = ({ badge, text, color, durationMinutes }: Props): ReactElement => (
   <View style={styles.row}>
-    <View style={styles.badge}>{badge}</View>
-    <Typography color={color} isTabular style={styles.text}>
-      {text}
-    </Typography>
-    <Typography variant="label" color="secondaryText" isTabular>
-      {durationMinutes} min
-    </Typography>
+    <View style={[styles.badge, { minWidth: useBadgeSize() }]}>{badge}</View>
+    <View style={styles.texts}>
+      <Typography color={color} isTabular style={styles.times}>
+        {joinDayPeriods(text)}
+      </Typography>
+      <Typography variant="label" color="secondaryText" isTabular>
+        {durationMinutes} min
+      </Typography>
+    </View>
   </View>
 );
 
@@ -27,6 +38,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget + spacing.xs,
     paddingVertical: spacing.xs,
   },
-  badge: { minWidth: 28, alignItems: 'center' },
-  text: { flex: 1 },
+  badge: { alignItems: 'center' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  times: { flexShrink: 1 },
 });

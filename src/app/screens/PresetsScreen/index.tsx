@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,6 +15,7 @@ import { Typography } from '../../components/Typography';
 import { UnreadableRecordBanner } from '../../components/UnreadableRecordBanner';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useSheetState } from '../../hooks/useSheetState';
 import { spacing } from '../../styles/theme';
 import { PresetRow } from './PresetRow';
 import { PresetSheet } from './PresetSheet';
@@ -23,10 +24,7 @@ export const PresetsScreen = (): ReactElement => {
   const { presetService } = useServices();
   const { showSnackbar } = useSnackbar();
   const presets = useStore(presetService.store);
-  // A new `key` gives each opening a new form.
-  const [sheet, setSheet] = useState<{ key: number; isOpen: boolean; preset?: Preset }>({ key: 0, isOpen: false });
-
-  const openSheet = (preset?: Preset) => setSheet({ key: sheet.key + 1, isOpen: true, preset });
+  const sheet = useSheetState<Preset>();
 
   const deletePreset = (preset: Preset) => {
     presetService.deletePreset(preset.id);
@@ -40,7 +38,7 @@ export const PresetsScreen = (): ReactElement => {
     <AppBar
       title="Presets"
       left={<BackButton />}
-      right={presets.length > 0 && <IconButton icon="add" label="Add preset" onPress={openSheet} />}
+      right={presets.length > 0 && <IconButton icon="add" label="Add preset" onPress={sheet.open} />}
     />
   );
 
@@ -54,14 +52,14 @@ export const PresetsScreen = (): ReactElement => {
             title="No presets yet"
             message="Each event you save keeps its title and color here, so the next one takes two taps."
           >
-            <Button icon="add" label="Add preset" onPress={openSheet} />
+            <Button icon="add" label="Add preset" onPress={sheet.open} />
           </EmptyState>
         </ScrollContent>
       ) : (
         <FlatList
           data={presets}
           renderItem={({ item }) => (
-            <PresetRow preset={item} onEdit={() => openSheet(item)} onDelete={() => deletePreset(item)} />
+            <PresetRow preset={item} onEdit={() => sheet.open(item)} onDelete={() => deletePreset(item)} />
           )}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
@@ -72,12 +70,7 @@ export const PresetsScreen = (): ReactElement => {
           contentContainerStyle={contentColumnStyle}
         />
       )}
-      <PresetSheet
-        key={sheet.key}
-        isOpen={sheet.isOpen}
-        preset={sheet.preset}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
-      />
+      <PresetSheet key={sheet.key} isOpen={sheet.isOpen} preset={sheet.subject} onClose={sheet.close} />
     </Screen>
   );
 };
