@@ -4,7 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '../../../entities/worklets/time';
-import { spacing } from '../../styles/theme';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 import { PageIndicator } from './PageIndicator';
 
 const MAX_PAGE_WIDTH = 480;
@@ -14,7 +15,10 @@ const MIN_SIDE_INSET = 24;
 /** In a lower window, the indicator sits beside the buttons to leave the height to the pages. */
 const MIN_STACKED_WINDOW_HEIGHT = 480;
 
-/** `pages` are keyed elements, of which only those near the current one are mounted. `children` are the buttons below. */
+/**
+ * `pages` are keyed elements. Only those near the current one are mounted, and a rotation remounts them, so they must
+ * not hold a modal. `children` are the buttons below.
+ */
 type Props = PropsWithChildren<{ pages: ReactElement[]; initialIndex: number }>;
 
 export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement => {
@@ -54,10 +58,12 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingHorizontal: (listWidth - pageWidth) / 2 }}
       />
-      <View style={[styles.footer, window.height < MIN_STACKED_WINDOW_HEIGHT && styles.rowFooter]}>
-        {pages.length > 1 && <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onChange={scrollToPage} />}
-        <View style={styles.buttons}>{children}</View>
-      </View>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={[styles.footer, window.height < MIN_STACKED_WINDOW_HEIGHT && styles.rowFooter]}>
+          {pages.length > 1 && <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onChange={scrollToPage} />}
+          <View style={styles.buttons}>{children}</View>
+        </View>
+      </MaxFontScaleContext>
     </>
   );
 };

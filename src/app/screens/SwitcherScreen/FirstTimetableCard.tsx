@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { spacing } from '../../styles/theme';
 import { Card } from './Card';
+import { CardButton } from './CardButton';
 import { SketchIllustration } from './SketchIllustration';
 
 const TITLE = 'Create your first timetable';
 
 export const FirstTimetableCard = ({ onPress }: { onPress: () => void }): ReactElement => (
   <Card>
-    <Touchable aria-label={TITLE} onPress={onPress} style={styles.content}>
+    <CardButton label={TITLE} onPress={onPress} style={styles.content}>
       <View style={styles.illustration}>
         <SketchIllustration />
       </View>
@@ -21,12 +21,12 @@ export const FirstTimetableCard = ({ onPress }: { onPress: () => void }): ReactE
       <Typography color="secondaryText" style={styles.text}>
         Name it, then draw your week.
       </Typography>
-    </Touchable>
+    </CardButton>
   </Card>
 );
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.screenMargin, overflow: 'hidden' },
+  content: { justifyContent: 'center', gap: spacing.sm, padding: spacing.screenMargin },
   illustration: { flex: 1, maxHeight: 260, marginBottom: spacing.md },
   text: { textAlign: 'center' },
 });

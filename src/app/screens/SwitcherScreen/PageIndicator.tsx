@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
@@ -14,7 +14,14 @@ type Props = { pageIndex: number; pageCount: number; onChange: (pageIndex: numbe
 /** Its buttons turn the page for those who cannot swipe: users of a mouse, a keyboard or a screen reader. */
 export const PageIndicator = ({ pageIndex, pageCount, onChange }: Props): ReactElement => {
   const { colors } = useTheme();
-  const position = `${pageIndex + 1} of ${pageCount}`;
+  const formatPosition = (index: number) => `${index + 1} of ${pageCount}`;
+  const position = formatPosition(pageIndex);
+
+  // Only a press is announced. The list also scrolls when a screen reader moves to a card, which it then reads.
+  const turnToPage = (index: number) => {
+    onChange(index);
+    AccessibilityInfo.announceForAccessibility(`Page ${formatPosition(index)}`);
+  };
 
   return (
     <View style={styles.indicator}>
@@ -23,9 +30,9 @@ export const PageIndicator = ({ pageIndex, pageCount, onChange }: Props): ReactE
         label="Previous timetable"
         color={colors.secondaryText}
         isDisabled={pageIndex === 0}
-        onPress={() => onChange(pageIndex - 1)}
+        onPress={() => turnToPage(pageIndex - 1)}
       />
-      <View accessible role="status" aria-label={`Page ${position}`} aria-live="polite" style={styles.position}>
+      <View accessible role="status" aria-label={`Page ${position}`} style={styles.position}>
         {pageCount > MAX_DOT_COUNT ? (
           <Typography variant="label" weight="medium" isTabular>
             {position}
@@ -48,7 +55,7 @@ export const PageIndicator = ({ pageIndex, pageCount, onChange }: Props): ReactE
         label="Next timetable"
         color={colors.secondaryText}
         isDisabled={pageIndex === pageCount - 1}
-        onPress={() => onChange(pageIndex + 1)}
+        onPress={() => turnToPage(pageIndex + 1)}
       />
     </View>
   );

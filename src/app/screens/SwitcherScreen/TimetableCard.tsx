@@ -8,7 +8,6 @@ import { formatTimetableSummary } from '../../../entities/timetableSummary';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TimetableMiniature } from '../../components/TimetableMiniature';
-import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServiceContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -16,6 +15,7 @@ import { useHour24 } from '../../hooks/useHour24';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../styles/theme';
 import { Card } from './Card';
+import { CardButton } from './CardButton';
 
 type Props = { timetable: Timetable; onOpenMenu: (timetableId: string) => void };
 
@@ -30,8 +30,8 @@ export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactEleme
 
   return (
     <Card>
-      <Touchable
-        aria-label={[name, locked && 'locked', summary, weekStatus].filter(Boolean).join(', ')}
+      <CardButton
+        label={[name, locked && 'locked', summary, weekStatus].filter(Boolean).join(', ')}
         onPress={() => timetableService.openTimetable(id)}
         style={styles.content}
       >
@@ -45,7 +45,7 @@ export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactEleme
           {summary}
         </Typography>
         {weekStatus && (
-          <Typography variant="caption" weight="semiBold" color="accent" numberOfLines={1}>
+          <Typography variant="caption" weight="semiBold" color="accent" numberOfLines={2}>
             {weekStatus}
           </Typography>
         )}
@@ -59,7 +59,7 @@ export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactEleme
             <TimetableMiniature timetable={timetable} width={miniatureSize.width} height={miniatureSize.height} />
           </View>
         </View>
-      </Touchable>
+      </CardButton>
       <View style={styles.menuButton}>
         <IconButton icon="more" label={`Options for ${name}`} onPress={() => onOpenMenu(id)} />
       </View>
@@ -68,7 +68,7 @@ export const TimetableCard = memo(({ timetable, onOpenMenu }: Props): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, padding: spacing.lg },
+  content: { padding: spacing.lg },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.xxl, marginBottom: 2 },
   name: { flexShrink: 1 },
   miniatureArea: { flex: 1, marginTop: spacing.md },

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { UnreadableRecord } from '../../../entities/unreadableRecord';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServiceContext';
@@ -14,11 +13,12 @@ import { spacing } from '../../styles/theme';
 import { Card } from './Card';
 import { explainRecord, RECORD_TITLES } from './unreadableRecordText';
 
-export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): ReactElement => {
+type Props = { record: UnreadableRecord; onRequestDelete: (recordKey: string) => void };
+
+export const UnreadableRecordCard = ({ record, onRequestDelete }: Props): ReactElement => {
   const { diagnosticsService, storageService } = useServices();
   const { colors } = useTheme();
   const { showSnackbar } = useSnackbar();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { key, kind, reason, rawText } = record;
 
   const shareMutation = useMutation({
@@ -72,20 +72,11 @@ export const UnreadableRecordCard = ({ record }: { record: UnreadableRecord }): 
             variant="danger"
             icon="delete"
             label="Delete"
-            onPress={() => setIsConfirmingDelete(true)}
+            onPress={() => onRequestDelete(key)}
             style={styles.action}
           />
         </View>
       </ScrollView>
-      <ConfirmDialog
-        isOpen={isConfirmingDelete}
-        title="Delete this data?"
-        message="It will be removed from this device. This can’t be undone."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => storageService.deleteUnreadableRecord(key)}
-        onCancel={() => setIsConfirmingDelete(false)}
-      />
     </Card>
   );
 };
@@ -101,5 +92,5 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: 180 },
-  text: { maxWidth: 320, textAlign: 'center' },
+  text: { textAlign: 'center' },
 });

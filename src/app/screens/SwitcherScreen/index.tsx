@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MIN_COMPARED_COUNT } from '../../../entities/comparison';
-import Mark from '../../assets/mark.svg';
-import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
 import { spacing } from '../../styles/theme';
 import { Carousel } from './Carousel';
+import { DeleteRecordDialog } from './DeleteRecordDialog';
 import { FirstTimetableCard } from './FirstTimetableCard';
 import { ImportButton } from './ImportButton';
+import { SwitcherAppBar } from './SwitcherAppBar';
 import { TimetableCard } from './TimetableCard';
 import { TimetableMenu } from './TimetableMenu';
 import { UnreadableRecordCard } from './UnreadableRecordCard';
@@ -26,6 +25,7 @@ export const SwitcherScreen = (): ReactElement => {
   const unreadableRecords = useStore(useServices().storageService.store, (state) => state.unreadableRecords);
   const [initialTimetableId, setInitialTimetableId] = useState(useSettings().lastOpenedTimetableId);
   const [menu, setMenu] = useState({ timetableId: '', openCount: 0 });
+  const [recordKeyToDelete, setRecordKeyToDelete] = useState<string | null>(null);
 
   const menuTimetable = timetables.find(({ id }) => id === menu.timetableId);
   const openMenu = useCallback(
@@ -36,31 +36,13 @@ export const SwitcherScreen = (): ReactElement => {
 
   const cards = [
     ...timetables.map((timetable) => <TimetableCard key={timetable.id} timetable={timetable} onOpenMenu={openMenu} />),
-    ...unreadableRecords.map((record) => <UnreadableRecordCard key={record.key} record={record} />),
+    ...unreadableRecords.map((record) => (
+      <UnreadableRecordCard key={record.key} record={record} onRequestDelete={setRecordKeyToDelete} />
+    )),
   ];
 
   return (
-    <Screen
-      isGrouped
-      appBar={
-        <AppBar
-          title="Timetables"
-          left={
-            <View style={styles.mark}>
-              <Mark width={28} height={28} aria-hidden />
-            </View>
-          }
-          right={
-            <>
-              {timetables.length >= MIN_COMPARED_COUNT && (
-                <Button variant="text" label="Compare" onPress={() => navigation.navigate('CompareChoice')} />
-              )}
-              <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
-            </>
-          }
-        />
-      }
-    >
+    <Screen isGrouped appBar={<SwitcherAppBar canCompare={timetables.length >= MIN_COMPARED_COUNT} />}>
       <Carousel
         key={initialTimetableId}
         pages={cards.length > 0 ? cards : [<FirstTimetableCard key="first" onPress={openWizard} />]}
@@ -69,8 +51,8 @@ export const SwitcherScreen = (): ReactElement => {
           timetables.findIndex(({ id }) => id === initialTimetableId),
         )}
       >
-        <Button icon="add" label="New timetable" onPress={openWizard} style={styles.newButton} />
-        <ImportButton />
+        <Button icon="add" label="New timetable" onPress={openWizard} style={styles.button} />
+        <ImportButton style={styles.button} />
       </Carousel>
       {menuTimetable && (
         <TimetableMenu
@@ -79,11 +61,12 @@ export const SwitcherScreen = (): ReactElement => {
           onDuplicated={(copy) => setInitialTimetableId(copy.id)}
         />
       )}
+      <DeleteRecordDialog recordKey={recordKeyToDelete} onClose={() => setRecordKeyToDelete(null)} />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  mark: { paddingLeft: spacing.md, paddingRight: spacing.xs },
-  newButton: { flexGrow: 1 },
+  // With the default padding, the two buttons would not share a row on the narrowest phones.
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

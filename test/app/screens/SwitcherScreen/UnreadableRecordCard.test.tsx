@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTimetableKey } from '../../../../src/repositories/recordTypes';
 import { buildTimetable } from '../../../builders';
-import { pressButton } from '../../../editorDriver';
+import { PHONE_SIZE, pressButton, setWindowSize } from '../../../editorDriver';
 import { createFakeClients } from '../../../fakes';
 import { launchApp } from '../../../renderApp';
 
@@ -71,6 +71,15 @@ it('keeps the record until the deletion is confirmed', async () => {
   await pressButton('Delete');
 
   expect(clients.keyValueStore.items.get(KEY)).toBe('{');
+});
+
+it('keeps asking about the deletion after a rotation', async () => {
+  await launchWithRecord('{');
+  await pressButton('Delete');
+
+  setWindowSize(PHONE_SIZE);
+
+  expect(screen.getByRole('heading', { name: 'Delete this data?' })).toBeOnTheScreen();
 });
 
 it('deletes the record after confirmation', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Timetable } from '../../../../src/entities/timetable';
 import { buildEvent, buildTimetable } from '../../../builders';
@@ -74,6 +75,14 @@ describe('cards', () => {
 
     expect(screen.getByRole('status', { name: 'Page 2 of 3' })).toBeOnTheScreen();
   });
+});
+
+it('announces the page that "Next timetable" turns to', async () => {
+  await renderSwitcher(buildTimetables(3));
+
+  await pressButton('Next timetable');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Page 2 of 3');
 });
 
 describe('Duplicate', () => {
