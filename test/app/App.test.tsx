@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { App } from '../../src/app/App';
 import { createServices } from '../../src/usecases/createServices';
@@ -102,6 +103,12 @@ describe('a rendering error', () => {
     await pressButton('Back to timetables');
 
     expect(screen.getByRole('heading', { name: 'Timetables' })).toBeOnTheScreen();
+  });
+
+  it('is announced', async () => {
+    await renderCrashedGrid();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Something went wrong');
   });
 
   it('is recorded in the diagnostics', async () => {

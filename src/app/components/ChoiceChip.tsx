@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useTheme } from '../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../styles/theme';
+import { sizes } from '../styles/theme';
+import { ChoiceFace } from './ChoiceFace';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 /** The gap between chips is part of the touch target. A row of chips offsets it with a negative margin. */
 export const CHIP_INSET = 3;
@@ -20,40 +19,26 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const ChoiceChip = ({ role, label, text, isSelected, isDisabled, onPress, style }: Props): ReactElement => {
-  const { colors } = useTheme();
-
-  return (
-    <Touchable
-      role={role}
-      aria-label={label}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.target, style]}
-    >
-      <View style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.field }]}>
-        <Typography
-          variant="label"
-          weight={isSelected ? 'semiBold' : 'medium'}
-          color={isSelected ? 'onAccent' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {text}
-        </Typography>
-      </View>
-    </Touchable>
-  );
-};
+export const ChoiceChip = ({ role, label, text, isSelected, isDisabled, onPress, style }: Props): ReactElement => (
+  <Touchable
+    role={role}
+    aria-label={label}
+    aria-checked={isSelected}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    style={[styles.target, style]}
+  >
+    <ChoiceFace text={text} isSelected={isSelected} isDisabled={isDisabled} />
+  </Touchable>
+);
 
 const styles = StyleSheet.create({
-  target: { flex: 1, minWidth: sizes.touchTarget, paddingHorizontal: CHIP_INSET },
-  chip: {
-    alignItems: 'center',
-    justifyContent: 'center',
+  // `ChoiceFace` shows the disabled state, so `opacity` overrides the dimming of `Touchable`.
+  target: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.field,
+    paddingHorizontal: CHIP_INSET,
+    opacity: 1,
   },
 });

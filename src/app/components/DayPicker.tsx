@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Day, formatDay } from '../../entities/day';
-import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
-import { MAX_BAR_FONT_SCALE } from '../styles/theme';
 import { CHIP_INSET, ChoiceChip } from './ChoiceChip';
 
 type Props = {
@@ -24,21 +22,19 @@ export const DayPicker = ({ label, days, value, onChange, isSingleSelect, isDisa
   };
 
   return (
-    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      <View role={isSingleSelect ? 'radiogroup' : 'group'} aria-label={label} style={styles.row}>
-        {days.map((day) => (
-          <ChoiceChip
-            key={day}
-            role={isSingleSelect ? 'radio' : 'checkbox'}
-            label={formatDay(day, 'long')}
-            text={formatDay(day, 'short')}
-            isSelected={value.includes(day)}
-            isDisabled={isDisabled}
-            onPress={() => handlePress(day)}
-          />
-        ))}
-      </View>
-    </MaxFontScaleContext>
+    <View role={isSingleSelect ? 'radiogroup' : 'group'} aria-label={label} style={styles.row}>
+      {days.map((day) => (
+        <ChoiceChip
+          key={day}
+          role={isSingleSelect ? 'radio' : 'checkbox'}
+          label={formatDay(day, 'long')}
+          text={formatDay(day, 'short')}
+          isSelected={value.includes(day)}
+          isDisabled={isDisabled}
+          onPress={() => handlePress(day)}
+        />
+      ))}
+    </View>
   );
 };
 

@@ -50,10 +50,11 @@ export const ListRow = ({
 }: Props): ReactElement => {
   const { colors } = useTheme();
   const minDescriptionWidth = MIN_DESCRIPTION_WIDTH * useFontScale();
+  const accessibilityLabel = [label, description, value].filter(Boolean).join(', ');
   const isTextGroup = !!(value || description) && !onPress && !children && !accessory;
 
   const row = (
-    <View accessible={isTextGroup} style={styles.row}>
+    <View accessible={isTextGroup} aria-label={isTextGroup ? accessibilityLabel : undefined} style={styles.row}>
       {(icon || marker) && (
         <View style={styles.leading}>
           {icon ? (
@@ -87,12 +88,7 @@ export const ListRow = ({
   if (!onPress) return row;
 
   return (
-    <Touchable
-      aria-label={[label, description, value].filter(Boolean).join(', ')}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      {...controlProps}
-    >
+    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} {...controlProps}>
       {row}
     </Touchable>
   );

@@ -33,8 +33,8 @@ export const PickerRow = ({ label, text, error, isDisabled, children }: Props): 
           onPress={togglePicker}
         />
       </ListRow>
-      {isExpanded && <View style={styles.picker}>{children}</View>}
       <FieldError message={error} />
+      {isExpanded && <View style={styles.picker}>{children}</View>}
     </View>
   );
 };

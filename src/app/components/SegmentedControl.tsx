@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../styles/theme';
+import { radii, sizes } from '../styles/theme';
+import { ChoiceFace } from './ChoiceFace';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 const TRACK_PADDING = 3;
 
@@ -27,40 +27,24 @@ export const SegmentedControl = <Value,>({
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.field }]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={isDisabled}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
-          >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.accent }]}>
-              <Typography
-                variant="label"
-                weight={isSelected ? 'semiBold' : 'medium'}
-                color={isSelected ? 'onAccent' : 'text'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {option.label}
-              </Typography>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Touchable
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          disabled={isDisabled}
+          onPress={() => onChange(option.value)}
+          style={styles.segment}
+        >
+          <ChoiceFace text={option.label} isSelected={option.value === value} isDisabled={isDisabled} />
+        </Touchable>
+      ))}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.field + TRACK_PADDING },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
-  thumb: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.field },
-  label: { textAlign: 'center' },
+  // `ChoiceFace` shows the disabled state, so `opacity` overrides the dimming of `Touchable`.
+  segment: { flex: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING, opacity: 1 },
 });

@@ -1,13 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { clamp } from '../../entities/worklets/time';
 import { useTheme } from '../contexts/ThemeContext';
-import { fontFamilies, MAX_FONT_SCALE, radii, spacing } from '../styles/theme';
+import { useFontScale } from '../hooks/useFontScale';
+import { fontFamilies, radii, spacing } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Typography } from './Typography';
 
 const DIGIT_WIDTH = 10;
+const MIN_VALUE_WIDTH = 52;
 
 type Props = {
   label: string;
@@ -36,7 +39,7 @@ export const Stepper = ({
   isDisabled,
 }: Props): ReactElement => {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [isCleared, setIsCleared] = useState(false);
   const digits = isCleared ? '' : String(value);
 
@@ -47,8 +50,11 @@ export const Stepper = ({
   };
 
   const addToValue = (difference: number) => {
+    const nextValue = clamp(value + difference, min, max);
     setIsCleared(false);
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    onChange(nextValue);
+    // The screen reader's focus stays on the button, which does not contain the value.
+    AccessibilityInfo.announceForAccessibility(formatValue?.(nextValue) ?? [nextValue, unit].join(' ').trim());
   };
 
   return (
@@ -60,9 +66,9 @@ export const Stepper = ({
         isDisabled={isDisabled || value <= min}
         onPress={() => addToValue(-step)}
       />
-      <View style={styles.value}>
+      <View style={[styles.value, { minWidth: MIN_VALUE_WIDTH * fontScale }]}>
         {formatValue ? (
-          <Typography aria-live="polite" weight="medium" isTabular>
+          <Typography weight="medium" isTabular>
             {formatValue(value)}
           </Typography>
         ) : (
@@ -96,6 +102,6 @@ export const Stepper = ({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
-  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2, minWidth: 52 },
+  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   input: { fontFamily: fontFamilies.medium, fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

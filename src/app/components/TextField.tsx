@@ -2,18 +2,29 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { MAX_TITLE_FONT_SCALE, spacing } from '../styles/theme';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
 import { Typography } from './Typography';
+import { createWrappingInputProps } from './wrappingInputProps';
 
-type Props = InputProps & { error?: string };
+type Props = InputProps & { onChangeText: (text: string) => void; error?: string };
 
-/** An underlined field. The `title` variant shows `label` as its placeholder instead of above the text. */
-export const TextField = ({ error, onFocus, onBlur, ...inputProps }: Props): ReactElement => {
+/** An underlined field. The `title` variant wraps, and shows `label` as its placeholder instead of above the text. */
+export const TextField = ({ error, onChangeText, onFocus, onBlur, ...inputProps }: Props): ReactElement => {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isTitle = inputProps.variant === 'title';
-  const validUnderlineColor = isFocused || isTitle ? colors.accent : colors.control;
+  const variantProps = isTitle
+    ? {
+        ...createWrappingInputProps(onChangeText),
+        placeholder: inputProps.label,
+        maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
+        style: styles.title,
+      }
+    : { onChangeText };
+  const isHighlighted = !inputProps.readOnly && (isFocused || isTitle);
+  const validUnderlineColor = isHighlighted ? colors.accent : colors.control;
 
   return (
     <View>
@@ -24,7 +35,8 @@ export const TextField = ({ error, onFocus, onBlur, ...inputProps }: Props): Rea
       )}
       <View style={[styles.underline, { borderColor: error ? colors.danger : validUnderlineColor }]}>
         <Input
-          placeholder={isTitle ? inputProps.label : undefined}
+          {...variantProps}
+          {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -33,7 +45,6 @@ export const TextField = ({ error, onFocus, onBlur, ...inputProps }: Props): Rea
             setIsFocused(false);
             onBlur?.(event);
           }}
-          {...inputProps}
         />
       </View>
       <FieldError message={error} />
@@ -43,4 +54,5 @@ export const TextField = ({ error, onFocus, onBlur, ...inputProps }: Props): Rea
 
 const styles = StyleSheet.create({
   underline: { borderBottomWidth: 1.5 },
+  title: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });

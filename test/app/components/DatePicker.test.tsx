@@ -1,5 +1,6 @@
 /** @jest-environment <rootDir>/test/newYorkEnvironment.js */
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DatePicker } from '../../../src/app/components/DatePicker';
 import { renderComponent } from '../../renderComponent';
@@ -48,6 +49,14 @@ test.each([
 
   expect(getDay(insideName)).toBeEnabled();
   expect(getDay(outsideName)).toBeDisabled();
+});
+
+test('a change of the month is announced', async () => {
+  await renderPicker('2027-03-31');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('April 2027');
 });
 
 test('the months end at the selectable range', async () => {

@@ -1,11 +1,14 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Stepper } from '../../../src/app/components/Stepper';
 import { renderComponent } from '../../renderComponent';
 
 const renderStepper = async (value: number) => {
   const onChange = jest.fn();
-  await renderComponent(<Stepper label="Break" value={value} onChange={onChange} min={0} max={60} step={5} />);
+  await renderComponent(
+    <Stepper label="Break" value={value} onChange={onChange} min={0} max={60} step={5} unit="min" />,
+  );
   return onChange;
 };
 
@@ -15,6 +18,14 @@ it('adds one step', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Increase Break' }));
 
   expect(onChange).toHaveBeenCalledWith(15);
+});
+
+it('announces the value after a step', async () => {
+  await renderStepper(10);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Increase Break' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('15 min');
 });
 
 it('stops at the minimum', async () => {

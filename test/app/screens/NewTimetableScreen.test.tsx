@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPeriodPlan, parseTime } from '../../builders';
 import { enterText, pressButton } from '../../editorDriver';
-import { pickHour } from '../../formDriver';
+import { pickHour, toggleCheckbox } from '../../formDriver';
 import { layoutGrid } from '../../gridDriver';
 import { renderApp } from '../../renderApp';
 
@@ -12,7 +12,6 @@ const openWizard = async () => {
   return app;
 };
 
-const toggleDay = (name: string) => userEvent.press(screen.getByRole('checkbox', { name }));
 const choosePeriodMode = () => userEvent.press(screen.getByRole('radio', { name: 'Periods' }));
 
 describe('a clock timetable', () => {
@@ -37,11 +36,20 @@ describe('a clock timetable', () => {
     const { getOpenTimetable } = await openWizard();
 
     await enterText('Name', 'Evenings');
-    await toggleDay('Sunday');
+    await toggleCheckbox('Sunday');
     await pickHour('End', '24:00');
     await pressButton('Save');
 
     expect(getOpenTimetable()).toMatchObject({ days: [0, 1, 2, 3, 4, 5], rangeEndMin: parseTime('24:00') });
+  });
+
+  it('gets a space in its name for a pasted line break', async () => {
+    const { getOpenTimetable } = await openWizard();
+
+    await enterText('Name', 'Spring\nsemester');
+    await pressButton('Save');
+
+    expect(getOpenTimetable().name).toBe('Spring semester');
   });
 
   it('leaves no wizard to go back to', async () => {
@@ -68,7 +76,7 @@ describe('validation', () => {
   it('asks for at least one day', async () => {
     await openWizard();
 
-    for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) await toggleDay(day);
+    for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) await toggleCheckbox(day);
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day');
   });

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildEvent, buildTimetable } from '../../builders';
 import { pressButton, pressRadio } from '../../editorDriver';
@@ -112,6 +113,15 @@ describe('copying a week', () => {
     expect(getOpenTimetable().events).toMatchObject([{ weeks: null }]);
   });
 
+  it('announces the summary for the chosen weeks', async () => {
+    await openRotation({ ...TWO_WEEKS, events: [buildEvent({ weeks: [0] })] });
+    await pressButton(/^Copy a week/);
+
+    await userEvent.press(within(screen.getByLabelText('From')).getByRole('radio', { name: 'Week B' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Week B has no events to copy yet.');
+  });
+
   it('is disabled when the target week has everything', async () => {
     await openRotation({ ...TWO_WEEKS, events: [buildEvent()] });
 
@@ -128,4 +138,10 @@ it('disables every control while the timetable is locked', async () => {
   expect(screen.queryAllByRole('radio', { disabled: false })).toEqual([]);
   expect(screen.getByRole('switch', { name: 'Pause over weeks off' })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^Copy a week/ })).toBeDisabled();
+});
+
+it('keeps the chosen week legible while the timetable is locked', async () => {
+  await openRotation({ ...TWO_WEEKS, locked: true });
+
+  expect(screen.getByRole('radio', { name: 'Week A' })).toHaveStyle({ opacity: 1 });
 });

@@ -11,8 +11,6 @@ import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 
 const MARK_SIZE = 38;
-/** Two digits of a larger size would not fit the mark. */
-const MAX_DAY_FONT_SCALE = 1.5;
 
 type Props = { day: DPDay; highlightedRange: DateRange; onPress: (date: Date) => void };
 
@@ -55,7 +53,6 @@ export const DayCell = ({ day, highlightedRange, onPress }: Props): ReactElement
         <Typography
           color={isSelected ? 'onAccent' : unselectedColor}
           weight={isSelected || isToday ? 'bold' : 'regular'}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           isTabular
         >
           {date.getDate()}

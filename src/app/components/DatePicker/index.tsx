@@ -6,11 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ALL_DAYS, formatDay, sortDays } from '../../../entities/day';
 import { type DateRange, toIsoDate } from '../../../entities/isoDate';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { useSettings } from '../../hooks/useSettings';
 import { sizes, spacing } from '../../styles/theme';
 import { Typography } from '../Typography';
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
+
+/** At a larger size, two digits would overflow a day's mark and a long month name would wrap. */
+const MAX_CALENDAR_FONT_SCALE = 1.5;
 
 /** Dates are `yyyy-MM-dd`. */
 type Props = {
@@ -38,7 +42,7 @@ export const DatePicker = ({ value, onChange, selectableRange, highlightedRange 
   );
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_CALENDAR_FONT_SCALE}>
       <MonthHeader month={month} selectableRange={selectableRange} onChange={setMonth} />
       <View style={styles.grid}>
         {sortDays(ALL_DAYS, weekStart).map((day) => (
@@ -58,7 +62,7 @@ export const DatePicker = ({ value, onChange, selectableRange, highlightedRange 
           </View>
         ))}
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 };
 

@@ -18,7 +18,6 @@ export const NameField = ({ control, ...inputProps }: Props): ReactElement => {
       value={field.value}
       onChangeText={field.onChange}
       error={fieldState.error?.message}
-      returnKeyType="done"
       {...inputProps}
     />
   );

@@ -5,7 +5,11 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { radii, spacing } from '../../styles/theme';
+
+/** At the default text size. Options that do not fit side by side are stacked. */
+const MIN_OPTION_WIDTH = 120;
 
 const OPTIONS = [
   { mode: 'clock', icon: 'clock', label: 'Clock', description: 'Events at any time you choose' },
@@ -18,6 +22,7 @@ type Props = { value: TimetableMode; onChange: (mode: TimetableMode) => void };
 
 export const ModePicker = ({ value, onChange }: Props): ReactElement => {
   const { colors } = useTheme();
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   const selectedStyle = { backgroundColor: colors.accentTint, borderColor: colors.accent };
   const unselectedStyle = { backgroundColor: colors.field, borderColor: colors.field };
 
@@ -31,7 +36,7 @@ export const ModePicker = ({ value, onChange }: Props): ReactElement => {
           accessibilityHint={description}
           aria-checked={mode === value}
           onPress={() => onChange(mode)}
-          style={[styles.option, mode === value ? selectedStyle : unselectedStyle]}
+          style={[styles.option, { flexBasis }, mode === value ? selectedStyle : unselectedStyle]}
         >
           <View style={styles.icons}>
             <Icon name={icon} color={mode === value ? colors.accent : colors.secondaryText} />
@@ -48,7 +53,7 @@ export const ModePicker = ({ value, onChange }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1, gap: 2, padding: spacing.md, borderWidth: 1.5, borderRadius: radii.button },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1, gap: 2, padding: spacing.md, borderWidth: 1.5, borderRadius: radii.button },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 });

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { runsInRotationWeek } from '../../../entities/recurrence';
 import { formatRotationWeek } from '../../../entities/rotation';
 import { copyWeek, listEventsToCopy } from '../../../entities/rotationEdits';
 import type { Timetable } from '../../../entities/timetable';
@@ -10,9 +8,8 @@ import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
-import { Typography } from '../../components/Typography';
 import { useTimetableEdit } from '../../hooks/useTimetableEdit';
-import { spacing } from '../../styles/theme';
+import { CopySummary } from './CopySummary';
 import { listWeekOptions } from './weekOptions';
 
 const TITLE = 'Copy a week';
@@ -33,15 +30,6 @@ export const CopyWeekSheet = ({ isOpen, timetable, onClose }: Props): ReactEleme
   const chooseTarget = (week: number) =>
     setWeeks({ sourceWeek: week === sourceWeek ? targetWeek : sourceWeek, targetWeek: week });
 
-  const describeCopy = () => {
-    if (copyCount > 0)
-      return `${formatCount(copyCount, 'event')} will also run in week ${target}. What is already there stays.`;
-    const hasSourceEvents = timetable.events.some((event) => runsInRotationWeek(event, sourceWeek));
-    return hasSourceEvents
-      ? `Week ${target} already has everything in week ${source}.`
-      : `Week ${source} has no events to copy yet.`;
-  };
-
   const applyCopy = () => {
     applyEdit(
       label,
@@ -60,14 +48,8 @@ export const CopyWeekSheet = ({ isOpen, timetable, onClose }: Props): ReactEleme
     >
       <ChoiceRow label="From" options={options} value={sourceWeek} onChange={chooseSource} />
       <ChoiceRow label="To" options={options} value={targetWeek} onChange={chooseTarget} />
-      <Typography aria-live="polite" variant="label" color="secondaryText" style={styles.summary}>
-        {describeCopy()}
-      </Typography>
+      <CopySummary timetable={timetable} sourceWeek={sourceWeek} targetWeek={targetWeek} copyCount={copyCount} />
       <Button icon="copy" label={label} isDisabled={copyCount === 0} onPress={applyCopy} />
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  summary: { paddingBottom: spacing.lg },
-});

@@ -21,16 +21,13 @@ export const UpcomingWeeks = ({ timetable, afterDate, today }: Props): ReactElem
   return (
     <View style={styles.section}>
       <ListSection title="Coming up">
-        {listNextSpans(timetable, afterDate, weekStart, LISTED_WEEK_COUNT).map((span) => {
-          const dates = formatDateRange(span, today);
-          const week = span.isPaused ? 'Paused' : `Week ${formatRotationWeek(span.weekIndex)}`;
-
-          return (
-            <View key={span.firstDate} accessible aria-label={`${dates}, ${week}`}>
-              <ListRow label={dates} value={week} />
-            </View>
-          );
-        })}
+        {listNextSpans(timetable, afterDate, weekStart, LISTED_WEEK_COUNT).map((span) => (
+          <ListRow
+            key={span.firstDate}
+            label={formatDateRange(span, today)}
+            value={span.isPaused ? 'Paused' : `Week ${formatRotationWeek(span.weekIndex)}`}
+          />
+        ))}
       </ListSection>
     </View>
   );

@@ -18,35 +18,27 @@ type Props = { timetable: Timetable; referenceSpan: RotationSpan };
 
 export const WeekCountRow = ({ timetable, referenceSpan }: Props): ReactElement => {
   const applyEdit = useTimetableEdit(timetable.id);
-  // The texts outlive `isOpen`, so that they do not change while the dialog fades out.
-  const [dialog, setDialog] = useState({ isOpen: false, weekCount: 1, message: '' });
-  const isTurningOff = dialog.weekCount === 1;
+  const [pendingWeekCount, setPendingWeekCount] = useState<number | null>(null);
+  const isTurningOff = pendingWeekCount === 1;
 
   const createEdit = (weekCount: number) => (current: Timetable) =>
     setRotation(current, weekCount, referenceSpan.firstDate, referenceSpan.weekIndex);
 
+  const listChanges = (weekCount: number) => describeWeekChanges(timetable, createEdit(weekCount)(timetable));
+
   const requestWeekCount = (weekCount: number) => {
     if (weekCount === timetable.rotationWeekCount) return;
-    const changes = describeWeekChanges(timetable, createEdit(weekCount)(timetable));
-    if (changes.length === 0) applyEdit('Change rotation', createEdit(weekCount));
-    else
-      setDialog({
-        isOpen: true,
-        weekCount,
-        message: `${changes.join('\n')}\n\nNo event is deleted, but some may overlap. You can undo this.`,
-      });
+    if (listChanges(weekCount).length === 0) applyEdit('Change rotation', createEdit(weekCount));
+    else setPendingWeekCount(weekCount);
   };
 
-  const closeDialog = () => setDialog({ ...dialog, isOpen: false });
-
-  const confirmShortening = () => {
-    closeDialog();
-    applyEdit(
-      'Shorten rotation',
-      createEdit(dialog.weekCount),
-      isTurningOff ? 'Rotation turned off' : `Rotation shortened to ${dialog.weekCount} weeks`,
-    );
+  const shortenRotation = (weekCount: number) => {
+    setPendingWeekCount(null);
+    const confirmation = isTurningOff ? 'Rotation turned off' : `Rotation shortened to ${weekCount} weeks`;
+    applyEdit('Shorten rotation', createEdit(weekCount), confirmation);
   };
+
+  const changes = pendingWeekCount === null ? [] : listChanges(pendingWeekCount);
 
   return (
     <>
@@ -58,12 +50,12 @@ export const WeekCountRow = ({ timetable, referenceSpan }: Props): ReactElement 
         isDisabled={timetable.locked}
       />
       <ConfirmDialog
-        isOpen={dialog.isOpen}
-        title={isTurningOff ? 'Turn off the rotation?' : `Shorten to ${dialog.weekCount} weeks?`}
-        message={dialog.message}
+        isOpen={pendingWeekCount !== null}
+        title={isTurningOff ? 'Turn off the rotation?' : `Shorten to ${pendingWeekCount} weeks?`}
+        message={`${changes.join('\n')}\n\nNo event is deleted, but some may overlap. You can undo this.`}
         confirmLabel={isTurningOff ? 'Turn off' : 'Shorten'}
-        onConfirm={confirmShortening}
-        onCancel={closeDialog}
+        onConfirm={() => pendingWeekCount && shortenRotation(pendingWeekCount)}
+        onCancel={() => setPendingWeekCount(null)}
       />
     </>
   );

@@ -11,8 +11,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { DaysSection } from '../../components/TimetableFields/DaysSection';
 import { HoursSection } from '../../components/TimetableFields/HoursSection';
 import { NameField } from '../../components/TimetableFields/NameField';
-import { useServices } from '../../contexts/ServiceContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useTimetableEdit } from '../../hooks/useTimetableEdit';
 import { spacing } from '../../styles/theme';
 import { AlertsSection } from './AlertsSection';
 import { HiddenEventsNotice } from './HiddenEventsNotice';
@@ -20,8 +19,8 @@ import { PeriodsSection } from './PeriodsSection';
 import { SchoolYearSection } from './SchoolYearSection';
 
 export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): ReactElement => {
-  const { editService } = useServices();
-  const { showSnackbar } = useSnackbar();
+  const { id, locked } = timetable;
+  const applyEdit = useTimetableEdit(id);
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit, watch } = useForm({
     resolver: zodResolver(timetableDetailsSchema),
@@ -30,13 +29,10 @@ export const TimetableSettingsForm = ({ timetable }: { timetable: Timetable }): 
     resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
-  const { id, locked } = timetable;
 
-  const saveDetails = handleSubmit((details) => {
-    const result = editService.applyEdit(id, 'Change timetable settings', (current) => ({ ...current, ...details }));
-    if (result.ok) setIsSaved(true);
-    else showSnackbar({ text: result.message });
-  });
+  const saveDetails = handleSubmit((details) =>
+    setIsSaved(applyEdit('Change timetable settings', (current) => ({ ...current, ...details }))),
+  );
 
   return (
     <FormScreen
