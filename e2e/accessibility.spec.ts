@@ -28,6 +28,12 @@ const pressBackButton = (page) => page.keyboard.press('Escape');
 const ROUTES = {
   'the grid, its zoom sheet and the drawer': { timetable: springSemester, steps: ['Zoom', pressBackButton, 'Menu'] },
   'the editor of an event': { timetable: springSemester, steps: [/^Design Studio, Tuesday/, 'Apply to group…'] },
+  'the locked grid and the details of an event': {
+    timetable: springSemester,
+    steps: ['Lock', /^Design Studio, Tuesday/],
+  },
+  'the zoomed hours and the discard dialog': { timetable: springSemester, steps: ['Zoom', /^Zoom \d/, 'Cancel'] },
+  'the scope dialog and a snackbar': { timetable: year11, steps: [/^Math, Monday/, 'Delete', 'All weeks'] },
   'the editor of a new lesson': { timetable: year11, steps: ['Add', 'Custom color', /^Dates/, /^Alert 1/] },
   'the alerts and the periods': {
     timetable: year11,

@@ -87,6 +87,16 @@ test('a preset added on the Presets screen is suggested after a reload', async (
   await expect(getButton(page, 'Use Choir, Red')).toBeVisible();
 });
 
+test('a sheet takes the full height when the phone turns to landscape', async ({ page, openApp }) => {
+  await openApp({ timetables: [buildTimetable()] });
+  await getButton(page, 'Add').tap();
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect.poll(async () => (await getCenter(page.getByTestId('sheet-handle'))).y).toBeLessThan(40);
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 

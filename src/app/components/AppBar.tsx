@@ -12,7 +12,7 @@ export const AppBar = ({ title, subtitle, left, right }: Props): ReactElement =>
     <View style={styles.bar}>
       {left}
       <View style={styles.titles}>
-        <Typography role="heading" variant="heading" numberOfLines={1}>
+        <Typography role="heading" variant="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Typography>
         {!!subtitle && (
@@ -29,4 +29,6 @@ export const AppBar = ({ title, subtitle, left, right }: Props): ReactElement =>
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.appBar, paddingHorizontal: spacing.sm },
   titles: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  // Keeps a right-to-left name above its subtitle.
+  title: { textAlign: 'left' },
 });

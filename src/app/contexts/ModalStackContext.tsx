@@ -53,6 +53,8 @@ export const useIsTopModal = (isOpen: boolean): boolean => {
   return useContext(ModalIdsContext).at(-1) === modalId;
 };
 
+export const useHasOpenModal = (): boolean => useContext(ModalIdsContext).length > 0;
+
 const styles = StyleSheet.create({
   content: { flex: 1 },
 });

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, textAlign: 'left' },
 });

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.screenMargin,
     paddingBottom: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, textAlign: 'left' },
 });

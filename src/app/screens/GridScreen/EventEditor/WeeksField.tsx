@@ -26,7 +26,7 @@ export const WeeksField = ({ weekCount }: { weekCount: number }): ReactElement =
           text={describeWeeks(null)}
           isSelected={!weeks}
           onPress={() => changeWeeks(null)}
-          style={!isSingleSelect && styles.wideChip}
+          style={isSingleSelect ? styles.besideNames : styles.besideLetters}
         />
         {listRotationWeeks(weekCount).map((weekIndex) => (
           <ChoiceChip
@@ -45,5 +45,6 @@ export const WeeksField = ({ weekCount }: { weekCount: number }): ReactElement =
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -CHIP_INSET },
-  wideChip: { flex: 2 },
+  besideNames: { flex: 1.4 },
+  besideLetters: { flex: 2.5 },
 });

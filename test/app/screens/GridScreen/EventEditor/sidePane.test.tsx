@@ -130,6 +130,24 @@ describe('a change in the grid', () => {
   });
 });
 
+describe('narrowing the window while a dialog is open', () => {
+  beforeEach(async () => {
+    await renderChangedDraft();
+    await pressButton('Cancel');
+    setWindowSize(PHONE_SIZE);
+  });
+
+  it('keeps the dialog on top', () => {
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  it('shows the draft in a sheet when the dialog closes', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Quiz');
+  });
+});
+
 describe('locking', () => {
   it('refuses Save and keeps the draft', async () => {
     await renderChangedDraft();
