@@ -30,9 +30,9 @@ export const Typography = ({
     <Text
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        typography[variant],
+        variantStyles[variant],
         { color: colors[color] },
-        weight && { fontFamily: fontFamilies[weight] },
+        weight && weightStyles[weight],
         isTabular && styles.tabular,
         style,
       ]}
@@ -40,6 +40,15 @@ export const Typography = ({
     />
   );
 };
+
+const variantStyles = StyleSheet.create(typography);
+
+const weightStyles = StyleSheet.create({
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
+  semiBold: { fontFamily: fontFamilies.semiBold },
+  bold: { fontFamily: fontFamilies.bold },
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

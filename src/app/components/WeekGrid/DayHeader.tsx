@@ -48,7 +48,10 @@ export const DayHeader = memo(
     };
 
     const renderName = ({ day, width }: Column) => (
-      <View
+      <GridText
+        variant="label"
+        weight={day === today ? 'semiBold' : 'medium'}
+        color={day === today ? 'onAccent' : 'secondaryText'}
         style={[
           styles.pill,
           { width: Math.min(width - 2, pillWidth * fontScale) },
@@ -56,14 +59,8 @@ export const DayHeader = memo(
           day === today && { backgroundColor: colors.accent },
         ]}
       >
-        <GridText
-          variant="label"
-          weight={day === today ? 'semiBold' : 'medium'}
-          color={day === today ? 'onAccent' : 'secondaryText'}
-        >
-          {formatColumnName(day, findDate(day), width / fontScale)}
-        </GridText>
-      </View>
+        {formatColumnName(day, findDate(day), width / fontScale)}
+      </GridText>
     );
 
     return (
@@ -97,5 +94,5 @@ export const DayHeader = memo(
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', borderBottomWidth: 1 },
   cell: { alignItems: 'center', justifyContent: 'center' },
-  pill: { alignItems: 'center', paddingVertical: spacing.xs / 2, borderRadius: radii.pill },
+  pill: { textAlign: 'center', paddingVertical: spacing.xs / 2, borderRadius: radii.pill },
 });
