@@ -5,13 +5,15 @@ import { estimateMaxTextWidth, estimateTextWidth, wrapText } from './textMetrics
 
 const SMALL_FONT_SIZE = 11;
 const LINE_HEIGHT_RATIO = 1.25;
-/** A narrower block would show less than two letters and an ellipsis. */
-const MIN_TEXT_WIDTH_IN_EM = 2.2;
+/** A narrower block would show less than a letter and an ellipsis. */
+const MIN_TEXT_WIDTH_IN_EM = 1.9;
+/** Text is enlarged only as far as a line of about six letters still fits. */
+const MIN_ENLARGED_TEXT_WIDTH_IN_EM = 3.6;
 const WIDE_BLOCK_WIDTH = 100;
 
 export type BlockTextOptions = {
   hour24: boolean;
-  /** Multiplies all font sizes. */
+  /** Multiplies all font sizes, as far as the block's width allows. */
   fontScale: number;
   /** A block that fills its period rows needs no start time. */
   hasStartTime: boolean;
@@ -36,7 +38,7 @@ export type BlockText = {
   width: number;
 };
 
-const RIGHT_PADDING = 2;
+const NARROW_RIGHT_PADDING = 2;
 
 const hasOverflow = (lines: string[], fontSize: number, width: number): boolean =>
   estimateTextWidth(lines.at(-1) ?? '', fontSize) > width;
@@ -49,11 +51,14 @@ const fitTime = (time: string, fontSize: number, width: number): string =>
 export const layoutBlockText = (
   event: TimetableEvent,
   size: Pick<Rectangle, 'width' | 'height'>,
-  { hour24, fontScale, hasStartTime, hasEndTime, hasOwnTimes, isUnassigned }: BlockTextOptions,
+  options: BlockTextOptions,
 ): BlockText | null => {
-  const smallFontSize = SMALL_FONT_SIZE * fontScale;
+  const { hour24, hasStartTime, hasEndTime, hasOwnTimes, isUnassigned } = options;
   const paddingLeft = clamp(Math.floor(size.width / 12), 2, 7);
-  const width = size.width - paddingLeft - RIGHT_PADDING;
+  const paddingRight = size.width >= WIDE_BLOCK_WIDTH ? paddingLeft : NARROW_RIGHT_PADDING;
+  const width = size.width - paddingLeft - paddingRight;
+  const fontScale = Math.min(options.fontScale, Math.max(1, width / (SMALL_FONT_SIZE * MIN_ENLARGED_TEXT_WIDTH_IN_EM)));
+  const smallFontSize = SMALL_FONT_SIZE * fontScale;
   if (width < smallFontSize * MIN_TEXT_WIDTH_IN_EM || size.height < smallFontSize * LINE_HEIGHT_RATIO) return null;
 
   const preferredFontSize = (size.width >= WIDE_BLOCK_WIDTH ? 13 : 12) * fontScale;
@@ -98,7 +103,7 @@ export const layoutBlockText = (
     lineHeight,
     paddingLeft,
     paddingTop,
-    paddingRight: RIGHT_PADDING,
+    paddingRight,
     width,
   };
 };

@@ -18,12 +18,16 @@ it.each([
   expect(listLines(70, height)).toEqual(expectedLines);
 });
 
-it('shows no text in a block too narrow for two letters', () => {
+it('shows no text in a block too narrow for a letter and an ellipsis', () => {
   expect(listLines(20, 100)).toEqual([]);
 });
 
 it('drops "AM" rather than cutting the time', () => {
   expect(listLines(45, 100, { hour24: false }).at(-1)).toBe('10:30');
+});
+
+it('keeps the standard text size in a block too narrow for larger text', () => {
+  expect(listLines(33, 100, { fontScale: 1.3 })).toEqual(listLines(33, 100));
 });
 
 it('drops lines for larger text', () => {

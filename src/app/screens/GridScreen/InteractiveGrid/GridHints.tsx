@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
+import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
 import { useServices } from '../../../contexts/ServiceContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useSettings } from '../../../hooks/useSettings';
@@ -28,7 +29,7 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
         {isEmpty && (
           <View style={[styles.card, floatingStyle]}>
             <Icon name="touch" size={32} color={colors.accent} />
-            <Typography weight="medium" style={styles.text}>
+            <Typography weight="medium" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.text}>
               {`Drag on the grid to add ${hasRotation ? 'an event to this week' : 'your first event'}`}
             </Typography>
           </View>
