@@ -59,7 +59,8 @@ export const SnackbarView = ({
 };
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: sizes.maxContentWidth },
+  // `maxWidth` already clears the side insets, by which Paper would pad it.
+  wrapper: { bottom: BOTTOM_OFFSET, paddingHorizontal: 0, alignSelf: 'center', maxWidth: sizes.maxContentWidth },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.button },
   action: { minHeight: sizes.touchTarget },
   actionLabel: { ...typography.body, fontFamily: fontFamilies.semiBold },

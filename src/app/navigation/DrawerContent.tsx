@@ -1,28 +1,29 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Mark from '../assets/mark.svg';
-import { Divider } from '../components/Divider';
 import { FocusedHeading } from '../components/FocusedHeading';
-import { ListRow } from '../components/ListRow';
-import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
-import { useServices } from '../contexts/ServiceContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
+import { DrawerLinks } from './DrawerLinks';
 import { DrawerTimetableList } from './DrawerTimetableList';
 
-export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
-  const navigation = useNavigation();
-  const { timetableService } = useServices();
-  const { top, bottom, left } = useSafeAreaInsets();
-  const isOpen = useDrawerStatus() === 'open';
+/** In a shorter window, the links scroll with the timetables, which would otherwise have space for one row. */
+const MIN_PINNED_LINKS_HEIGHT = 500;
 
-  const openScreen = (name: 'Presets' | 'Settings') => {
-    onClose();
-    navigation.navigate(name);
-  };
+export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
+  const { top, bottom, left } = useSafeAreaInsets();
+  const { hideSnackbar } = useSnackbar();
+  const isOpen = useDrawerStatus() === 'open';
+  const hasPinnedLinks = useWindowDimensions().height >= MIN_PINNED_LINKS_HEIGHT;
+  const links = <DrawerLinks onClose={onClose} />;
+
+  // A snackbar would cover the links.
+  useEffect(() => {
+    if (isOpen) hideSnackbar();
+  }, [isOpen, hideSnackbar]);
 
   return (
     <View
@@ -37,15 +38,8 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
           Sketchweek
         </FocusedHeading>
       </View>
-      <DrawerTimetableList onOpened={onClose} />
-      <View style={styles.links}>
-        <Divider />
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <ListRow icon="timetables" label="All timetables" onPress={timetableService.closeTimetable} />
-          <ListRow icon="presets" label="Presets" onPress={() => openScreen('Presets')} />
-          <ListRow icon="settings" label="Settings" onPress={() => openScreen('Settings')} />
-        </MaxFontScaleContext>
-      </View>
+      <DrawerTimetableList onOpened={onClose} footer={hasPinnedLinks ? null : links} />
+      {hasPinnedLinks && links}
     </View>
   );
 };
@@ -59,5 +53,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.appBar,
     paddingHorizontal: spacing.screenMargin,
   },
-  links: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.sm },
 });

@@ -7,8 +7,10 @@ import { useTimetableStore } from '../hooks/useTimetableStore';
 import { spacing } from '../styles/theme';
 import { DrawerTimetableRow } from './DrawerTimetableRow';
 
+type Props = { footer: ReactElement | null; onOpened: () => void };
+
 /** Stays mounted behind the grid, so it renders only the rows near its viewport and only the row that an edit changes. */
-export const DrawerTimetableList = ({ onOpened }: { onOpened: () => void }): ReactElement => {
+export const DrawerTimetableList = ({ footer, onOpened }: Props): ReactElement => {
   const { timetableService } = useServices();
   const timetables = useTimetableStore((state) => state.timetables);
   const openTimetableId = useTimetableStore((state) => state.openTimetableId);
@@ -24,6 +26,8 @@ export const DrawerTimetableList = ({ onOpened }: { onOpened: () => void }): Rea
       renderItem={({ item }) => (
         <DrawerTimetableRow timetable={item} isOpen={item.id === openTimetableId} onPress={openTimetable} />
       )}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       windowSize={3}
       contentContainerStyle={styles.list}
     />
@@ -32,4 +36,5 @@ export const DrawerTimetableList = ({ onOpened }: { onOpened: () => void }): Rea
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs, padding: spacing.sm },
+  footer: { marginHorizontal: -spacing.sm },
 });

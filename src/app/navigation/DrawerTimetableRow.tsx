@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, textAlign: 'left' },
 });

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTimetable } from '../../builders';
+import { buildEvent, buildTimetable } from '../../builders';
 import { chooseDrawerItem, getDrawerItem } from '../../drawer';
+import { openEvent, PHONE_SIZE, pressButton, setWindowSize } from '../../editorDriver';
 import { renderApp } from '../../renderApp';
 
 const timetables = [buildTimetable({ name: 'School' }), buildTimetable({ name: 'Family', sortIndex: 1 })];
+
+beforeEach(() => setWindowSize(PHONE_SIZE));
 
 it('checks only the open timetable', async () => {
   await renderApp({ timetables });
@@ -19,6 +22,25 @@ it('opens the chosen timetable', async () => {
   await chooseDrawerItem('Family');
 
   expect(screen.getByRole('heading', { name: 'Family' })).toBeOnTheScreen();
+});
+
+it('hides the snackbar when it opens', async () => {
+  await renderApp({ timetables: [buildTimetable({ events: [buildEvent({ title: 'Math' })] })] });
+  await openEvent(/^Math/);
+  await pressButton('Delete');
+
+  await pressButton('Menu');
+
+  expect(screen.queryByText('Event deleted')).not.toBeOnTheScreen();
+});
+
+it('has its links in a landscape window too', async () => {
+  setWindowSize({ width: PHONE_SIZE.height, height: PHONE_SIZE.width });
+  await renderApp({ timetables });
+
+  await chooseDrawerItem('Presets');
+
+  expect(screen.getByRole('heading', { name: 'Presets' })).toBeOnTheScreen();
 });
 
 it('leads to the switcher', async () => {

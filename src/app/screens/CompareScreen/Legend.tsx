@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getComparisonColor } from '../../../entities/comparison';
 import type { Timetable } from '../../../entities/timetable';
 import { ColorDot } from '../../components/ColorDot';
-import { Typography } from '../../components/Typography';
+import { GridText } from '../../components/WeekGrid/GridText';
 import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../styles/theme';
 
@@ -20,9 +20,9 @@ export const Legend = ({ timetables }: { timetables: Timetable[] }): ReactElemen
       {entries.map(({ name, color }) => (
         <View key={color} style={styles.entry}>
           <ColorDot color={color} size={12} />
-          <Typography variant="label" numberOfLines={1} style={styles.name}>
+          <GridText variant="label" color="text" style={styles.name}>
             {name}
-          </Typography>
+          </GridText>
         </View>
       ))}
     </View>

@@ -7,8 +7,6 @@ import { formatRotationWeek, listRotationWeeks } from '../../../../entities/rota
 import { toggleWeek } from '../../../../entities/weekScope';
 import { describeWeeks } from '../../../../entities/weekText';
 import { CHIP_INSET, ChoiceChip } from '../../../components/ChoiceChip';
-import { MaxFontScaleContext } from '../../../contexts/MaxFontScaleContext';
-import { MAX_BAR_FONT_SCALE } from '../../../styles/theme';
 
 export const WeeksField = ({ weekCount }: { weekCount: number }): ReactElement => {
   const { field } = useController<EventDraft, 'recurrence'>({ name: 'recurrence' });
@@ -18,28 +16,26 @@ export const WeeksField = ({ weekCount }: { weekCount: number }): ReactElement =
   const role = isSingleSelect ? 'radio' : 'checkbox';
 
   return (
-    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      <View role={isSingleSelect ? 'radiogroup' : 'group'} aria-label="Weeks" style={styles.row}>
+    <View role={isSingleSelect ? 'radiogroup' : 'group'} aria-label="Weeks" style={styles.row}>
+      <ChoiceChip
+        role={role}
+        label={describeWeeks(null)}
+        text={describeWeeks(null)}
+        isSelected={!weeks}
+        onPress={() => changeWeeks(null)}
+        style={isSingleSelect ? styles.besideNames : styles.besideLetters}
+      />
+      {listRotationWeeks(weekCount).map((weekIndex) => (
         <ChoiceChip
+          key={weekIndex}
           role={role}
-          label={describeWeeks(null)}
-          text={describeWeeks(null)}
-          isSelected={!weeks}
-          onPress={() => changeWeeks(null)}
-          style={isSingleSelect ? styles.besideNames : styles.besideLetters}
+          label={describeWeeks([weekIndex])}
+          text={isSingleSelect ? describeWeeks([weekIndex]) : formatRotationWeek(weekIndex)}
+          isSelected={!!weeks?.includes(weekIndex)}
+          onPress={() => changeWeeks(toggleWeek(weeks, weekIndex, weekCount))}
         />
-        {listRotationWeeks(weekCount).map((weekIndex) => (
-          <ChoiceChip
-            key={weekIndex}
-            role={role}
-            label={describeWeeks([weekIndex])}
-            text={isSingleSelect ? describeWeeks([weekIndex]) : formatRotationWeek(weekIndex)}
-            isSelected={!!weeks?.includes(weekIndex)}
-            onPress={() => changeWeeks(toggleWeek(weeks, weekIndex, weekCount))}
-          />
-        ))}
-      </View>
-    </MaxFontScaleContext>
+      ))}
+    </View>
   );
 };
 

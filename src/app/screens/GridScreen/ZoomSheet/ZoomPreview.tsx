@@ -11,7 +11,7 @@ import type { AxisRow, TimeAxis } from '../../../../entities/worklets/timeAxis';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
 import { GridFrame } from '../../../components/WeekGrid/GridFrame';
-import { useGridFontScale } from '../../../components/WeekGrid/GridText';
+import { FixedFontScaleContext } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth, GutterLayer } from '../../../components/WeekGrid/GutterLayer';
 import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
 import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
@@ -24,6 +24,8 @@ import { ZoomedRowsLayer } from './ZoomedRowsLayer';
 const WINDOW_HEIGHT_SHARE = 0.36;
 const MIN_HEIGHT = 160;
 const MAX_HEIGHT = 320;
+/** The preview's height is fixed, so larger text would be cut or dropped. */
+const FONT_SCALE = 1;
 
 /** A row of the preview can be shorter than its label. It then extends over the next rows, which get no label. */
 const listLabeledRows = ({ rows, height }: TimeAxis, labelHeight: number): AxisRow[] => {
@@ -47,11 +49,10 @@ export const ZoomPreview = ({
   const dimensions = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
-  const fontScale = useGridFontScale();
   const axis = createTimeAxis(timetable, clamp(dimensions.height * WINDOW_HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT));
   const { isPeriodDisplay } = axis;
-  const gutterAxis = { ...axis, rows: listLabeledRows(axis, typography.caption.lineHeight * fontScale) };
-  const gutterWidth = getGutterWidth(isPeriodDisplay, hour24, fontScale);
+  const gutterAxis = { ...axis, rows: listLabeledRows(axis, typography.caption.lineHeight) };
+  const gutterWidth = getGutterWidth(isPeriodDisplay, hour24, FONT_SCALE);
   const columns = layoutColumns(sortDays(timetable.days, weekStart), gutterWidth, width);
 
   return (
@@ -59,21 +60,22 @@ export const ZoomPreview = ({
       <View testID="zoom-preview" aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <GridFrame axis={axis}>
           {width > 0 && (
-            <>
+            <FixedFontScaleContext value={FONT_SCALE}>
+              {' '}
               <ZoomedRowsLayer axis={axis} zoomRanges={timetable.zoomRanges} />
               <ColumnsLayer columns={columns} />
               <IdlePeriodsLayer axis={axis} columns={columns} />
               <LinesLayer axis={axis} columns={columns} hour24={hour24} />
-              <GutterLayer axis={gutterAxis} columns={columns} hour24={hour24} fontScale={fontScale} />
+              <GutterLayer axis={gutterAxis} columns={columns} hour24={hour24} fontScale={FONT_SCALE} />
               <BlocksLayer
                 columns={columns}
                 blocksByColumn={columns.map((column) =>
                   layoutBlocks(listEventsOnDay(timetable.events, column.day), column, axis),
                 )}
                 inactiveEventIds={inactiveEventIds}
-                options={{ hour24, fontScale, isPeriodDisplay, periodPlan: timetable.periodPlan }}
+                options={{ hour24, fontScale: FONT_SCALE, isPeriodDisplay, periodPlan: timetable.periodPlan }}
               />
-            </>
+            </FixedFontScaleContext>
           )}
         </GridFrame>
       </View>
