@@ -4,16 +4,21 @@ import { assignToAllWidgets } from '../src/entities/widgetTimetable';
 import { buildPreset } from '../test/builders';
 import { buildListText } from '../test/csvFiles';
 import { expectNoSeriousFinding } from './support/axe';
-import { getButton, tapButton } from './support/controls';
+import { getButton, importFile, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const year11 = buildYear11(new Date(2027, 2, 10));
 
-const importFile = async (page) => {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import file')]);
-  const buffer = Buffer.from(buildListText('Math,05/04/2027,9:00,10:00'));
-  await fileChooser.setFiles({ name: 'timetable.csv', mimeType: 'text/csv', buffer });
+const importAmbiguousFile = async (page) => {
+  await importFile(page, buildListText('Math,05/04/2027,9:00,10:00', 'Art,06/04/2027,soon,'));
   await getButton(page, 'Import').waitFor();
+};
+const answerQuestion = (page) => page.getByRole('radio', { name: /^Month first/ }).tap();
+const showOmissions = (page) => page.getByRole('radio', { name: /^Left out/ }).tap();
+
+const importInvalidFile = async (page) => {
+  await importFile(page, 'Hello');
+  await getButton(page, 'Choose another file').waitFor();
 };
 
 const openNewPeriods = async (page) => {
@@ -48,16 +53,31 @@ const ROUTES = {
     timetable: springSemester,
     steps: ['Share', 'Print', 'Back', 'Image', 'Back', 'Calendar export'],
   },
+  'the calendar sheet and the removal dialog': {
+    timetable: year11,
+    steps: ['Share', 'Calendar export', 'Add to calendar', 'Add', /^Remove from calendar/],
+  },
   'the presets': { timetable: springSemester, steps: ['Menu', 'Presets', 'Add preset'] },
   'the settings': {
-    steps: ['Settings', /^Widgets/, 'Back', /^Diagnostics/, 'Back', 'About', 'Licenses', /^Pretendard/],
+    steps: [
+      'Settings',
+      /^First day of week/,
+      /^Widgets/,
+      'Back',
+      /^Diagnostics/,
+      'Back',
+      'About',
+      'Licenses',
+      /^Pretendard/,
+    ],
   },
   'the timetable menu': {
     steps: ['Options for Spring semester', 'Rename', 'Cancel', 'Options for Spring semester', 'Delete'],
   },
   'the new timetable screens': { steps: ['New timetable', openNewPeriods] },
   'the comparison': { steps: ['Compare', 'Find free time'] },
-  'the import preview': { steps: [importFile] },
+  'the import preview': { steps: [importAmbiguousFile, answerQuestion, showOmissions] },
+  'the refusal of a file': { steps: [importInvalidFile] },
 };
 
 /** Resolves when `step` has changed what a screen reader would find. */

@@ -1,12 +1,7 @@
 import { buildListText, buildLongListText } from '../test/csvFiles';
 import { ART_ENTRY, buildCalendar, buildEntry } from '../test/formats/calendarImport/calendarBuilders';
-import { tapButton } from './support/controls';
+import { importFile, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const importFile = async (page, content) => {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import file')]);
-  await fileChooser.setFiles({ name: 'timetable', mimeType: 'text/plain', buffer: Buffer.from(content) });
-};
 
 test('a spreadsheet is imported without its unticked event', async ({ page, openApp }) => {
   await openApp();
@@ -38,6 +33,19 @@ test('an ambiguous date is imported as answered', async ({ page, openApp }) => {
   await tapButton(page, 'Import');
 
   await expect(page.getByRole('button', { name: 'Math, Tuesday, 9:00 to 10:00' })).toBeVisible();
+});
+
+test('"Untick all" leaves the rows in place', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, buildListText('Math,Mon,9:00,10:00'));
+  await expect(page.getByRole('img', { name: 'Week with 1 event' })).toContainText('Math');
+  const row = page.getByRole('checkbox', { name: /^Math/ });
+  const previousBox = await row.boundingBox();
+
+  await tapButton(page, 'Untick all');
+
+  await expect(row).not.toBeChecked();
+  expect(await row.boundingBox()).toEqual(previousBox);
 });
 
 test('leaving the preview stores nothing', async ({ page, openApp }) => {

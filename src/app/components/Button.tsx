@@ -54,7 +54,7 @@ export const Button = ({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={colors[foreground]} />}
       <Typography color={foreground} weight={variant === 'secondaryText' ? 'regular' : 'semiBold'} style={styles.label}>
         {label}
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -81,14 +81,20 @@ export const ListRow = ({
         {!!children && <View style={styles.controls}>{children}</View>}
       </View>
       {accessory}
-      {hasChevron && <Icon name="chevronRight" size={ICON_SIZE} color={colors.secondaryText} />}
+      {hasChevron && !isDisabled && <Icon name="chevronRight" size={ICON_SIZE} color={colors.secondaryText} />}
     </View>
   );
 
   if (!onPress) return row;
 
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} {...controlProps}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={isDisabled && !!value && styles.readOnly}
+      {...controlProps}
+    >
       {row}
     </Touchable>
   );
@@ -102,6 +108,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.xs,
   },
+  // The value is still information, so the row loses its chevron instead of its contrast.
+  readOnly: { opacity: 1 },
   leading: { alignItems: 'center', minWidth: ICON_SIZE, marginRight: spacing.xs + 2 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },

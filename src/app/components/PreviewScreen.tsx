@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { OutputAction } from '../hooks/useOutputAction';
-import { sizes, spacing } from '../styles/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { AppBar } from './AppBar';
 import { BackButton } from './BackButton';
 import { Button } from './Button';
@@ -60,10 +61,12 @@ export const PreviewScreen = ({
             {children}
           </ScrollView>
           <View style={styles.buttons}>
-            <ButtonRow>
-              {renderButton(secondaryOutput, 'tonal')}
-              {renderButton(primaryOutput, 'filled')}
-            </ButtonRow>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <ButtonRow>
+                {renderButton(secondaryOutput, 'tonal')}
+                {renderButton(primaryOutput, 'filled')}
+              </ButtonRow>
+            </MaxFontScaleContext>
           </View>
         </View>
       </View>

@@ -114,6 +114,16 @@ test('the answer to a question shows the events', async () => {
   expect(await screen.findByRole('checkbox', { name: /^Math, Tue/ })).toBeChecked();
 });
 
+test('an answer stays mounted, which keeps the screen reader’s focus on it', async () => {
+  await openPreview(buildListText('Math,05/04/2027,9:00,10:00'));
+  const answer = screen.getByRole('radio', { name: /^Month first/ });
+
+  fireEvent.press(answer);
+
+  await screen.findByRole('checkbox', { name: /^Math/ });
+  expect(answer).toBeOnTheScreen();
+});
+
 test('a large file shows progress, and "Cancel" opens no preview', async () => {
   const file = createFakeFile(LIST_TEXT, 5_000_000);
   let finishReading;

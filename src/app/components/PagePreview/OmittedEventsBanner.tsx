@@ -10,9 +10,11 @@ export const OmittedEventsBanner = ({ pages }: { pages: Page[] }): ReactElement 
   const [firstLayout] = fullLayouts;
   if (!firstLayout) return null;
 
-  const omittedCount = fullLayouts.reduce((sum, { list }) => sum + list.omittedCount, 0);
-  const subject =
-    fullLayouts.length > 1 ? `${fullLayouts.length} pages are` : `${firstLayout.weekName ?? 'This page'} is`;
-  const text = `${subject} too full to show the whole title of ${formatCount(omittedCount, 'event')}`;
+  const { weekName, list } = firstLayout;
+  // An event can be on several pages, so their counts do not add up.
+  const text =
+    fullLayouts.length > 1
+      ? `${fullLayouts.length} pages are too full to show every title`
+      : `${weekName ?? 'This page'} is too full to show the whole title of ${formatCount(list.omittedCount, 'event')}`;
   return <Banner icon="warning" text={text} isInset />;
 };

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemeContext } from '../../contexts/ThemeContext';
-import { type ColorScheme, pageThemes } from '../../styles/theme';
+import { type ColorScheme, pageThemes, spacing } from '../../styles/theme';
 import { Typography } from '../Typography';
 import { EventList } from './EventList';
 import { PageGrid } from './PageGrid';
@@ -39,6 +39,6 @@ export const TimetablePage = memo(({ layout, colorScheme }: Props) => {
 });
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   name: { flex: 1 },
 });

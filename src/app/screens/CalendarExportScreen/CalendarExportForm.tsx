@@ -107,7 +107,7 @@ export const CalendarExportForm = ({ timetable }: { timetable: Timetable }): Rea
             isDanger
             isDisabled={calendarExport.isPending || calendarRemoval.isPending}
             onPress={calendarRemoval.start}
-            accessory={calendarRemoval.isPending && <ActivityIndicator color={colors.danger} />}
+            accessory={calendarRemoval.isPending && <ActivityIndicator aria-hidden color={colors.danger} />}
           />
         </ListSection>
       </ScrollContent>

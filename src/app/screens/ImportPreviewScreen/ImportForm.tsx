@@ -23,7 +23,8 @@ const MIN_TWO_PANE_WIDTH = 800;
 export const ImportForm = ({ preview }: { preview: ImportPreview }): ReactElement => {
   const { timetableService } = useServices();
   const { showSnackbar } = useSnackbar();
-  const hasTwoPanes = useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
+  const { width } = useWindowDimensions();
+  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH;
   const { schedule, questions, answers } = preview;
   const selection = useEventSelection(schedule);
   const needsAnswers = hasUnansweredQuestion(questions, answers);
@@ -44,7 +45,8 @@ export const ImportForm = ({ preview }: { preview: ImportPreview }): ReactElemen
     <View style={styles.overview}>
       <NameField control={control} />
       {questions.length > 0 && <QuestionsSection preview={preview} />}
-      {!needsAnswers && <ImportSummary selection={selection} schedule={schedule} />}
+      {/* The key makes it measure its height again after a rotation. */}
+      {!needsAnswers && <ImportSummary key={width} selection={selection} schedule={schedule} />}
     </View>
   );
 
@@ -55,12 +57,12 @@ export const ImportForm = ({ preview }: { preview: ImportPreview }): ReactElemen
       hasChanges={formState.isDirty || selection.hasChanges}
     >
       <View style={styles.panes}>
-        {(needsAnswers || hasTwoPanes) && (
+        {hasTwoPanes && (
           <View style={styles.pane}>
             <ScrollContent>{overview}</ScrollContent>
           </View>
         )}
-        {!needsAnswers && (
+        {!(hasTwoPanes && needsAnswers) && (
           <View style={styles.pane}>
             <ImportList selection={selection} omissions={schedule.omissions} header={!hasTwoPanes && overview} />
           </View>

@@ -19,8 +19,9 @@ type Props = { selection: EventSelection; omissions: ImportOmission[]; header: R
 /** The events to tick and, on a second tab, the parts of the file that were left out. */
 export const ImportList = ({ selection, omissions, header }: Props): ReactElement => {
   const { offeredEvents, selectedIds, toggleEvent } = selection;
-  const [chosenTab, setChosenTab] = useState<Tab>(offeredEvents.length > 0 ? 'events' : 'omissions');
-  const tab = omissions.length > 0 ? chosenTab : 'events';
+  const [chosenTab, setChosenTab] = useState<Tab | null>(null);
+  const defaultTab = offeredEvents.length > 0 ? 'events' : 'omissions';
+  const tab = omissions.length > 0 ? (chosenTab ?? defaultTab) : 'events';
   const tabOptions = [
     { value: 'events', label: `Events (${offeredEvents.length.toLocaleString('en-US')})` },
     { value: 'omissions', label: `Left out (${omissions.length.toLocaleString('en-US')})` },
@@ -58,5 +59,5 @@ export const ImportList = ({ selection, omissions, header }: Props): ReactElemen
 };
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingTop: spacing.sm },
+  controls: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportedSchedule } from '../../../entities/importedSchedule';
@@ -20,9 +20,14 @@ export const ImportSummary = ({ selection, schedule: { notices, omissions } }: P
   const { weekStart } = useSettings();
   const hour24 = useHour24();
   const { offeredEvents, timetable, error } = selection;
+  // The summary does not shrink with the selection, because the rows below it would move under the finger.
+  const [minHeight, setMinHeight] = useState(0);
 
   return (
-    <View style={styles.summary}>
+    <View
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+      style={[styles.summary, { minHeight }, !timetable && styles.centered]}
+    >
       {timetable && (
         <Typography variant="label" color="secondaryText" isTabular>
           {formatTimetableSummary(timetable, weekStart, hour24)}
@@ -48,4 +53,5 @@ export const ImportSummary = ({ selection, schedule: { notices, omissions } }: P
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
+  centered: { justifyContent: 'center' },
 });

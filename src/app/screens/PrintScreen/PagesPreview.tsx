@@ -5,7 +5,7 @@ import type { Size } from '../../../entities/paper';
 import { PagePreview } from '../../components/PagePreview';
 import type { Page } from '../../components/PagePreview/page';
 import { Typography } from '../../components/Typography';
-import { spacing } from '../../styles/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 
 /** The rest shows the edge of the next page, as a hint that the pages scroll. */
 const MAX_PAGE_WIDTH_SHARE = 0.8;
@@ -34,7 +34,7 @@ const PageRow = ({ pages, label }: Props): ReactElement => {
             <View style={{ width, height: (width * size.height) / size.width }}>
               <PagePreview page={page} colorScheme="light" label={`${label}, ${weekName}`} />
             </View>
-            <Typography variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+            <Typography variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {`Page ${pageIndex + 1} of ${pages.length}`}
             </Typography>
           </View>

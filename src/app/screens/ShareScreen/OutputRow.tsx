@@ -31,7 +31,7 @@ export const OutputRow = ({ icon, title, description, isBusy, onPress }: Props):
         </Typography>
       </View>
       {isBusy ? (
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
       ) : (
         <Icon name="chevronRight" size={20} color={colors.secondaryText} />
       )}
