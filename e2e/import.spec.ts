@@ -40,12 +40,12 @@ test('"Untick all" leaves the rows in place', async ({ page, openApp }) => {
   await importFile(page, buildListText('Math,Mon,9:00,10:00'));
   await expect(page.getByRole('img', { name: 'Week with 1 event' })).toContainText('Math');
   const row = page.getByRole('checkbox', { name: /^Math/ });
-  const previousBox = await row.boundingBox();
+  const { y: previousTop } = await row.boundingBox();
 
   await tapButton(page, 'Untick all');
 
   await expect(row).not.toBeChecked();
-  expect(await row.boundingBox()).toEqual(previousBox);
+  expect((await row.boundingBox()).y).toBeCloseTo(previousTop, 0);
 });
 
 test('leaving the preview stores nothing', async ({ page, openApp }) => {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
+import { opacities } from '../styles/theme';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -28,13 +29,14 @@ export const SwitchRow = ({ label, description, icon, value, onChange, isDisable
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
+      style={styles.row}
     >
       <ListRow
         label={label}
         description={description}
         icon={icon}
         accessory={
-          <View aria-hidden pointerEvents="none">
+          <View aria-hidden pointerEvents="none" style={isDisabled && styles.disabledSwitch}>
             <Switch
               value={value}
               color={colors.switchThumb}
@@ -47,3 +49,9 @@ export const SwitchRow = ({ label, description, icon, value, onChange, isDisable
     </Touchable>
   );
 };
+
+const styles = StyleSheet.create({
+  // `description` may explain why the row is disabled, so only the switch dims.
+  row: { opacity: 1 },
+  disabledSwitch: { opacity: opacities.disabled },
+});
