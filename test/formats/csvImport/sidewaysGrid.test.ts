@@ -7,6 +7,7 @@ test.each([
   ['ranges across the top', `${HEADER}\n${DAY_ROWS}`],
   ['an empty corner', `,8:00-8:45,9:00-9:45\n${DAY_ROWS}`],
   ['rows of period numbers, starts and ends', `Period,1,2\nStart,8:00,9:00\nEnd,8:45,9:45\n${DAY_ROWS}`],
+  ['an empty first column', `${HEADER}\n${DAY_ROWS}`.replace(/^/gm, ',')],
   ['another language', 'Tag;8.00-8.45;9.00-9.45\nMontag;Math\nDienstag;-;Art'],
 ])('a grid with days down the side and %s is read', async (_trait, text) => {
   expect(await readSlots(text)).toEqual(['Mon 8:00-8:45 Math', 'Tue 9:00-9:45 Art']);
