@@ -27,6 +27,10 @@ const openNewPeriods = async (page) => {
   await tapButton(page, 'Next');
 };
 
+const clearName = (page) => page.getByRole('textbox', { name: 'Name' }).clear();
+
+const leaveChangedForm = (page) => tapButton(page, 'Back');
+
 const pressBackButton = (page) => page.keyboard.press('Escape');
 
 /** A route starts on the grid of `timetable`, or on the switcher. A step is a function, or the name of a button. */
@@ -47,6 +51,16 @@ const ROUTES = {
   'the rotation and the term': {
     timetable: year11,
     steps: ['Timetable settings', /^Rotating weeks/, /^Copy a week/, pressBackButton, 'Back', /^Term/, /^First day/],
+  },
+  'an invalid form and its discard dialog': {
+    timetable: year11,
+    steps: ['Timetable settings', clearName, leaveChangedForm],
+  },
+  'the rebuild dialog': { timetable: year11, steps: ['Timetable settings', /^Periods/, 'Decrease Periods', 'Save'] },
+  'the locked forms': {
+    timetable: year11,
+    locked: true,
+    steps: ['Timetable settings', /^Periods/, 'Back', /^Days off/],
   },
   'the days off': { timetable: year11, steps: ['Timetable settings', /^Days off/, 'Add days off'] },
   'the share screens': {
@@ -96,11 +110,33 @@ test('axe finds nothing serious on the first launch', async ({ page, openApp }) 
   await expectNoSeriousFinding(page);
 });
 
-for (const [routeName, { timetable, steps }] of Object.entries(ROUTES)) {
+test('axe finds nothing serious on the card of an unreadable record', async ({ page, openApp }) => {
+  await page.addInitScript(() => localStorage.setItem('timetable/corrupt', '{'));
+  await openApp();
+  await getButton(page, 'Share raw data').waitFor();
+
+  await expectNoSeriousFinding(page);
+});
+
+test('axe finds nothing serious after a failed load', async ({ page, openApp }) => {
+  await page.addInitScript(() => {
+    const listKeys = Object.keys;
+    Object.keys = (object) => {
+      if (object === localStorage) throw new Error('localStorage is unavailable');
+      return listKeys(object);
+    };
+  });
+  await openApp();
+  await getButton(page, 'Retry').waitFor();
+
+  await expectNoSeriousFinding(page);
+});
+
+for (const [routeName, { timetable, locked = false, steps }] of Object.entries(ROUTES)) {
   test(`axe finds nothing serious in ${routeName}`, async ({ page, openApp }) => {
     const lastOpenedTimetableId = timetable?.id ?? null;
     const settings = { lastOpenedTimetableId, widgetTimetable: assignToAllWidgets(springSemester.id) };
-    await openApp({ timetables: [springSemester, year11], presets: [buildPreset()], settings });
+    await openApp({ timetables: [springSemester, { ...year11, locked }], presets: [buildPreset()], settings });
 
     for (const step of steps) {
       await runStep(page, step);
