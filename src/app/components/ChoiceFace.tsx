@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs / 2,
+    paddingHorizontal: 1,
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
   },

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   // The value is still information, so the chip loses its field instead of its contrast.
-  readOnly: { opacity: 1, backgroundColor: 'transparent', borderColor: 'transparent' },
+  readOnly: { opacity: 1, backgroundColor: 'transparent', borderWidth: 0, minWidth: 0, paddingHorizontal: 0 },
 });

@@ -69,6 +69,10 @@ describe('listTitleLines', () => {
     expect(listTitleLines('Linear Algebra', 10, 50, 1)).toEqual([expect.stringMatching(/^Linear.*…$/)]);
   });
 
+  it('does not cut inside an emoji', () => {
+    expect(listTitleLines('Trip 👩‍👩‍👧‍👦', 10, 70, 1)).toEqual(['Trip…']);
+  });
+
   it('gives no lines when only a few letters fit', () => {
     expect(listTitleLines('Linear Algebra', 10, 15, 3)).toEqual([]);
   });

@@ -3,10 +3,14 @@ import { estimateTextWidth, wrapText } from '../WeekGrid/textMetrics';
 /** A title cut shorter than this is not recognizable. */
 const MIN_CHARACTER_COUNT = 4;
 
+/** A flag, or a code point with the variation selectors, skin tones and joined code points that follow it. */
+const CHARACTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\uFE0F|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
+
 const truncateLine = (line: string, fontSize: number, maxWidth: number): string | null => {
   if (estimateTextWidth(line, fontSize) <= maxWidth) return line;
 
-  for (const characters = Array.from(line); characters.length >= MIN_CHARACTER_COUNT; characters.pop()) {
+  const characters: string[] = line.match(CHARACTER_PATTERN) ?? [];
+  for (; characters.length >= MIN_CHARACTER_COUNT; characters.pop()) {
     const truncatedLine = `${characters.join('').trimEnd()}…`;
     if (estimateTextWidth(truncatedLine, fontSize) <= maxWidth) return truncatedLine;
   }

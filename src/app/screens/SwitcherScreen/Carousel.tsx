@@ -8,7 +8,9 @@ import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 import { PageIndicator } from './PageIndicator';
 
-const MAX_PAGE_WIDTH = 480;
+const PREFERRED_PAGE_WIDTH = 480;
+/** In a tall window, a page widens to this share of the height, so that its miniature is not stretched. */
+const MIN_WIDTH_TO_HEIGHT_RATIO = 0.55;
 const PAGE_GAP = spacing.md;
 /** The least of each neighboring page that stays in view. */
 const MIN_SIDE_INSET = 24;
@@ -29,7 +31,8 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
 
   const listWidth = window.width - insets.left - insets.right;
-  const pageWidth = Math.min(listWidth - 2 * MIN_SIDE_INSET, MAX_PAGE_WIDTH);
+  const maxPageWidth = Math.round(Math.max(PREFERRED_PAGE_WIDTH, window.height * MIN_WIDTH_TO_HEIGHT_RATIO));
+  const pageWidth = Math.min(listWidth - 2 * MIN_SIDE_INSET, maxPageWidth);
   const pageIndex = clamp(scrolledIndex, 0, pages.length - 1);
   const scrollToPage = (index: number) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
 
@@ -37,7 +40,7 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
     <>
       <FlatList
         // A rotation changes every offset, so the list starts again on the current page.
-        key={listWidth}
+        key={`${listWidth}-${pageWidth}`}
         ref={listRef}
         testID="carousel"
         data={pages}
@@ -61,7 +64,7 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
         <View style={[styles.footer, window.height < MIN_STACKED_WINDOW_HEIGHT && styles.rowFooter]}>
           {pages.length > 1 && <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onChange={scrollToPage} />}
-          <View style={styles.buttons}>{children}</View>
+          <View style={[styles.buttons, { maxWidth: maxPageWidth - PAGE_GAP }]}>{children}</View>
         </View>
       </MaxFontScaleContext>
     </>
@@ -84,6 +87,5 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
     width: '100%',
-    maxWidth: MAX_PAGE_WIDTH - PAGE_GAP,
   },
 });
