@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
 import { useFontScale } from '../hooks/useFontScale';
-import { radii, spacing } from '../styles/theme';
+import { MAX_TITLE_FONT_SCALE, radii, spacing } from '../styles/theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -23,7 +23,7 @@ export const EmptyState = ({ icon, title, message, tone = 'neutral', children }:
       <View style={[styles.tile, { backgroundColor: isDanger ? colors.dangerTint : colors.accentTint }]}>
         <Icon name={icon} size={36} color={isDanger ? colors.danger : colors.accent} />
       </View>
-      <Typography role="heading" variant="title" style={textStyle}>
+      <Typography role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={textStyle}>
         {title}
       </Typography>
       <Typography color="secondaryText" style={textStyle}>
