@@ -3,16 +3,17 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { spacing } from '../styles/theme';
+import { FieldError } from './FieldError';
 import { ListRow } from './ListRow';
 import { Typography } from './Typography';
 import { ValueChip } from './ValueChip';
 
 type EdgeName = 'start' | 'end';
 type Edge = { label: string; text: string; isInvalid?: boolean; picker: ReactNode };
-type Props = Record<EdgeName, Edge> & { icon?: IconName; label: string; description?: string };
+type Props = Record<EdgeName, Edge> & { icon?: IconName; label: string; description?: string; error?: string };
 
 /** A start and an end, each of which expands its picker below the row. */
-export const RangeRow = ({ icon, label, description, ...edges }: Props): ReactElement => {
+export const RangeRow = ({ icon, label, description, error, ...edges }: Props): ReactElement => {
   const [expandedEdge, setExpandedEdge] = useState<EdgeName | null>(null);
 
   const toggleEdge = (name: EdgeName) => {
@@ -41,6 +42,7 @@ export const RangeRow = ({ icon, label, description, ...edges }: Props): ReactEl
           {renderChip('end')}
         </View>
       </ListRow>
+      <FieldError message={error} />
       {expandedEdge && (
         <View key={expandedEdge} style={styles.picker}>
           {edges[expandedEdge].picker}

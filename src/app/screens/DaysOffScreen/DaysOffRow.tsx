@@ -27,7 +27,9 @@ export const DaysOffRow = ({ entry, today, isLocked, onEdit, onDelete }: Props):
       {' '}
       {hasTile && <DateTile date={firstDate} isPast={lastDate < today} />}
       <View style={styles.texts}>
-        <Typography weight="medium">{name}</Typography>
+        <Typography weight="medium" style={styles.name}>
+          {name}
+        </Typography>
         <Typography variant="label" color="secondaryText">
           {dates} · {detail}
         </Typography>
@@ -57,4 +59,6 @@ export const DaysOffRow = ({ entry, today, isLocked, onEdit, onDelete }: Props):
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1 },
+  // Keeps a right-to-left name above its dates.
+  name: { textAlign: 'left' },
 });

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Period } from '../../../entities/periodPlan';
 import { moveToStart } from '../../../entities/periodPlanEdits';
 import { formatTime, type TimeRange } from '../../../entities/worklets/time';
-import { FieldError } from '../../components/FieldError';
 import { RangeRow } from '../../components/RangeRow';
 import { TimePicker } from '../../components/TimePicker';
 import { useHour24 } from '../../hooks/useHour24';
@@ -36,13 +34,11 @@ export const ScheduleTimesRow = ({ period, error, onChange }: Props): ReactEleme
   });
 
   return (
-    <View>
-      <RangeRow
-        label={name}
-        start={createEdge(`${name} start`, period.startMin, (startMin) => moveToStart(period, startMin))}
-        end={createEdge(`${name} end`, period.endMin, (endMin) => ({ startMin: period.startMin, endMin }), true)}
-      />
-      <FieldError message={error} />
-    </View>
+    <RangeRow
+      label={name}
+      error={error}
+      start={createEdge(`${name} start`, period.startMin, (startMin) => moveToStart(period, startMin))}
+      end={createEdge(`${name} end`, period.endMin, (endMin) => ({ startMin: period.startMin, endMin }), true)}
+    />
   );
 };
