@@ -36,12 +36,6 @@ export const ChoiceFace = ({ text, isSelected, isDisabled }: Props): ReactElemen
 };
 
 const styles = StyleSheet.create({
-  face: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: 1,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.field,
-  },
+  face: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.field },
   text: { textAlign: 'center' },
 });

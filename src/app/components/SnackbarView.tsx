@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../styles/theme';
+import { fontFamilies, MAX_BAR_FONT_SCALE, radii, sizes, spacing, typography } from '../styles/theme';
 
 /** Clears the grid's toolbar. */
 const BOTTOM_OFFSET = 60;
@@ -37,7 +37,7 @@ export const SnackbarView = ({
   const snackbarAction = action && {
     label: action.label,
     onPress: () => action.onPress(),
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
     labelStyle: styles.actionLabel,
     contentStyle: styles.action,
   };
@@ -48,7 +48,7 @@ export const SnackbarView = ({
       action={snackbarAction}
       onDismiss={onDismiss}
       duration={Infinity}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       accessibilityLiveRegion="none"
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}

@@ -73,6 +73,10 @@ describe('listTitleLines', () => {
     expect(listTitleLines('Trip 👩‍👩‍👧‍👦', 10, 70, 1)).toEqual(['Trip…']);
   });
 
+  it('keeps the first line when nothing of the second fits', () => {
+    expect(listTitleLines('Trip 👩‍👩‍👧‍👦', 10, 30, 2)).toEqual(['Trip', '…']);
+  });
+
   it('gives no lines when only a few letters fit', () => {
     expect(listTitleLines('Linear Algebra', 10, 15, 3)).toEqual([]);
   });

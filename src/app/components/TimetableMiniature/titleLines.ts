@@ -6,12 +6,12 @@ const MIN_CHARACTER_COUNT = 4;
 /** A flag, or a code point with the variation selectors, skin tones and joined code points that follow it. */
 const CHARACTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\uFE0F|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
 
-const truncateLine = (line: string, fontSize: number, maxWidth: number): string | null => {
+const truncateLine = (line: string, fontSize: number, maxWidth: number, minCharacterCount: number): string | null => {
   if (estimateTextWidth(line, fontSize) <= maxWidth) return line;
 
-  const characters: string[] = line.match(CHARACTER_PATTERN) ?? [];
-  for (; characters.length >= MIN_CHARACTER_COUNT; characters.pop()) {
-    const truncatedLine = `${characters.join('').trimEnd()}…`;
+  const characters = line.match(CHARACTER_PATTERN) ?? [];
+  for (let count = characters.length; count >= minCharacterCount; count--) {
+    const truncatedLine = `${characters.slice(0, count).join('').trimEnd()}…`;
     if (estimateTextWidth(truncatedLine, fontSize) <= maxWidth) return truncatedLine;
   }
   return null;
@@ -23,6 +23,7 @@ export const listTitleLines = (title: string, fontSize: number, maxWidth: number
 
   const lines = wrapText(title, fontSize, maxWidth);
   const lastIndex = Math.min(lines.length, maxLineCount) - 1;
-  const lastLine = truncateLine(lines.slice(lastIndex).join(' '), fontSize, maxWidth);
+  const minCharacterCount = lastIndex === 0 ? MIN_CHARACTER_COUNT : 0;
+  const lastLine = truncateLine(lines.slice(lastIndex).join(' '), fontSize, maxWidth, minCharacterCount);
   return lastLine === null ? [] : [...lines.slice(0, lastIndex), lastLine];
 };
