@@ -1,20 +1,19 @@
 import { createTimeAxis } from './axisLayout';
 import { listEventsOnDay, type TimetableEvent } from './event';
 import { type Block, layoutBlocks } from './gridLayout';
+import { hasSameJson } from './jsonEquality';
 import { getMinuteOfDay } from './minute';
 import type { Timetable } from './timetable';
 import type { BlockFrame, Column, GridGeometry, Rectangle } from './worklets/gridGeometry';
 import { MINUTES_PER_HOUR } from './worklets/time';
-import { getOffset, type TimeAxis } from './worklets/timeAxis';
+import { getOffset } from './worklets/timeAxis';
 
 type ColumnLayout = { column: Column; events: TimetableEvent[]; blocks: Block[]; frames: BlockFrame[] };
 
 export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; columnLayouts: ColumnLayout[] };
 
-const isSameAxis = (first: TimeAxis, second: TimeAxis): boolean => JSON.stringify(first) === JSON.stringify(second);
-
-const hasSameItems = <Item>(first: Item[], second: Item[]): boolean =>
-  first.length === second.length && first.every((item, index) => item === second[index]);
+const hasSameEvents = (first: TimetableEvent[], second: TimetableEvent[]): boolean =>
+  first.length === second.length && first.every((event, index) => event === second[index]);
 
 const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>
   first.left === second.left &&
@@ -42,13 +41,13 @@ export const layoutWeek = (
   previous?: WeekLayout,
 ): WeekLayout => {
   const newAxis = createTimeAxis(timetable, height);
-  const reusable = previous && isSameAxis(previous.geometry.axis, newAxis) ? previous : undefined;
+  const reusable = previous && hasSameJson(previous.geometry.axis, newAxis) ? previous : undefined;
   const axis = reusable?.geometry.axis ?? newAxis;
 
   const columnLayouts = columns.map((column, index): ColumnLayout => {
     const events = timetable.events.filter((event) => event.day === column.day);
     const candidate = reusable?.columnLayouts[index];
-    if (candidate?.column === column && hasSameItems(candidate.events, events)) return candidate;
+    if (candidate?.column === column && hasSameEvents(candidate.events, events)) return candidate;
 
     const newBlocks = layoutBlocks(listEventsOnDay(events, column.day), column, axis);
     const blocks = candidate ? reuseBlocks(newBlocks, candidate.blocks) : newBlocks;

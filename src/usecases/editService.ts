@@ -1,5 +1,6 @@
 import type { Clock } from '../clients/clock';
 import { type History, recordStep, redoStep, undoStep } from '../entities/history';
+import { hasSameJson } from '../entities/jsonEquality';
 import { getTimetableOptions, type Timetable, type TimetableOptions } from '../entities/timetable';
 import { findTimetableError } from '../entities/timetableValidation';
 import { LOCKED_REFUSAL, MISSING_REFUSAL, type Result, SUCCESS } from './result';
@@ -16,9 +17,6 @@ export type EditService = {
   undo: () => Result<string>;
   redo: () => Result<string>;
 };
-
-const hasSameJson = (first: unknown, second: unknown): boolean =>
-  first === second || JSON.stringify(first) === JSON.stringify(second);
 
 const hasSameContent = (first: Timetable, second: Timetable): boolean =>
   first.events.length === second.events.length &&
