@@ -1,94 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildEvent, buildTimetable } from '../../builders';
-import { renderApp } from '../../renderApp';
-
-const EVENTS = [
-  buildEvent({ alerts: [{ slot: 1, offsetMin: 10, soundId: 'chime' }] }),
-  buildEvent({ title: 'Art', day: 3 }),
-];
-
-const getButton = (name) => screen.getByRole('button', { name });
-// The form validates asynchronously.
-const press = (element) => act(async () => fireEvent.press(element));
-const pressButton = async (name) => press(await screen.findByRole('button', { name, disabled: false }));
-
-const openScreen = async (events = EVENTS, fields = {}) => {
-  const { clients } = await renderApp({ timetables: [buildTimetable({ events, ...fields })] });
-  await pressButton('Share');
-  await pressButton('Calendar export');
-  const listSeries = () => [...clients.deviceCalendar.seriesById.values()];
-  return { ...clients, listSeries };
-};
-
-const addToCalendar = async () => {
-  await pressButton('Add to calendar');
-  await pressButton('Add');
-};
-
-const openScreenAfterExport = async () => {
-  const clients = await openScreen();
-  await addToCalendar();
-  await screen.findByText('Added 2 events to “Personal”');
-  return clients;
-};
-
-const pickLastDay = async (name) => {
-  await pressButton(/^Last day/);
-  for (let count = 0; count < 3; count++) await pressButton('Previous month');
-  await press(screen.getByRole('radio', { name }));
-};
-
-describe('the dates', () => {
-  test('default to 16 weeks from today', async () => {
-    await openScreen();
-
-    expect(getButton('First day, Wed 10 Mar 2027')).toBeOnTheScreen();
-    expect(getButton('Last day, Tue 29 Jun 2027')).toBeOnTheScreen();
-  });
-
-  test('default to the term if there is one', async () => {
-    await openScreen(EVENTS, { termStartDate: '2027-01-11', termEndDate: '2027-05-28' });
-
-    expect(getButton('First day, Mon 11 Jan 2027')).toBeOnTheScreen();
-    expect(getButton('Last day, Fri 28 May 2027')).toBeOnTheScreen();
-  });
-
-  test('say how many events a short range includes', async () => {
-    await openScreen();
-
-    await pickLastDay('Friday 12 March 2027');
-
-    expect(await screen.findByText('These dates include 1 of your 2 events.')).toBeOnTheScreen();
-  });
-
-  test('lose their error when the first day is moved before the last', async () => {
-    await openScreen();
-    await pickLastDay('Tuesday 9 March 2027');
-    await pressButton(/^Last day/);
-
-    await pressButton(/^First day/);
-    await press(screen.getByRole('radio', { name: 'Monday 1 March 2027' }));
-
-    expect(getButton('Add to calendar')).toBeEnabled();
-  });
-
-  test('in the wrong order show an error and disable the export', async () => {
-    await openScreen();
-
-    await pickLastDay('Tuesday 9 March 2027');
-
-    expect(await screen.findByText('End on or after the first day')).toBeOnTheScreen();
-    expect(getButton('Add to calendar')).toBeDisabled();
-  });
-});
-
-test('a timetable without events says so and cannot be exported', async () => {
-  await openScreen([]);
-
-  expect(screen.getByText('This timetable has no events to export yet.')).toBeOnTheScreen();
-  expect(getButton('Share calendar file')).toBeDisabled();
-});
+import {
+  addToCalendar,
+  EVENTS,
+  getButton,
+  openScreen,
+  openScreenAfterExport,
+  pressButton,
+} from '../../../calendarExportDriver';
 
 describe('adding', () => {
   test('writes to the chosen calendar', async () => {
