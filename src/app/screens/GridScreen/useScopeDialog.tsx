@@ -29,7 +29,8 @@ type ScopeDialog = {
 const describeRequest = ({ event, verb, placement }: ScopeRequest, weekName: string, hour24: boolean): string => {
   const weeksText = event.weeks ? `in weeks ${event.weeks.map(formatRotationWeek).join(', ')}` : 'every week';
   const targetText = placement ? ` to ${formatDay(placement.day, 'long')} ${formatTimeRange(placement, hour24)}` : '';
-  return `“${event.title}” runs ${weeksText}. ${verb} it${targetText} in ${weekName} weeks only, or in all of them?`;
+  // The first letter sets a paragraph's direction, so the text must not start with `event.title`.
+  return `The event “${event.title}” runs ${weeksText}. ${verb} it${targetText} in ${weekName} weeks only, or in all of them?`;
 };
 
 export const useScopeDialog = (timetable: Timetable, shownFirstDate: string): ScopeDialog => {
