@@ -24,7 +24,6 @@ export const DaysOffRow = ({ entry, today, isLocked, onEdit, onDelete }: Props):
 
   const content = (
     <View style={styles.content}>
-      {' '}
       {hasTile && <DateTile date={firstDate} isPast={lastDate < today} />}
       <View style={styles.texts}>
         <Typography weight="medium" style={styles.name}>

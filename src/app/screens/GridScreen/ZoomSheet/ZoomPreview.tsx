@@ -61,7 +61,6 @@ export const ZoomPreview = ({
         <GridFrame axis={axis}>
           {width > 0 && (
             <FixedFontScaleContext value={FONT_SCALE}>
-              {' '}
               <ZoomedRowsLayer axis={axis} zoomRanges={timetable.zoomRanges} />
               <ColumnsLayer columns={columns} />
               <IdlePeriodsLayer axis={axis} columns={columns} />
