@@ -103,12 +103,27 @@ const mapEscapeToBackButton = (): void => {
   );
 };
 
+/** react-native-web ignores `submitBehavior`, so Enter would add a line break to a wrapping single-line input. */
+const blurWrappingInputOnEnter = (): void => {
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      const target = event.target as HTMLElement;
+      if (event.key !== 'Enter' || event.isComposing || !target.matches('textarea[enterkeyhint="done"]')) return;
+      event.preventDefault();
+      target.blur();
+    },
+    { capture: true },
+  );
+};
+
 export const applyBrowserWorkarounds = (): void => {
   filterWebOnlyWarnings();
   preventScrollDuringDrag();
   suppressMouseEventsAfterTap();
   preventScrollOnOffscreenFocus();
   mapEscapeToBackButton();
+  blurWrappingInputOnEnter();
   // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // react-native-web lacks the first two, and reports a screen reader in every browser.
