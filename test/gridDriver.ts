@@ -62,5 +62,7 @@ export const tapOnGrid = (point: Point) =>
   });
 
 /** Performs an accessibility action of the block whose label matches `name`. "activate" opens it. */
-export const performBlockAction = (name: string | RegExp, actionName: string) =>
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+export const performBlockAction = (name: string | RegExp, actionName: string) => {
+  const block = screen.getByRole('button', { name });
+  fireEvent(block, 'accessibilityAction', { currentTarget: block.parent?.instance, nativeEvent: { actionName } });
+};

@@ -10,8 +10,8 @@ const getFocusedName = async () => {
   await act(() => jest.advanceTimersByTimeAsync(1000));
   // In Jest, a native view is a class component.
   const view = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0] as
-    { props: { accessibilityLabel?: string; children: unknown } } | undefined;
-  return view?.props.accessibilityLabel ?? view?.props.children;
+    { props: { 'aria-label'?: string; accessibilityLabel?: string; children: unknown } } | undefined;
+  return view?.props['aria-label'] ?? view?.props.accessibilityLabel ?? view?.props.children;
 };
 
 beforeEach(async () => {
@@ -67,4 +67,12 @@ it('returns to the control that opened a sheet', async () => {
   await pressButton('Cancel');
 
   expect(await getFocusedName()).toBe('Alert 1, None');
+});
+
+it('returns to the block that opened the editor', async () => {
+  await openEvent(/^Math/);
+
+  await pressButton('Cancel');
+
+  expect(await getFocusedName()).toBe('Math, Monday, 9:00 to 10:00');
 });

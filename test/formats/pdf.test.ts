@@ -1,5 +1,5 @@
 import { writePdf } from '../../src/formats/pdf';
-import { buildJpegBase64 } from '../fakes/fakeViewCapturer';
+import { buildJpegBase64 } from '../jpeg';
 
 const jpegBase64 = buildJpegBase64({ width: 1984, height: 2806 });
 const pdfText = atob(writePdf([jpegBase64], { width: 595.28, height: 841.89 }));

@@ -21,9 +21,12 @@ export const FocusScope = ({ isCovered, children }: PropsWithChildren<{ isCovere
   return <LastPressedContext value={lastPressedRef}>{children}</LastPressedContext>;
 };
 
+/** A control that calls no hook, such as a block, sets this to its view. */
+export const useLastPressedRef = (): RefObject<HostInstance | null> => useContext(LastPressedContext);
+
 /** A control attaches `controlRef` to its view and calls `recordPress` when it is activated. */
 export const useFocusReturn = (): { controlRef: RefObject<View | null>; recordPress: () => void } => {
-  const lastPressedRef = useContext(LastPressedContext);
+  const lastPressedRef = useLastPressedRef();
   const controlRef = useRef<View>(null);
 
   useEffect(() => {

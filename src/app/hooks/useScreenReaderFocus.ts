@@ -12,9 +12,9 @@ export const useScreenReaderFocus = (targetRef: RefObject<HostInstance | null>, 
     if (!isActive) return;
 
     const timeoutId = setTimeout(() => {
-      if (targetRef.current && !TextInput.State.currentlyFocusedInput()) {
-        AccessibilityInfo.sendAccessibilityEvent(targetRef.current, 'focus');
-      }
+      const target = targetRef.current;
+      if (!target || target.isConnected === false || TextInput.State.currentlyFocusedInput()) return;
+      AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
     }, ANIMATION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [targetRef, isActive]);

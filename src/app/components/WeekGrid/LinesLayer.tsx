@@ -2,10 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridGeometry } from '../../../entities/worklets/gridGeometry';
-import { formatTimeRange, MINUTES_PER_HOUR } from '../../../entities/worklets/time';
+import { clamp, formatTimeRange, MINUTES_PER_HOUR } from '../../../entities/worklets/time';
 import type { AxisRow } from '../../../entities/worklets/timeAxis';
 import { useTheme } from '../../contexts/ThemeContext';
-import { GridText } from './GridText';
+import { typography } from '../../styles/theme';
+import { GridText, MAX_GRID_FONT_SCALE } from './GridText';
 
 type Props = Pick<GridGeometry, 'axis' | 'columns'> & { hour24: boolean };
 
@@ -27,7 +28,11 @@ export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
       return (
         <View key={top} style={[styles.lunchBand, { top, height, backgroundColor: colors.field }]}>
           {height >= MIN_LABELED_BAND_HEIGHT && (
-            <GridText variant="micro" isTabular>{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
+            <GridText
+              variant="micro"
+              isTabular
+              maxFontSizeMultiplier={clamp(height / typography.micro.lineHeight, 1, MAX_GRID_FONT_SCALE)}
+            >{`Lunch · ${formatTimeRange(row, hour24)}`}</GridText>
           )}
         </View>
       );

@@ -46,6 +46,7 @@ export const DragLayer = ({ block, ...shared }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // In front of the now-line's dot.
+  layer: { position: 'absolute', inset: 0, zIndex: 2, pointerEvents: 'none' },
   originCover: { position: 'absolute', borderRadius: radii.block, opacity: 0.7 },
 });

@@ -10,7 +10,8 @@
             android:layout_width="0dp"
             android:layout_marginStart="8dp"
             android:layout_weight="1"
-            android:gravity="end" />
+            android:gravity="end"
+            android:maxLines="2" />
     </LinearLayout>
 
     <LinearLayout
