@@ -31,3 +31,11 @@ export const suggestZoomRange = (timetable: Timetable): ZoomRange | null => {
   const lastHour = freeHours.find((hour) => hour.startMin === busiestHour.endMin) ?? busiestHour;
   return { startMin: busiestHour.startMin, endMin: lastHour.endMin, scale: SUGGESTED_SCALE };
 };
+
+/** A `startMin` at or after the end of `range` moves the end too, which keeps the duration up to `maxEndMin`. */
+export const moveZoomStart = (range: ZoomRange, startMin: number, maxEndMin: number): ZoomRange => {
+  if (startMin < range.endMin) return { ...range, startMin };
+
+  const durationMin = Math.max(range.endMin - range.startMin, MINUTES_PER_HOUR);
+  return { ...range, startMin, endMin: Math.min(startMin + durationMin, maxEndMin) };
+};

@@ -1,5 +1,5 @@
-import { listDisplayedHours, suggestZoomRange } from '../../src/entities/zoomEditing';
-import { buildEvent, buildPeriodTimetable, buildTimetable, buildZoomRange, parseRange } from '../builders';
+import { listDisplayedHours, moveZoomStart, suggestZoomRange } from '../../src/entities/zoomEditing';
+import { buildEvent, buildPeriodTimetable, buildTimetable, buildZoomRange, parseRange, parseTime } from '../builders';
 
 describe('listDisplayedHours', () => {
   it('rounds the visible range out to whole hours', () => {
@@ -38,5 +38,22 @@ describe('suggestZoomRange', () => {
 
   it('returns null when every displayed hour is zoomed', () => {
     expect(suggestZoomRange(buildTimetable({ zoomRanges: [buildZoomRange('8:00-18:00')] }))).toBeNull();
+  });
+});
+
+describe('moveZoomStart', () => {
+  const range = buildZoomRange('9:00-11:00');
+  const maxEndMin = parseTime('18:00');
+
+  it('keeps the end for a start before it', () => {
+    expect(moveZoomStart(range, parseTime('10:00'), maxEndMin)).toEqual(buildZoomRange('10:00-11:00'));
+  });
+
+  it('keeps the duration for a start at the end', () => {
+    expect(moveZoomStart(range, parseTime('11:00'), maxEndMin)).toEqual(buildZoomRange('11:00-13:00'));
+  });
+
+  it('clamps the end to maxEndMin', () => {
+    expect(moveZoomStart(range, parseTime('17:00'), maxEndMin)).toEqual(buildZoomRange('17:00-18:00'));
   });
 });

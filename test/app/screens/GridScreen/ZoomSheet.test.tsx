@@ -139,10 +139,19 @@ describe('validation', () => {
     expect(getOpenTimetable().zoomRanges[0]).toEqual(buildZoomRange('9:00-14:00'));
   });
 
-  it('reports a start after the end', async () => {
-    await openWithRanges('9:00-11:00');
+  it('moves the end along with a start that passes it', async () => {
+    const { getOpenTimetable } = await openWithRanges('9:00-11:00');
 
     await chooseHour('Range 1 start', '12:00');
+    await pressButton('Save');
+
+    expect(getOpenTimetable().zoomRanges).toEqual([buildZoomRange('12:00-14:00')]);
+  });
+
+  it('reports an end before the start', async () => {
+    await openWithRanges('10:00-12:00');
+
+    await chooseHour('Range 1 end', '9:00');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('End after the start');
   });

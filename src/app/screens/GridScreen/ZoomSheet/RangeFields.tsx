@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTime, hasOverlap, type TimeRange } from '../../../../entities/worklets/time';
+import { moveZoomStart } from '../../../../entities/zoomEditing';
 import type { ZoomRange } from '../../../../entities/zoomRange';
 import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
@@ -43,6 +44,10 @@ export const RangeFields = ({
       .sort((first, second) => first - second)
       .map((minute) => ({ value: minute, label: formatTime(minute, hour24) }));
 
+  const maxEndMin = Math.max(...displayedHours.map((hour) => hour.endMin));
+  const changeEdge = (key: keyof TimeRange, minute: number) =>
+    onChange(key === 'startMin' ? moveZoomStart(range, minute, maxEndMin) : { ...range, endMin: minute });
+
   const createEdge = (key: keyof TimeRange, edgeLabel: string) => ({
     label: edgeLabel,
     text: formatTime(range[key], hour24),
@@ -52,7 +57,7 @@ export const RangeFields = ({
         label={`${edgeLabel} hour`}
         options={listOptions(key)}
         value={range[key]}
-        onChange={(minute) => onChange({ ...range, [key]: minute })}
+        onChange={(minute) => changeEdge(key, minute)}
       />
     ),
   });
