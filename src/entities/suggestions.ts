@@ -28,13 +28,16 @@ export const findPrefillSource = (
 };
 
 /**
- * The `presets` whose title contains `query`, in their given order. A title that the timetable already uses is
- * suggested in the color that it has there.
+ * The `presets` whose title contains `query`: prefix matches first, and otherwise in their given order. A title that
+ * the timetable already uses is suggested in the color that it has there.
  */
 export const listSuggestions = (presets: TitleAndColor[], query: string, titleIndex: TitleIndex): TitleAndColor[] => {
   const normalizedQuery = normalizeTitle(query);
-  return presets
-    .filter((preset) => normalizeTitle(preset.title).includes(normalizedQuery))
+  const findMatchIndex = (preset: TitleAndColor) => normalizeTitle(preset.title).indexOf(normalizedQuery);
+  const prefixMatches = presets.filter((preset) => findMatchIndex(preset) === 0);
+  const infixMatches = presets.filter((preset) => findMatchIndex(preset) > 0);
+
+  return [...prefixMatches, ...infixMatches]
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ title, color }) => ({ title, color: findPrefillSource(titleIndex, title, color)?.color ?? color }))
     .filter((suggestion, index, all) => all.findIndex((other) => hasSameTitleAndColor(other, suggestion)) === index);

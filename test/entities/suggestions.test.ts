@@ -6,12 +6,18 @@ const GREEN = '#1B8552';
 
 describe('listSuggestions', () => {
   it('keeps the presets that contain the query, in their order', () => {
-    const presets = ['World History', 'Math', 'History'].map((title) => buildPreset({ title }));
+    const presets = ['World History', 'Math', 'Art History'].map((title) => buildPreset({ title }));
 
     expect(listSuggestions(presets, ' hist', new Map()).map(({ title }) => title)).toEqual([
       'World History',
-      'History',
+      'Art History',
     ]);
+  });
+
+  it('lists the presets that start with the query first', () => {
+    const presets = ['Chemistry', 'Music'].map((title) => buildPreset({ title }));
+
+    expect(listSuggestions(presets, 'm', new Map()).map(({ title }) => title)).toEqual(['Music', 'Chemistry']);
   });
 
   it('suggests a title once, in the color that it has in the timetable', () => {
