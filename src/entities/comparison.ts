@@ -13,6 +13,11 @@ export const MAX_COMPARED_COUNT = 4;
 /** None of them is near the teal that marks free time. */
 const COMPARISON_COLOR_NAMES = ['Blue', 'Orange', 'Purple', 'Yellow'];
 
+export type Comparison = Timetable & {
+  /** The visible hours of the compared timetables. An event outside them widens the grid, but not this range. */
+  searchRange: TimeRange;
+};
+
 export const getComparisonColor = (index: number): string =>
   (PALETTE.find(({ name }) => name === COMPARISON_COLOR_NAMES[index]) ?? PALETTE[0]).color;
 
@@ -29,13 +34,14 @@ const toComparedEvent = (event: TimetableEvent, timetableIndex: number): Timetab
  * What happens in any of `timetables` in the week from `firstDate`, as one clock timetable with a color for each. It
  * shows the days and hours of all of them, and every event.
  */
-export const createComparison = (timetables: [Timetable, ...Timetable[]], firstDate: string): Timetable => {
+export const createComparison = (timetables: [Timetable, ...Timetable[]], firstDate: string): Comparison => {
   const week = { firstDate, lastDate: shiftDate(firstDate, 6) };
   const events = timetables.flatMap((timetable, index) =>
     listOccurrences(timetable, week).map(({ event }) => toComparedEvent(event, index)),
   );
   const days = new Set([...timetables.flatMap((timetable) => timetable.days), ...events.map((event) => event.day)]);
-  const hours = getEnclosingHours([...timetables.map(getVisibleRange), ...events]);
+  const searchRange = getEnclosingHours(timetables.map(getVisibleRange));
+  const hours = getEnclosingHours([searchRange, ...events]);
 
   return {
     ...timetables[0],
@@ -45,17 +51,18 @@ export const createComparison = (timetables: [Timetable, ...Timetable[]], firstD
     rangeEndMin: hours.endMin,
     periodPlan: null,
     zoomRanges: [],
+    searchRange,
   };
 };
 
-/** The parts of the visible hours of `day` that no event covers and that last at least `minDuration` minutes. */
-export const listFreeRanges = (comparison: Timetable, day: Day, minDuration: number): TimeRange[] => {
+/** The parts of `searchRange` on `day` that no event covers and that last at least `minDuration` minutes. */
+export const listFreeRanges = ({ events, searchRange }: Comparison, day: Day, minDuration: number): TimeRange[] => {
   const gaps: TimeRange[] = [];
-  let busyUntilMin = comparison.rangeStartMin;
-  for (const { startMin, endMin } of listEventsOnDay(comparison.events, day)) {
-    gaps.push({ startMin: busyUntilMin, endMin: startMin });
+  let busyUntilMin = searchRange.startMin;
+  for (const { startMin, endMin } of listEventsOnDay(events, day)) {
+    gaps.push({ startMin: busyUntilMin, endMin: Math.min(startMin, searchRange.endMin) });
     busyUntilMin = Math.max(busyUntilMin, endMin);
   }
-  gaps.push({ startMin: busyUntilMin, endMin: comparison.rangeEndMin });
+  gaps.push({ startMin: busyUntilMin, endMin: searchRange.endMin });
   return gaps.filter(({ startMin, endMin }) => endMin > startMin && endMin - startMin >= minDuration);
 };

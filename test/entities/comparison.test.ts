@@ -12,13 +12,12 @@ it('finds exactly the complement of the compared events', () => {
     fc.property(fc.array(timetableArbitrary, { minLength: 2, maxLength: 4 }), dayArbitrary, (timetables, day) => {
       const comparison = createComparison(timetables, MONDAY);
       const events = timetables.flatMap((timetable) => timetable.events).filter((event) => event.day === day);
-      const { rangeStartMin, rangeEndMin } = comparison;
       const minutes = Array.from({ length: 1440 }, (_, minute) => minute);
 
       const freeRanges = listFreeRanges(comparison, day, 0);
 
       expect(minutes.filter((minute) => coversMinute(freeRanges, minute))).toEqual(
-        minutes.filter((minute) => minute >= rangeStartMin && minute < rangeEndMin && !coversMinute(events, minute)),
+        minutes.filter((minute) => coversMinute([comparison.searchRange], minute) && !coversMinute(events, minute)),
       );
     }),
   );
@@ -26,8 +25,16 @@ it('finds exactly the complement of the compared events', () => {
 
 it('leaves out free time shorter than the minimum', () => {
   const events = [buildEvent(parseRange('8:29-12:00')), buildEvent(parseRange('12:30-18:00'))];
+  const comparison = createComparison([buildTimetable({ events })], MONDAY);
 
-  expect(listFreeRanges(buildTimetable({ events }), 1, 30)).toEqual([parseRange('12:00-12:30')]);
+  expect(listFreeRanges(comparison, 1, 30)).toEqual([parseRange('12:00-12:30')]);
+});
+
+it('finds no free time outside the visible hours of the timetables', () => {
+  const events = [buildEvent(parseRange('0:00-6:00')), buildEvent(parseRange('21:00-24:00'))];
+  const comparison = createComparison([buildTimetable({ events })], MONDAY);
+
+  expect(listFreeRanges(comparison, 1, 0)).toEqual([parseRange('8:00-18:00')]);
 });
 
 it('resolves each timetable’s rotation by date', () => {

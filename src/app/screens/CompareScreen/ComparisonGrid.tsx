@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { getMinimumAxisHeight } from '../../../entities/axisLayout';
+import type { Comparison } from '../../../entities/comparison';
 import { sortDays } from '../../../entities/day';
 import { layoutColumns } from '../../../entities/gridLayout';
-import type { Timetable } from '../../../entities/timetable';
 import { layoutWeek } from '../../../entities/weekLayout';
 import { BlocksLayer } from '../../components/WeekGrid/BlocksLayer';
 import { ColumnsLayer } from '../../components/WeekGrid/ColumnsLayer';
@@ -20,7 +20,7 @@ import { useWidenedDay } from '../../hooks/useWidenedDay';
 import { FreeTimeLayer } from './FreeTimeLayer';
 
 type Props = {
-  comparison: Timetable;
+  comparison: Comparison;
   minDuration: number;
   /** The grid is taller if its hours need it. */
   preferredHeight: number;

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listFreeRanges } from '../../../entities/comparison';
-import type { Timetable } from '../../../entities/timetable';
+import { type Comparison, listFreeRanges } from '../../../entities/comparison';
 import { getPlacementRectangle, type GridGeometry } from '../../../entities/worklets/gridGeometry';
 import { createTimePlacement } from '../../../entities/worklets/placement';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../styles/theme';
 
-type Props = Pick<GridGeometry, 'axis' | 'columns'> & { comparison: Timetable; minDuration: number };
+type Props = Pick<GridGeometry, 'axis' | 'columns'> & { comparison: Comparison; minDuration: number };
 
 export const FreeTimeLayer = ({ axis, columns, comparison, minDuration }: Props): ReactElement[] => {
   const { colors } = useTheme();

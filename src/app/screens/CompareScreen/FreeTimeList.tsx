@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listFreeRanges } from '../../../entities/comparison';
+import { type Comparison, listFreeRanges } from '../../../entities/comparison';
 import { type Day, formatDay, sortDays } from '../../../entities/day';
 import { findDateOfDay, formatShortDate } from '../../../entities/isoDate';
-import type { Timetable } from '../../../entities/timetable';
 import { formatDuration, formatTimeRange } from '../../../entities/worklets/time';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ListSection } from '../../components/ListSection';
@@ -16,7 +15,7 @@ import { spacing } from '../../styles/theme';
 const MIN_DURATION_OPTIONS = [0, 30, 60, 120].map((value) => ({ value, label: value ? formatDuration(value) : 'Any' }));
 
 type Props = {
-  comparison: Timetable;
+  comparison: Comparison;
   firstDate: string;
   minDuration: number;
   onMinDurationChange: (minutes: number) => void;
