@@ -66,9 +66,11 @@ export const ListRow = ({
       )}
       <View style={styles.content}>
         <View style={[styles.labels, !!description && { flexBasis: minDescriptionWidth }]}>
-          <Typography color={isDanger ? 'danger' : 'text'}>{label}</Typography>
+          <Typography color={isDanger ? 'danger' : 'text'} style={styles.text}>
+            {label}
+          </Typography>
           {!!description && (
-            <Typography variant="caption" color="secondaryText">
+            <Typography variant="caption" color="secondaryText" style={styles.text}>
               {description}
             </Typography>
           )}
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
   leading: { alignItems: 'center', minWidth: ICON_SIZE, marginRight: spacing.xs + 2 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  text: { textAlign: 'left' },
   value: { flexShrink: 1, paddingVertical: spacing.xs },
   // Without `flexShrink`, `labels` is the only flexible child. Yoga gives such a child a basis of 0, so nothing wraps.
   controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
