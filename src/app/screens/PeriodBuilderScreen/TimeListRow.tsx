@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventTimeWrapping } from '../../../entities/timeWrapping';
 import { Typography } from '../../components/Typography';
 import { useFontScale } from '../../hooks/useFontScale';
 import { type ColorToken, sizes, spacing, typography } from '../../styles/theme';
@@ -10,9 +11,6 @@ const BADGE_MARGIN = 10;
 /** The diameter of a badge that holds one line of `label` text. */
 export const useBadgeSize = (): number => typography.label.lineHeight * useFontScale() + BADGE_MARGIN;
 
-/** Replaces the space before "AM" and "PM" with a no-break space, so that a range wraps only at its dash. */
-const joinDayPeriods = (text: string): string => text.replace(/ (?=[AP]M)/g, '\u00A0');
-
 type Props = { badge: ReactNode; text: string; color: ColorToken; durationMinutes: number };
 
 /** The columns that the rows of the period list share. The duration moves below `text` if it does not fit beside it. */
@@ -21,7 +19,7 @@ export const TimeListRow = ({ badge, text, color, durationMinutes }: Props): Rea
     <View style={[styles.badge, { minWidth: useBadgeSize() }]}>{badge}</View>
     <View style={styles.texts}>
       <Typography color={color} isTabular style={styles.times}>
-        {joinDayPeriods(text)}
+        {preventTimeWrapping(text)}
       </Typography>
       <Typography variant="label" color="secondaryText" isTabular>
         {durationMinutes} min

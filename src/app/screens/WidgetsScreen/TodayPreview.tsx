@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventTimeWrapping } from '../../../entities/timeWrapping';
 import type { EventRow, WidgetState } from '../../../formats/widgetSnapshot/widgetState';
 import { Typography } from '../../components/Typography';
 import { radii, spacing } from '../../styles/theme';
 import { NoTimetableCard, WidgetCard } from './WidgetCard';
 
 const MAX_ROW_COUNT = 2;
-
-/** Lets "Tomorrow 6:00 AM" wrap only after the day. */
-const keepTimeTogether = (label: string): string => label.replace(/ (?=[AP]M$)/, '\u00A0');
 
 const Row = ({ row: { event, detail, timeLabel, isNow } }: { row: EventRow }): ReactElement => (
   <View accessible style={styles.row}>
@@ -25,7 +23,7 @@ const Row = ({ row: { event, detail, timeLabel, isNow } }: { row: EventRow }): R
       )}
     </View>
     <Typography variant="label" weight="semiBold" color={isNow ? 'accent' : 'text'} isTabular style={styles.time}>
-      {keepTimeTogether(timeLabel)}
+      {preventTimeWrapping(timeLabel)}
     </Typography>
   </View>
 );

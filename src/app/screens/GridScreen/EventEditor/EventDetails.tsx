@@ -7,6 +7,7 @@ import type { TimetableEvent } from '../../../../entities/event';
 import { isUnassigned } from '../../../../entities/periodBinding';
 import { listPeriodsOnDay, type PeriodPlan } from '../../../../entities/periodPlan';
 import type { Timetable } from '../../../../entities/timetable';
+import { preventTimeWrapping } from '../../../../entities/timeWrapping';
 import { describeOwnDates, describeWeeks } from '../../../../entities/weekText';
 import { formatTimeRange } from '../../../../entities/worklets/time';
 import { ColorDot } from '../../../components/ColorDot';
@@ -50,7 +51,7 @@ export const EventDetails = ({ event, timetable }: Props): ReactElement => {
           description={describeOwnDates(event)}
           value={rotationWeekCount > 1 ? describeWeeks(event.weeks) : undefined}
         />
-        <ListRow icon="clock" label={formatTimeRange(event, hour24)} value={periodsText} />
+        <ListRow icon="clock" label={preventTimeWrapping(formatTimeRange(event, hour24))} value={periodsText} />
         {!!event.location && <ListRow icon="location" label={event.location} />}
         {event.alerts.map((alert) => (
           <ListRow key={alert.slot} icon="alert" label={describeAlert(alert)} />

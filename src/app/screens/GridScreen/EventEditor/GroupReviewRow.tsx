@@ -5,6 +5,7 @@ import { getColorName, getTextColor } from '../../../../entities/color';
 import { formatDay } from '../../../../entities/day';
 import type { TimetableEvent } from '../../../../entities/event';
 import type { TitleAndColor } from '../../../../entities/preset';
+import { preventTimeWrapping } from '../../../../entities/timeWrapping';
 import { describeOwnDates, describeWeeks } from '../../../../entities/weekText';
 import { formatTimeRange } from '../../../../entities/worklets/time';
 import { CheckMark } from '../../../components/CheckMark';
@@ -57,7 +58,7 @@ export const GroupReviewRow = ({ event, change, isSelected, onPress }: Props): R
       <CheckMark isChecked={isSelected} />
       <View style={styles.content}>
         <Typography variant="caption" color="secondaryText" isTabular>
-          {formatDay(event.day, 'short')} {timeText}
+          {formatDay(event.day, 'short')} {preventTimeWrapping(timeText)}
         </Typography>
         <View style={styles.comparison}>
           <TitleBlock title={event.title} color={event.color} />
