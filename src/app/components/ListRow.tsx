@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../assets/icons';
 import { useTheme } from '../contexts/ThemeContext';
@@ -28,6 +28,8 @@ type Props = ControlProps &
     accessory?: ReactNode;
     hasChevron?: boolean;
     isDanger?: boolean;
+    /** Shows a spinner and disables `onPress`. */
+    isBusy?: boolean;
     isDisabled?: boolean;
     /** Makes the whole row one button. Omit it if `children` or `accessory` contains a control. */
     onPress?: () => void;
@@ -43,6 +45,7 @@ export const ListRow = ({
   accessory,
   hasChevron,
   isDanger,
+  isBusy,
   isDisabled,
   onPress,
   children,
@@ -50,19 +53,14 @@ export const ListRow = ({
 }: Props): ReactElement => {
   const { colors } = useTheme();
   const minDescriptionWidth = MIN_DESCRIPTION_WIDTH * useFontScale();
+  const iconColor = isDanger ? colors.danger : colors.secondaryText;
   const accessibilityLabel = [label, description, value].filter(Boolean).join(', ');
   const isTextGroup = !!(value || description) && !onPress && !children && !accessory;
 
   const row = (
     <View accessible={isTextGroup} aria-label={isTextGroup ? accessibilityLabel : undefined} style={styles.row}>
       {(icon || marker) && (
-        <View style={styles.leading}>
-          {icon ? (
-            <Icon name={icon} size={ICON_SIZE} color={isDanger ? colors.danger : colors.secondaryText} />
-          ) : (
-            marker
-          )}
-        </View>
+        <View style={styles.leading}>{icon ? <Icon name={icon} size={ICON_SIZE} color={iconColor} /> : marker}</View>
       )}
       <View style={styles.content}>
         <View style={[styles.labels, !!description && { flexBasis: minDescriptionWidth }]}>
@@ -83,6 +81,7 @@ export const ListRow = ({
         {!!children && <View style={styles.controls}>{children}</View>}
       </View>
       {accessory}
+      {isBusy && <ActivityIndicator aria-hidden color={iconColor} />}
       {hasChevron && !isDisabled && <Icon name="chevronRight" size={ICON_SIZE} color={colors.secondaryText} />}
     </View>
   );
@@ -92,9 +91,10 @@ export const ListRow = ({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={isDisabled && !!value && styles.readOnly}
+      style={(isBusy || (isDisabled && !!value)) && styles.fullContrast}
       {...controlProps}
     >
       {row}
@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.xs,
   },
-  // The value is still information, so the row loses its chevron instead of its contrast.
-  readOnly: { opacity: 1 },
+  // A value or a spinner is still information, so its row keeps its contrast while it is disabled.
+  fullContrast: { opacity: 1 },
   leading: { alignItems: 'center', minWidth: ICON_SIZE, marginRight: spacing.xs + 2 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },

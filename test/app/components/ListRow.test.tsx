@@ -19,3 +19,9 @@ it('leaves a control in its accessory reachable on its own', async () => {
 
   expect(getFirstAccessibleElement()).not.toHaveTextContent(/Skipped/);
 });
+
+it('is a busy, disabled button while its action runs', async () => {
+  await renderComponent(<ListRow label="Remove from calendar" isBusy onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name: 'Remove from calendar', busy: true })).toBeDisabled();
+});

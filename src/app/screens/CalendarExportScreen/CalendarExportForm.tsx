@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type CalendarExportOptions, listExportedEvents } from '../../../entities/calendarEntry';
 import { calendarExportOptionsSchema, getDefaultExportOptions } from '../../../entities/calendarRange';
@@ -16,7 +16,6 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../contexts/ServiceContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
 import { spacing } from '../../styles/theme';
 import { type CalendarProblem, CalendarProblemBanner } from './CalendarProblemBanner';
@@ -28,7 +27,6 @@ import { useCalendarRemoval } from './useCalendarRemoval';
 export const CalendarExportForm = ({ timetable }: { timetable: Timetable }): ReactElement => {
   const navigation = useNavigation();
   const { calendarService, clock } = useServices();
-  const { colors } = useTheme();
   const [problem, setProblem] = useState<CalendarProblem | null>(null);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(calendarExportOptionsSchema),
@@ -105,9 +103,9 @@ export const CalendarExportForm = ({ timetable }: { timetable: Timetable }): Rea
             label="Remove from calendar"
             description="Only events added from this timetable"
             isDanger
-            isDisabled={calendarExport.isPending || calendarRemoval.isPending}
+            isBusy={calendarRemoval.isPending}
+            isDisabled={calendarExport.isPending}
             onPress={calendarRemoval.start}
-            accessory={calendarRemoval.isPending && <ActivityIndicator aria-hidden color={colors.danger} />}
           />
         </ListSection>
       </ScrollContent>
