@@ -21,13 +21,20 @@ const isSameRectangle = (first: Rectangle, second: Rectangle): boolean =>
   first.width === second.width &&
   first.height === second.height;
 
-/** Replaces each of `blocks` with its equal in `previousBlocks`, if there is one. */
+/**
+ * Replaces each of `blocks` with its equal in `previousBlocks`, if there is one. It also keeps their order, because React
+ * would detach and insert again every view that a moved event passes.
+ */
 const reuseBlocks = (blocks: Block[], previousBlocks: Block[]): Block[] => {
-  const previousByEvent = new Map(previousBlocks.map((block) => [block.event, block]));
-  return blocks.map((block) => {
-    const previous = previousByEvent.get(block.event);
-    return previous && isSameRectangle(previous.frame, block.frame) ? previous : block;
-  });
+  const remainingById = new Map(blocks.map((block) => [block.event.id, block]));
+  const keptBlocks: Block[] = [];
+  for (const previous of previousBlocks) {
+    const block = remainingById.get(previous.event.id);
+    if (!block) continue;
+    remainingById.delete(previous.event.id);
+    keptBlocks.push(block.event === previous.event && isSameRectangle(block.frame, previous.frame) ? previous : block);
+  }
+  return [...keptBlocks, ...remainingById.values()];
 };
 
 /**

@@ -81,6 +81,17 @@ it('narrows an unchanged event when an edit makes another overlap it', () => {
   expect(after.blocksByColumn[0][1].frame.width).toBe(48);
 });
 
+it('keeps the order of a column’s blocks when one moves past another', () => {
+  const [morning, noon] = [buildEvent(parseRange('9:00-10:00')), buildEvent(parseRange('12:00-13:00'))];
+  const timetable = buildTimetable({ events: [morning, noon] });
+  const columns = layoutColumns(timetable.days, 0, 500);
+  const before = layoutWeek(timetable, columns, 600);
+
+  const after = layoutWeek(updateEvent(timetable, noon.id, parseRange('8:00-9:00')), columns, 600, before);
+
+  expect(after.blocksByColumn[0].map(({ event }) => event.id)).toEqual([morning.id, noon.id]);
+});
+
 it('gives a widened day 60% of the width and shares the rest equally', () => {
   expect(layoutColumns([1, 2, 3], 0, 500, 2).map((column) => column.width)).toEqual([100, 300, 100]);
 });
