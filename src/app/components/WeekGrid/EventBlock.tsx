@@ -9,6 +9,7 @@ import { radii } from '../../styles/theme';
 import { getBlockColors } from './blockColors';
 import { BlockLabel } from './BlockLabel';
 import { layoutBlockText } from './blockText';
+import { getColorStyles } from './colorStyles';
 
 /** What all blocks of a grid share. Keep its identity stable: a new value renders every block again. */
 export type BlockOptions = {
@@ -49,7 +50,8 @@ export const EventBlock = memo(({ block, columnLeft, isInactive, options, colors
       {...options.getViewProps?.(block, isInactive)}
       style={[
         styles.block,
-        { left: left - columnLeft, top, width, height, backgroundColor: fillColor },
+        getColorStyles(fillColor).fill,
+        { left: left - columnLeft, top, width, height },
         text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop, paddingRight: text.paddingRight },
       ]}
     >

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { getMinimumAxisHeight } from '../../../../entities/axisLayout';
 import { getDay } from '../../../../entities/day';
 import type { Timetable } from '../../../../entities/timetable';
 import { findBlock, getInitialScrollOffset } from '../../../../entities/weekLayout';
@@ -45,7 +44,7 @@ type Props = {
 export const GridBody = (props: Props): ReactElement => {
   const { timetable, view, columns, height, now, hour24, fontScale, editorTarget, onOpenEditor } = props;
   const isLocked = timetable.locked;
-  const layout = useWeekLayout(timetable, columns, Math.max(height, getMinimumAxisHeight(timetable)));
+  const layout = useWeekLayout(timetable, columns, height);
   const { geometry } = layout;
   const { axis } = geometry;
 
