@@ -105,3 +105,26 @@ for (const interruption of ['the system', 'a second finger']) {
     await expect(page.getByRole('button', AT_START)).toBeVisible();
   });
 }
+
+test('a second finger that rests starts no drag of its own', async ({ page, openApp, touch }) => {
+  await openApp(buildGridData());
+  await touch.down(await getGridPoint(page, 1, '9:30'));
+  await touch.hold();
+
+  await touch.addSecondFinger(await getGridPoint(page, 5, '10:00'));
+  await touch.hold();
+
+  await expect(page.getByTestId('drag-block')).toBeHidden();
+});
+
+test('the grid takes a drag again after a second finger', async ({ page, openApp, touch }) => {
+  await openApp(buildGridData());
+  await touch.down(await getGridPoint(page, 1, '9:30'));
+  await touch.hold();
+  await touch.addSecondFinger(await getGridPoint(page, 5, '10:00'));
+  await touch.up();
+
+  await touch.holdAndDrag(await getGridPoint(page, 1, '9:30'), await getGridPoint(page, 2, '9:30'));
+
+  await expect(page.getByRole('button', { name: 'Math, Tuesday, 9:00 to 10:00' })).toBeVisible();
+});

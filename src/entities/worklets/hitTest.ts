@@ -56,3 +56,15 @@ export const findTouchTarget = (
   );
   return frame ? { kind: 'block', frame } : { kind: 'empty' };
 };
+
+/** What a drag without a hold acts on. Beside a small block that is not selected, it draws. */
+export const findSwipeTarget = (
+  geometry: GridGeometry,
+  selectedFrame: BlockFrame | null,
+  point: Point,
+): TouchTarget => {
+  'worklet';
+  const target = findTouchTarget(geometry, selectedFrame, point);
+  if (target.kind !== 'block' || target.frame.eventId === selectedFrame?.eventId) return target;
+  return getDistance(target.frame, point) > 0 ? { kind: 'empty' } : target;
+};

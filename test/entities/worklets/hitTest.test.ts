@@ -1,4 +1,4 @@
-import { findTouchTarget } from '../../../src/entities/worklets/hitTest';
+import { findSwipeTarget, findTouchTarget } from '../../../src/entities/worklets/hitTest';
 import { buildEvent, buildTimetable, parseRange } from '../../builders';
 import { buildGrid } from '../../gridGeometry';
 
@@ -17,6 +17,12 @@ it('finds empty space just below a large block', () => {
 
 it('finds a small block from a touch near it', () => {
   expect(findTarget(buildEvent(parseRange('9:00-9:05')), '9:12')).toBe('block');
+});
+
+it('draws with a swipe from beside a small block', () => {
+  const { geometry, getPoint } = buildGrid(buildTimetable({ events: [buildEvent(parseRange('9:00-9:05'))] }));
+
+  expect(findSwipeTarget(geometry, null, getPoint(1, '9:12')).kind).toBe('empty');
 });
 
 it.each([

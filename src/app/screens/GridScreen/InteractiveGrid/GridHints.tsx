@@ -30,7 +30,9 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
           <View style={[styles.card, floatingStyle]}>
             <Icon name="touch" size={32} color={colors.accent} />
             <Typography weight="medium" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.text}>
-              {`Drag on the grid to add ${hasRotation ? 'an event to this week' : 'your first event'}`}
+              {hasRotation
+                ? 'Drag on the grid to add an event, or copy a week under Rotating weeks'
+                : 'Drag on the grid to add your first event'}
             </Typography>
           </View>
         )}

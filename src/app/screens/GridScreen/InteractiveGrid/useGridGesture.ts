@@ -1,11 +1,5 @@
 import { useMemo } from 'react';
-import {
-  type ComposedGesture,
-  useCompetingGestures,
-  usePanGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { type ComposedGesture, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { BlockFrame, Point } from '../../../../entities/worklets/gridGeometry';
@@ -28,6 +22,7 @@ export const useGridGesture = (options: GestureOptions): ComposedGesture => {
   const { finger, isScrollable, toContentPoint } = options.scroll;
   const touchDown = useSharedValue<TouchDown | null>(null);
   const isMultiTouch = useSharedValue(false);
+  const isPanActive = useSharedValue(false);
 
   // A new config is sent to the native handler.
   const configs = useMemo(
@@ -38,21 +33,31 @@ export const useGridGesture = (options: GestureOptions): ComposedGesture => {
         selectedFrame,
         touchDown,
         isMultiTouch,
+        isPanActive,
         finger,
         isScrollable,
         toContentPoint,
         isLocked,
         onTap,
       }),
-    [worklets, geometry, selectedFrame, touchDown, isMultiTouch, finger, isScrollable, toContentPoint, isLocked, onTap],
+    [
+      worklets,
+      geometry,
+      selectedFrame,
+      touchDown,
+      isMultiTouch,
+      isPanActive,
+      finger,
+      isScrollable,
+      toContentPoint,
+      isLocked,
+      onTap,
+    ],
   );
 
-  return useSimultaneousGestures(
-    usePanGesture(configs.touchObserver),
-    useCompetingGestures(
-      usePanGesture(configs.immediateDrag),
-      usePanGesture(configs.holdDrag),
-      useTapGesture(configs.tap),
-    ),
+  return useCompetingGestures(
+    usePanGesture(configs.immediateDrag),
+    usePanGesture(configs.holdDrag),
+    useTapGesture(configs.tap),
   );
 };
