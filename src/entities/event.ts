@@ -7,11 +7,19 @@ import { minuteSchema } from './minute';
 import { periodIndexSchema } from './periodPlan';
 import { recurrenceSchema } from './recurrence';
 import { DATE_ORDER_MESSAGE } from './schoolYear';
-import { STEP_MINUTES } from './worklets/time';
+import { STEP_MINUTES, type TimeRange } from './worklets/time';
 
 export const SHORT_EVENT_MESSAGE = 'End at least 5 minutes after the start';
 
 export const titleSchema = z.string().trim().min(1, 'Enter a title').max(60, 'Use at most 60 characters');
+
+const durationCheck = z.refine<TimeRange>(({ startMin, endMin }) => endMin - startMin >= STEP_MINUTES, {
+  path: ['endMin'],
+  error: SHORT_EVENT_MESSAGE,
+});
+
+/** The part of `eventSchema` that concerns the times, on which no other field depends. */
+export const eventTimesSchema = z.object({ startMin: minuteSchema, endMin: minuteSchema }).check(durationCheck);
 
 export const eventSchema = z
   .object({
@@ -30,10 +38,7 @@ export const eventSchema = z
     ...recurrenceSchema.shape,
     createdAt: z.iso.datetime(),
   })
-  .refine((event) => event.endMin - event.startMin >= STEP_MINUTES, {
-    path: ['endMin'],
-    error: SHORT_EVENT_MESSAGE,
-  })
+  .check(durationCheck)
   .refine(
     ({ startPeriod, endPeriod }) =>
       startPeriod === null || endPeriod === null ? startPeriod === endPeriod : startPeriod <= endPeriod,

@@ -1,4 +1,4 @@
-import { hasUniqueIds, type TimetableEvent } from './event';
+import { eventTimesSchema, hasUniqueIds, type TimetableEvent } from './event';
 import { type Timetable, timetableSchema } from './timetable';
 
 export const MAX_EVENT_COUNT = 1000;
@@ -27,6 +27,16 @@ const countTimetableBytes = (timetable: Timetable): number =>
     countJsonBytes({ ...timetable, ...FIELDS_CHANGED_BY_COPYING, events: [] }),
   );
 
+const isSameExceptTimes = (event: TimetableEvent, other: TimetableEvent): boolean =>
+  (Object.keys(event) as (keyof TimetableEvent)[]).every(
+    (key) => event[key] === other[key] || key === 'startMin' || key === 'endMin',
+  );
+
+/** A period rebuild changes the times of every event. Parsing only those takes a fraction of the time. */
+const isKnownValid = (event: TimetableEvent, validEvent: TimetableEvent | undefined): boolean =>
+  event === validEvent ||
+  (!!validEvent && isSameExceptTimes(validEvent, event) && eventTimesSchema.safeParse(event).success);
+
 /**
  * Why `timetable` cannot be stored, in the user's words, or `null` if it can.
  * `validEvents` were checked before and are not parsed again.
@@ -36,8 +46,8 @@ export const findTimetableError = (timetable: Timetable, validEvents: TimetableE
   if (events.length > MAX_EVENT_COUNT) return EVENT_COUNT_MESSAGE;
   if (!hasUniqueIds(events)) return 'Two events share an id';
 
-  const validEventSet = new Set(validEvents);
-  const uncheckedEvents = events.filter((event) => !validEventSet.has(event));
+  const validEventById = new Map(validEvents.map((event) => [event.id, event]));
+  const uncheckedEvents = events.filter((event) => !isKnownValid(event, validEventById.get(event.id)));
   const [issue] = timetableSchema.safeParse({ ...timetable, events: uncheckedEvents }).error?.issues ?? [];
   if (issue) return issue.message;
 

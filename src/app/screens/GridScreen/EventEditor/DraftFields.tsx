@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +27,8 @@ type Props = {
   prefill: Prefill;
 };
 
-export const DraftFields = ({ timetable, weekFirstDate, event, titleIndex, prefill }: Props): ReactElement => {
+/** Each field subscribes to its own value, so a change of the form's state need not render them all. */
+export const DraftFields = memo(({ timetable, weekFirstDate, event, titleIndex, prefill }: Props) => {
   const color = useController<EventDraft, 'color'>({ name: 'color' });
 
   const changeColor = (value: string) => {
@@ -50,7 +51,7 @@ export const DraftFields = ({ timetable, weekFirstDate, event, titleIndex, prefi
       </ListSection>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },

@@ -1,11 +1,13 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
 import { normalizeTitle, type TimetableEvent } from '../../../../entities/event';
 import type { EventDraft } from '../../../../entities/eventDraft';
 import type { TitleAndColor } from '../../../../entities/preset';
 import { findPrefillSource, type TitleIndex } from '../../../../entities/suggestions';
 
+/** Keeps its identity. */
 export type Prefill = {
   applyTitle: (title: string) => void;
   applySuggestion: (suggestion: TitleAndColor) => void;
@@ -33,22 +35,25 @@ export const usePrefill = (
   const fillField = (field: 'title' | 'color' | 'location', value: string) =>
     form.setValue(field, value, { shouldDirty: true, shouldValidate: form.getFieldState(field).invalid });
 
-  const applyTitle = (title: string) => {
+  const applyTitle = useLatestCallback((title: string) => {
     const source = findSource(title);
     fillField('title', title);
     if (!isSetByUser.color) fillField('color', source?.color ?? suggestedColorRef.current ?? savedDraft.color);
     if (!isSetByUser.location) fillField('location', savedDraft.location || (source?.location ?? ''));
-  };
+  });
 
-  return {
-    applyTitle,
-    applySuggestion: ({ title, color }) => {
-      isSetByUser.color = false;
-      suggestedColorRef.current = color;
-      applyTitle(title);
-    },
-    markAsSet: (field) => {
-      isSetByUser[field] = true;
-    },
-  };
+  return useMemo(
+    () => ({
+      applyTitle,
+      applySuggestion: ({ title, color }) => {
+        isSetByUser.color = false;
+        suggestedColorRef.current = color;
+        applyTitle(title);
+      },
+      markAsSet: (field) => {
+        isSetByUser[field] = true;
+      },
+    }),
+    [applyTitle, isSetByUser],
+  );
 };
