@@ -24,7 +24,8 @@ export const isUnassigned = (
   { day, startPeriod, endPeriod }: PeriodRange & { day: Day },
   plan: PeriodPlan | null,
 ): boolean =>
-  [startPeriod, endPeriod].some((periodIndex) => periodIndex !== null && !runsOnDay(plan, day, periodIndex));
+  (startPeriod !== null && !runsOnDay(plan, day, startPeriod)) ||
+  (endPeriod !== null && !runsOnDay(plan, day, endPeriod));
 
 const updateBoundTimes = (event: TimetableEvent, periods: Period[]): TimetableEvent => {
   const times = findBoundTimes(event, periods);

@@ -49,10 +49,10 @@ export const EventBlock = memo(({ block, columnLeft, isInactive, options, colors
     <View
       {...options.getViewProps?.(block, isInactive)}
       style={[
-        styles.block,
-        getColorStyles(fillColor).fill,
         { left: left - columnLeft, top, width, height },
         text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop, paddingRight: text.paddingRight },
+        styles.block,
+        getColorStyles(fillColor).fill,
       ]}
     >
       {isFlagged && <View style={[styles.unassignedBorder, { borderColor: textColor }]} />}

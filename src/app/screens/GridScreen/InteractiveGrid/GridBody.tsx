@@ -74,7 +74,7 @@ export const GridBody = (props: Props): ReactElement => {
     <View style={{ height }}>
       <GridSurface
         height={height}
-        axis={axis}
+        contentHeight={axis.height}
         geometry={session.geometry}
         worklets={session.worklets}
         selectedFrame={selectedUiFrame}

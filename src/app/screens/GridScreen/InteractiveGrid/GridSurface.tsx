@@ -3,16 +3,14 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import type { TimeAxis } from '../../../../entities/worklets/timeAxis';
-import { GridFrame } from '../../../components/WeekGrid/GridFrame';
 import { type GestureOptions, useGridGesture } from './useGridGesture';
 
-type Props = GestureOptions & { height: number; axis: TimeAxis; isScrollEnabled: boolean };
+type Props = GestureOptions & { height: number; contentHeight: number; isScrollEnabled: boolean };
 
 const LayersContext = createContext<ReactNode>(null);
 const Layers = (): ReactNode => use(LayersContext);
 
-const GestureScrollView = memo(({ height, axis, isScrollEnabled, ...gestureOptions }: Props) => {
+const GestureScrollView = memo(({ height, contentHeight, isScrollEnabled, ...gestureOptions }: Props) => {
   const { scrollViewRef, handleScroll } = gestureOptions.scroll;
 
   return (
@@ -25,10 +23,9 @@ const GestureScrollView = memo(({ height, axis, isScrollEnabled, ...gestureOptio
           bounces={false}
           overScrollMode="never"
           onScroll={handleScroll}
+          contentContainerStyle={{ height: contentHeight }}
         >
-          <GridFrame axis={axis}>
-            <Layers />
-          </GridFrame>
+          <Layers />
         </Animated.ScrollView>
       </View>
     </GestureDetector>
