@@ -52,7 +52,7 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', padding: spacing.md },
   center: { flex: 1, justifyContent: 'center' },
-  card: { alignItems: 'center', gap: spacing.sm, maxWidth: 220, padding: spacing.lg, borderRadius: radii.card },
+  card: { alignItems: 'center', gap: spacing.sm, maxWidth: 280, padding: spacing.lg, borderRadius: radii.card },
   text: { textAlign: 'center' },
   banner: { width: '100%', maxWidth: sizes.maxContentWidth, borderRadius: radii.button },
 });
