@@ -1,30 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
-import { fontFamilies } from '../../styles/theme';
-import type { BlockText } from './blockText';
-import { getColorStyles } from './colorStyles';
+import { type BlockText, joinParagraphs } from './blockText';
+import { getBlockTextStyle } from './sharedStyles';
 
 type Props = { text: BlockText; color: string };
 
 /** The sizes in `text` already include the font scale. */
 export const BlockLabel = ({ text, color }: Props): ReactElement => {
-  const { title, details, lineHeight } = text;
-  const colorStyle = getColorStyles(color).text;
-  const titleStyle = { lineHeight, fontSize: text.titleFontSize };
-  const detailStyle = { lineHeight, fontSize: text.detailFontSize };
+  const { title, details, titleFontSize, detailFontSize, lineHeight, width } = text;
 
   return (
     <>
-      <Text allowFontScaling={false} numberOfLines={title.lineCount} style={[styles.title, colorStyle, titleStyle]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={title.lineCount}
+        style={getBlockTextStyle('semiBold', titleFontSize, lineHeight, color)}
+      >
         {title.text}
       </Text>
-      {details.map((detail, index) => (
+      {joinParagraphs(details, detailFontSize, width).map((detail, index) => (
         <Text
           key={index}
           allowFontScaling={false}
           numberOfLines={detail.lineCount}
-          style={[styles.detail, colorStyle, detailStyle]}
+          style={getBlockTextStyle('regular', detailFontSize, lineHeight, color)}
         >
           {detail.text}
         </Text>
@@ -32,8 +32,3 @@ export const BlockLabel = ({ text, color }: Props): ReactElement => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  title: { fontFamily: fontFamilies.semiBold },
-  detail: { fontFamily: fontFamilies.regular },
-});

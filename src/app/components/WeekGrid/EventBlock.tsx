@@ -9,7 +9,7 @@ import { radii } from '../../styles/theme';
 import { getBlockColors } from './blockColors';
 import { BlockLabel } from './BlockLabel';
 import { layoutBlockText } from './blockText';
-import { getColorStyles } from './colorStyles';
+import { getFillStyle } from './sharedStyles';
 
 /** What all blocks of a grid share. Keep its identity stable: a new value renders every block again. */
 export type BlockOptions = {
@@ -52,7 +52,7 @@ export const EventBlock = memo(({ block, columnLeft, isInactive, options, colors
         { left: left - columnLeft, top, width, height },
         text && { paddingLeft: text.paddingLeft, paddingTop: text.paddingTop, paddingRight: text.paddingRight },
         styles.block,
-        getColorStyles(fillColor).fill,
+        getFillStyle(fillColor),
       ]}
     >
       {isFlagged && <View style={[styles.unassignedBorder, { borderColor: textColor }]} />}

@@ -6,7 +6,7 @@ import { clamp, formatTimeRange, MINUTES_PER_HOUR } from '../../../entities/work
 import type { AxisRow } from '../../../entities/worklets/timeAxis';
 import { useTheme } from '../../contexts/ThemeContext';
 import { typography } from '../../styles/theme';
-import { getColorStyles } from './colorStyles';
+import { getFillStyle } from './sharedStyles';
 import { GridText, MAX_GRID_FONT_SCALE } from './GridText';
 
 type Props = Pick<GridGeometry, 'axis' | 'columns'> & { hour24: boolean };
@@ -40,12 +40,12 @@ export const LinesLayer = memo(({ axis, columns, hour24 }: Props) => {
     }
     return [
       top > 0 && height >= MIN_OUTLINED_ROW_HEIGHT && (
-        <View key={top} style={[styles.line, getColorStyles(colors.divider).fill, { top }]} />
+        <View key={top} style={[styles.line, getFillStyle(colors.divider), { top }]} />
       ),
       isWholeHour(row) && (
         <View
           key={`${top}-half`}
-          style={[styles.line, getColorStyles(colors.halfHourLine).fill, { top: top + height / 2, left: gutterWidth }]}
+          style={[styles.line, getFillStyle(colors.halfHourLine), { top: top + height / 2, left: gutterWidth }]}
         />
       ),
     ];

@@ -108,6 +108,12 @@ export const layoutBlockText = (
   };
 };
 
+/** One text view holds all `paragraphs` if each is sure to fit in a line. Otherwise each needs its own ellipsis. */
+export const joinParagraphs = (paragraphs: Paragraph[], fontSize: number, width: number): Paragraph[] =>
+  paragraphs.length > 1 && paragraphs.every(({ text }) => estimateMaxTextWidth(text, fontSize) <= width)
+    ? [{ text: paragraphs.map(({ text }) => text).join('\n'), lineCount: paragraphs.length }]
+    : paragraphs;
+
 /** Whether a block of `size` shows the whole title, even if its letters are wider than estimated. */
 export const hasCompleteTitle = (
   event: TimetableEvent,
