@@ -3,6 +3,13 @@ import { isPeriodDisplay, type Timetable } from './timetable';
 import { MINUTES_PER_HOUR } from './worklets/time';
 import { getZoomScale } from './zoomRange';
 
+const AXIS_FIELDS = ['days', 'rangeStartMin', 'rangeEndMin', 'zoomRanges', 'periodPlan', 'showPeriods'] as const;
+
+/** Whether both are sure to get the same axis. Only period rows depend on the events. */
+export const hasSameAxisInputs = (first: Timetable, second: Timetable): boolean =>
+  AXIS_FIELDS.every((field) => first[field] === second[field]) &&
+  (!isPeriodDisplay(first) || first.events === second.events);
+
 const listClockRows = ({ rangeStartMin, rangeEndMin, zoomRanges }: Timetable): WeightedRow[] => {
   const hourBoundaries = Array.from({ length: 24 }, (_, hour) => hour * MINUTES_PER_HOUR);
   const zoomBoundaries = zoomRanges.flatMap((range) => [range.startMin, range.endMin]);

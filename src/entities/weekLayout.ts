@@ -1,4 +1,5 @@
 import { createTimeAxis } from './axisLayout';
+import { hasSameAxisInputs } from './axisRows';
 import { listEventsOnDay, type TimetableEvent } from './event';
 import { type Block, layoutBlocks } from './gridLayout';
 import { hasSameJson } from './jsonEquality';
@@ -6,11 +7,16 @@ import { getMinuteOfDay } from './minute';
 import type { Timetable } from './timetable';
 import type { BlockFrame, Column, GridGeometry, Rectangle } from './worklets/gridGeometry';
 import { MINUTES_PER_HOUR } from './worklets/time';
-import { getOffset } from './worklets/timeAxis';
+import { getOffset, type TimeAxis } from './worklets/timeAxis';
 
 type ColumnLayout = { column: Column; events: TimetableEvent[]; blocks: Block[]; frames: BlockFrame[] };
 
-export type WeekLayout = { geometry: GridGeometry; blocksByColumn: Block[][]; columnLayouts: ColumnLayout[] };
+export type WeekLayout = {
+  timetable: Timetable;
+  geometry: GridGeometry;
+  blocksByColumn: Block[][];
+  columnLayouts: ColumnLayout[];
+};
 
 const hasSameEvents = (first: TimetableEvent[], second: TimetableEvent[]): boolean =>
   first.length === second.length && first.every((event, index) => event === second[index]);
@@ -37,6 +43,16 @@ const reuseBlocks = (blocks: Block[], previousBlocks: Block[]): Block[] => {
   return [...keptBlocks, ...remainingById.values()];
 };
 
+/** Returns the axis of `previous` if the new one would equal it. */
+const resolveAxis = (timetable: Timetable, height: number, previous?: WeekLayout): TimeAxis => {
+  const previousAxis = previous?.geometry.axis;
+  if (previous && previousAxis?.height === height && hasSameAxisInputs(previous.timetable, timetable))
+    return previousAxis;
+
+  const axis = createTimeAxis(timetable, height);
+  return previousAxis && hasSameJson(previousAxis, axis) ? previousAxis : axis;
+};
+
 /**
  * Places the timetable's events in `columns`, on an axis of `height`. The unchanged parts of `previous` keep their
  * identity, so an edit renders only the blocks that it changes and copies only those to the UI thread.
@@ -47,9 +63,8 @@ export const layoutWeek = (
   height: number,
   previous?: WeekLayout,
 ): WeekLayout => {
-  const newAxis = createTimeAxis(timetable, height);
-  const reusable = previous && hasSameJson(previous.geometry.axis, newAxis) ? previous : undefined;
-  const axis = reusable?.geometry.axis ?? newAxis;
+  const axis = resolveAxis(timetable, height, previous);
+  const reusable = previous?.geometry.axis === axis ? previous : undefined;
 
   const columnLayouts = columns.map((column, index): ColumnLayout => {
     const events = timetable.events.filter((event) => event.day === column.day);
@@ -62,6 +77,7 @@ export const layoutWeek = (
   });
 
   return {
+    timetable,
     geometry: { axis, columns, framesByColumn: columnLayouts.map((layout) => layout.frames) },
     blocksByColumn: columnLayouts.map((layout) => layout.blocks),
     columnLayouts,

@@ -5,7 +5,7 @@ import { layoutColumns } from '../../src/entities/gridLayout';
 import { listHiddenEvents } from '../../src/entities/visibleEvents';
 import { getInitialScrollOffset, layoutWeek } from '../../src/entities/weekLayout';
 import { timetableArbitrary } from '../arbitraries';
-import { buildEvent, buildTimetable, parseRange } from '../builders';
+import { buildEvent, buildPeriodTimetable, buildTimetable, parseRange } from '../builders';
 import { buildGrid } from '../gridGeometry';
 
 const hasIntersection = (first, second) =>
@@ -90,6 +90,26 @@ it('keeps the order of a column’s blocks when one moves past another', () => {
   const after = layoutWeek(updateEvent(timetable, noon.id, parseRange('8:00-9:00')), columns, 600, before);
 
   expect(after.blocksByColumn[0].map(({ event }) => event.id)).toEqual([morning.id, noon.id]);
+});
+
+it('lays out a new axis when the visible hours change', () => {
+  const timetable = buildTimetable();
+  const columns = layoutColumns(timetable.days, 0, 500);
+  const before = layoutWeek(timetable, columns, 600);
+
+  const after = layoutWeek({ ...timetable, rangeStartMin: 420 }, columns, 600, before);
+
+  expect(after.geometry.axis.rows[0].startMin).toBe(420);
+});
+
+it('adds a row when an edit puts an event before the first period', () => {
+  const timetable = buildPeriodTimetable();
+  const columns = layoutColumns(timetable.days, 0, 500);
+  const before = layoutWeek(timetable, columns, 600);
+
+  const after = layoutWeek({ ...timetable, events: [buildEvent(parseRange('6:00-7:00'))] }, columns, 600, before);
+
+  expect(after.geometry.axis.rows[0]).toMatchObject({ kind: 'extra', startMin: 360 });
 });
 
 it('gives a widened day 60% of the width and shares the rest equally', () => {

@@ -6,8 +6,8 @@ import { clamp, formatTimeRange, MINUTES_PER_HOUR } from '../../../entities/work
 import type { AxisRow } from '../../../entities/worklets/timeAxis';
 import { useTheme } from '../../contexts/ThemeContext';
 import { typography } from '../../styles/theme';
-import { getFillStyle } from './sharedStyles';
 import { GridText, MAX_GRID_FONT_SCALE } from './GridText';
+import { getFillStyle } from './sharedStyles';
 
 type Props = Pick<GridGeometry, 'axis' | 'columns'> & { hour24: boolean };
 

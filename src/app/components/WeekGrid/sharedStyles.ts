@@ -12,7 +12,8 @@ const getSharedStyle = (key: string, style: TextStyle): TextStyle => {
   return sharedStyle;
 };
 
-export const getFillStyle = (backgroundColor: string): ViewStyle => getSharedStyle(backgroundColor, { backgroundColor });
+export const getFillStyle = (backgroundColor: string): ViewStyle =>
+  getSharedStyle(backgroundColor, { backgroundColor });
 
 export const getBlockTextStyle = (
   weight: keyof typeof fontFamilies,

@@ -13,6 +13,7 @@ import { useSettings } from '../../hooks/useSettings';
 export type ShownWeek = {
   view: WeekView;
   isCurrent: boolean;
+  now: Date;
   /** Without a switch, the current week is always shown. */
   hasSwitch: boolean;
   showCurrentWeek: () => void;
@@ -31,15 +32,17 @@ type Selection = { shownDate: string | null; originDate: string | null };
 
 export const useShownWeek = (timetable: Timetable): ShownWeek => {
   const { weekStart } = useSettings();
-  const today = toIsoDate(useNow());
+  const now = useNow();
+  const today = toIsoDate(now);
   const [{ shownDate, originDate }, setSelection] = useState<Selection>({ shownDate: null, originDate: null });
 
   const hasSwitch = hasDistinctWeeks(timetable);
   if (!hasSwitch && shownDate !== null) setSelection({ shownDate: null, originDate: null });
   // A rotation opens on the first week of a future term, so that new events go into the week that the term starts with.
   const defaultDate = timetable.rotationWeekCount > 1 ? getRotationReferenceDate(timetable, today) : today;
-  const currentFirstDate = getWeekFirstDate(today, weekStart);
-  const firstDate = getWeekFirstDate(shownDate ?? defaultDate, weekStart);
+  const currentFirstDate = useMemo(() => getWeekFirstDate(today, weekStart), [today, weekStart]);
+  const selectedDate = shownDate ?? defaultDate;
+  const firstDate = selectedDate === today ? currentFirstDate : getWeekFirstDate(selectedDate, weekStart);
   const view = useMemo(() => createWeekView(timetable, firstDate), [timetable, firstDate]);
 
   const toSelectedDate = (weekFirstDate: string) =>
@@ -60,6 +63,7 @@ export const useShownWeek = (timetable: Timetable): ShownWeek => {
   return {
     view,
     isCurrent: firstDate === currentFirstDate,
+    now,
     hasSwitch,
     showCurrentWeek: () => showWeek(currentFirstDate),
     showAdjacentWeek: (offset) => showWeek(shiftDate(firstDate, offset * 7)),

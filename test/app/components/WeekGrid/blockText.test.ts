@@ -1,4 +1,4 @@
-import { hasCompleteTitle, layoutBlockText } from '../../../../src/app/components/WeekGrid/blockText';
+import { hasCompleteTitle, joinParagraphs, layoutBlockText } from '../../../../src/app/components/WeekGrid/blockText';
 import { buildEvent, parseRange } from '../../../builders';
 
 const event = buildEvent({ location: 'B204', ...parseRange('10:30-12:00') });
@@ -61,4 +61,20 @@ it.each([
   ['fits only if its letters are of average width', 'ШЖШЖШЖШ', 20, false],
 ])('tells whether a title is complete when it %s', (_condition, title, height, expected) => {
   expect(hasCompleteTitle(buildEvent({ title }), { width: 70, height }, 1)).toBe(expected);
+});
+
+describe('joinParagraphs', () => {
+  const time = { text: '10:30', lineCount: 1 };
+
+  it('joins paragraphs that each fit in a line', () => {
+    expect(joinParagraphs([{ text: 'B204', lineCount: 1 }, time], 11, 60)).toEqual([
+      { text: 'B204\n10:30', lineCount: 2 },
+    ]);
+  });
+
+  it('keeps a paragraph that needs an ellipsis apart from the next', () => {
+    const paragraphs = [{ text: 'Science building', lineCount: 1 }, time];
+
+    expect(joinParagraphs(paragraphs, 11, 60)).toEqual(paragraphs);
+  });
 });

@@ -1,21 +1,15 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
 
-import { getDay } from '../../../../entities/day';
 import type { Timetable } from '../../../../entities/timetable';
 import { findBlock, getInitialScrollOffset } from '../../../../entities/weekLayout';
 import type { WeekView } from '../../../../entities/weekView';
 import type { Column } from '../../../../entities/worklets/gridGeometry';
 import { BlocksLayer } from '../../../components/WeekGrid/BlocksLayer';
-import { ColumnsLayer } from '../../../components/WeekGrid/ColumnsLayer';
-import { GutterLayer } from '../../../components/WeekGrid/GutterLayer';
-import { IdlePeriodsLayer } from '../../../components/WeekGrid/IdlePeriodsLayer';
-import { LinesLayer } from '../../../components/WeekGrid/LinesLayer';
-import { NowLineLayer } from '../../../components/WeekGrid/NowLineLayer';
 import type { EditorTarget } from '../editorTarget';
 import { useScopeDialog } from '../useScopeDialog';
 import { DraftLayer } from './DraftLayer';
 import { DragLayer } from './DragLayer';
+import { FrameLayers } from './FrameLayers';
 import { GridHints } from './GridHints';
 import { GridSurface } from './GridSurface';
 import { SelectionLayer } from './SelectionLayer';
@@ -71,7 +65,7 @@ export const GridBody = (props: Props): ReactElement => {
   useEffect(() => scrollToInitialOffset(), []);
 
   return (
-    <View style={{ height }}>
+    <>
       <GridSurface
         height={height}
         contentHeight={axis.height}
@@ -83,11 +77,7 @@ export const GridBody = (props: Props): ReactElement => {
         isScrollEnabled={scroll.isScrollable && !activeTarget}
         onTap={handleTap}
       >
-        <ColumnsLayer columns={columns} today={now ? getDay(now) : undefined} />
-        <IdlePeriodsLayer axis={axis} columns={columns} />
-        <LinesLayer axis={axis} columns={columns} hour24={hour24} />
-        <GutterLayer axis={axis} columns={columns} hour24={hour24} fontScale={fontScale} />
-        {now && <NowLineLayer axis={axis} columns={columns} now={now} />}
+        <FrameLayers axis={axis} columns={columns} now={now} hour24={hour24} fontScale={fontScale} />
         <BlocksLayer
           columns={columns}
           blocksByColumn={layout.blocksByColumn}
@@ -111,12 +101,13 @@ export const GridBody = (props: Props): ReactElement => {
       </GridSurface>
       {!isLocked && !activeTarget && !editorTarget && (
         <GridHints
+          height={height}
           hasRotation={timetable.rotationWeekCount > 1}
           isEmpty={timetable.events.length === 0}
           isScrollable={scroll.isScrollable}
         />
       )}
       {scopeDialog}
-    </View>
+    </>
   );
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
@@ -10,10 +10,10 @@ import { useTheme } from '../../../contexts/ThemeContext';
 import { useSettings } from '../../../hooks/useSettings';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
-type Props = { hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
+type Props = { height: number; hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
 
 /** Floats over the grid, so that showing or hiding a hint does not resize the rows. */
-export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactElement | null => {
+export const GridHints = memo(({ height, hasRotation, isEmpty, isScrollable }: Props) => {
   const { colors } = useTheme();
   const { settingsService } = useServices();
   const { isHoldHintDismissed } = useSettings();
@@ -24,7 +24,7 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
   const floatingStyle = { backgroundColor: colors.field, borderWidth: 1, borderColor: colors.control };
 
   return (
-    <View pointerEvents="box-none" style={styles.overlay}>
+    <View pointerEvents="box-none" style={[styles.overlay, { height }]}>
       <View pointerEvents="none" style={styles.center}>
         {isEmpty && (
           <View style={[styles.card, floatingStyle]}>
@@ -47,10 +47,10 @@ export const GridHints = ({ hasRotation, isEmpty, isScrollable }: Props): ReactE
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', padding: spacing.md },
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', padding: spacing.md },
   center: { flex: 1, justifyContent: 'center' },
   card: { alignItems: 'center', gap: spacing.sm, maxWidth: 280, padding: spacing.lg, borderRadius: radii.card },
   text: { textAlign: 'center' },

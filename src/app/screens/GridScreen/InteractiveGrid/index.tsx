@@ -9,7 +9,6 @@ import { DaysOffRow, getDaysOffRowHeight } from '../../../components/WeekGrid/Da
 import { useGridFontScale } from '../../../components/WeekGrid/GridText';
 import { getGutterWidth } from '../../../components/WeekGrid/GutterLayer';
 import { useHour24 } from '../../../hooks/useHour24';
-import { useNow } from '../../../hooks/useNow';
 import { useSettings } from '../../../hooks/useSettings';
 import { useWidenedDay } from '../../../hooks/useWidenedDay';
 import type { EditorTarget } from '../editorTarget';
@@ -36,7 +35,7 @@ export const InteractiveGrid = ({
 }: Props): ReactElement => {
   const { weekStart } = useSettings();
   const hour24 = useHour24();
-  const now = useNow();
+  const now = week.isCurrent ? week.now : null;
   const fontScale = useGridFontScale();
   const [widenedDay, toggleWidenedDay] = useWidenedDay();
 
@@ -53,7 +52,7 @@ export const InteractiveGrid = ({
       <DayHeader
         columns={columns}
         fontScale={fontScale}
-        today={week.isCurrent ? getDay(now) : undefined}
+        today={now ? getDay(now) : undefined}
         weekFirstDate={week.hasSwitch ? week.view.firstDate : undefined}
         widenedDay={widenedDay}
         onDayPress={toggleWidenedDay}
@@ -64,7 +63,7 @@ export const InteractiveGrid = ({
         view={week.view}
         columns={columns}
         height={height - DAY_HEADER_HEIGHT - daysOffRowHeight}
-        now={week.isCurrent ? now : null}
+        now={now}
         hour24={hour24}
         fontScale={fontScale}
         editorTarget={editorTarget}
