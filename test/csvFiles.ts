@@ -1,4 +1,5 @@
 import { formatDay } from '../src/entities/day';
+import { formatRotationWeek } from '../src/entities/rotation';
 import { formatTime } from '../src/entities/worklets/time';
 import { readCsvFile } from '../src/formats/csvImport';
 
@@ -9,7 +10,7 @@ export const buildReadControl = (overrides = {}) => ({
 });
 
 export const readCsv = (text, answers = {}, control = {}) =>
-  readCsvFile(text, { today: '2027-03-10', timeZone: 'UTC', ...buildReadControl(control) }, answers);
+  readCsvFile(text, { today: '2027-03-10', timeZone: 'UTC', weekStart: 1, ...buildReadControl(control) }, answers);
 
 /** Each candidate as "Mon 9:00-10:00 Math". */
 export const readSlots = async (text, answers = {}) =>
@@ -22,3 +23,9 @@ export const buildListText = (...rows) => ['Title,Day,Start,End', ...rows].join(
 
 export const buildLongListText = (rowCount) =>
   buildListText(Array.from({ length: rowCount }, (_, index) => `Course ${index},Monday,9:00,10:00`).join('\n'));
+
+/** Each candidate as "Mon Math A", with "AB" for weeks A and B, and nothing for every week. This week is A. */
+export const readWeeks = async (text, answers = {}) =>
+  (await readCsv(text, { rotationWeek: '0', ...answers })).schedule.candidates.map(({ day, title, weeks }) =>
+    [formatDay(day, 'short'), title, weeks?.map(formatRotationWeek).join('')].filter(Boolean).join(' '),
+  );

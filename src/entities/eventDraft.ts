@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { findLeastUsedColor } from './color';
 import { type Day, daySchema, getNextDay } from './day';
 import { eventSchema, type Placement, type TimetableEvent } from './event';
-import { moveRecurrence, shiftWeeks } from './eventMove';
+import { getPartRecurrence, moveRecurrence } from './eventMove';
 import { eventTimingSchema, splitAtMidnight, updatePeriodTimes } from './eventTiming';
-import { getDayOfDate } from './isoDate';
 import { hasSameJson } from './jsonEquality';
-import { EVERY_WEEK, type Recurrence, recurrenceSchema, shiftRecurrenceDates } from './recurrence';
+import { EVERY_WEEK, recurrenceSchema } from './recurrence';
 import type { Timetable } from './timetable';
 
 const { shape } = eventSchema;
@@ -50,18 +49,6 @@ export const createDraft = (
     notes: '',
     alerts: [],
   });
-
-/** The recurrence of the part of a draft that lies `dayOffset` days after its chosen `day`. */
-const getPartRecurrence = (timetable: Timetable, recurrence: Recurrence, day: Day, dayOffset: number): Recurrence => {
-  const { rotationStartDate, rotationWeekCount } = timetable;
-  const entersNextWeek =
-    dayOffset > 0 && rotationStartDate !== null && getDayOfDate(rotationStartDate) === getNextDay(day);
-  const skippedDates = recurrence.skippedDates.filter((date) => getDayOfDate(date) === day);
-  return {
-    weeks: shiftWeeks(recurrence.weeks, entersNextWeek ? 1 : 0, rotationWeekCount),
-    ...shiftRecurrenceDates({ ...recurrence, skippedDates }, dayOffset),
-  };
-};
 
 const listContentsForDay = (timetable: Timetable, draft: EventDraft, day: Day): EventContent[] => {
   const { title, color, timing, location, notes, alerts, recurrence } = draft;

@@ -1,14 +1,14 @@
-import type { Day } from './day';
+import { type Day, getNextDay } from './day';
 import type { Placement, TimetableEvent } from './event';
 import { findEvent, updateEvent } from './eventEdits';
-import { countDaysBetween, findDateOfDay } from './isoDate';
+import { countDaysBetween, findDateOfDay, getDayOfDate } from './isoDate';
 import { type Recurrence, shiftRecurrenceDates } from './recurrence';
 import { normalizeWeeks } from './rotationEdits';
 import type { Timetable } from './timetable';
 import { getWeekIndexOfDay } from './weekView';
 
 /** Moves `weeks` by `offset` around a rotation of `weekCount` weeks. */
-export const shiftWeeks = (weeks: number[] | null, offset: number, weekCount: number): number[] | null =>
+const shiftWeeks = (weeks: number[] | null, offset: number, weekCount: number): number[] | null =>
   weeks &&
   normalizeWeeks(
     weeks.map((weekIndex) => (weekIndex + offset + weekCount) % weekCount),
@@ -28,6 +28,23 @@ export const moveRecurrence = (
   return {
     weeks: shiftWeeks(recurrence.weeks, weekOffset, timetable.rotationWeekCount),
     ...shiftRecurrenceDates(recurrence, dayCount),
+  };
+};
+
+/** The recurrence of the part of an overnight event that lies `dayOffset` days after its `day`. */
+export const getPartRecurrence = (
+  timetable: Pick<Timetable, 'rotationStartDate' | 'rotationWeekCount'>,
+  recurrence: Recurrence,
+  day: Day,
+  dayOffset: number,
+): Recurrence => {
+  const { rotationStartDate, rotationWeekCount } = timetable;
+  const entersNextWeek =
+    dayOffset > 0 && rotationStartDate !== null && getDayOfDate(rotationStartDate) === getNextDay(day);
+  const skippedDates = recurrence.skippedDates.filter((date) => getDayOfDate(date) === day);
+  return {
+    weeks: shiftWeeks(recurrence.weeks, entersNextWeek ? 1 : 0, rotationWeekCount),
+    ...shiftRecurrenceDates({ ...recurrence, skippedDates }, dayOffset),
   };
 };
 

@@ -66,7 +66,7 @@ export const createServices = (clients: Clients): Services => {
   const timetableService = createTimetableService({ timetableStore, settingsService, storageService, clock });
   const backupService = createBackupService(fileSharer);
   const calendarService = createCalendarService({ deviceCalendar, fileSharer, diagnosticsService, clock });
-  const importPreviewService = createImportPreviewService(clients);
+  const importPreviewService = createImportPreviewService({ clock, deviceSettings, settingsService });
   const importService = createImportService({ fileSource, timetableService, importPreviewService, diagnosticsService });
   const alertService = createAlertService({
     stores,

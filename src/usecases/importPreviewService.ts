@@ -7,6 +7,7 @@ import { toIsoDate } from '../entities/isoDate';
 import { readCalendarFile } from '../formats/calendarImport';
 import { readCsvFile } from '../formats/csvImport';
 import { detectFileKind } from '../formats/fileKind';
+import type { SettingsService } from './settingsService';
 
 export type ReadControl = Pick<ScheduleReadOptions, 'signal' | 'onProgress'>;
 
@@ -31,9 +32,13 @@ export type ImportPreviewService = {
 /** A shorter text is read so quickly that a progress dialog would only flash. */
 export const MIN_PROGRESS_LENGTH = 100_000;
 
-type Dependencies = Pick<Clients, 'clock' | 'deviceSettings'>;
+type Dependencies = Pick<Clients, 'clock' | 'deviceSettings'> & { settingsService: SettingsService };
 
-export const createImportPreviewService = ({ clock, deviceSettings }: Dependencies): ImportPreviewService => {
+export const createImportPreviewService = ({
+  clock,
+  deviceSettings,
+  settingsService,
+}: Dependencies): ImportPreviewService => {
   const store = createStore<ImportPreview | null>(() => null);
 
   return {
@@ -43,6 +48,7 @@ export const createImportPreviewService = ({ clock, deviceSettings }: Dependenci
       const options = {
         today: toIsoDate(clock.getNow()),
         timeZone: deviceSettings.getTimeZone(),
+        weekStart: settingsService.store.getState().weekStart,
         signal,
         onProgress: text.length < MIN_PROGRESS_LENGTH ? () => {} : onProgress,
       };

@@ -1,5 +1,5 @@
 import type { ScheduleReader, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
-import { listCandidates } from '../scheduleImport/candidateList';
+import { getCoverage, listCandidates } from '../scheduleImport/candidateList';
 import { parseEpochDay } from '../scheduleImport/epochDay';
 import { describeEmptyCalendar } from '../scheduleImport/messages';
 import { mergeSeries } from '../scheduleImport/seriesMerge';
@@ -25,7 +25,7 @@ function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): 
   const entryList = yield* scaleProgress(readEntries(entries, clock, todayDay), 0.5, 0.8);
   const merged = yield* scaleProgress(mergeSeries(entryList.seriesList), 0.8, 0.9);
   const candidateList = yield* scaleProgress(
-    listCandidates(merged.seriesList, findDeclaredRotation(calendar), todayDay),
+    listCandidates(merged.seriesList, findDeclaredRotation(calendar), getCoverage(merged.seriesList, todayDay)),
     0.9,
     1,
   );

@@ -1,3 +1,4 @@
+import { hasSameJson } from '../../entities/jsonEquality';
 import { rankByFrequency } from '../scheduleImport/frequency';
 import { createListNotices } from '../scheduleImport/messages';
 import { isDate, removeDate } from './dateParser';
@@ -59,6 +60,16 @@ export const listColumns = (header: Row | undefined, bodyRows: Row[]): Column[] 
     return { index, header: headerText, roles, sampleCells, kind: findKind(sampleCells, roles) };
   }).filter((column) => column.header !== '' || column.sampleCells.length > 0);
 };
+
+/** Grids that stand side by side each have a copy of the times. */
+export const removeRepeatedColumns = (columns: Column[]): Column[] =>
+  columns.filter(
+    (column) =>
+      columns.find((other) => other.header === column.header && hasSameJson(other.sampleCells, column.sampleCells)) ===
+      column,
+  );
+
+export const holdsWeekdays = ({ kind }: Column): boolean => kind === 'day' || kind === 'dayTime';
 
 export const holdsDates = ({ kind }: Column): boolean => kind === 'date' || kind === 'dateTime';
 

@@ -2,6 +2,7 @@ import { ALL_DAYS, type Day, sortDays } from '../../entities/day';
 import { parseDayCode } from './dayCode';
 import { createDayNameLookup } from './dayNameLookup';
 import { normalizeName } from './normalizeName';
+import { splitDayAndWeek } from './weekParser';
 
 const MAX_TEXT_LENGTH = 80;
 const LIST_SEPARATOR = /\s+and\s+|[\s,;/&+|·・、]+/i;
@@ -19,9 +20,11 @@ const listDaysBetween = (firstDay: Day, lastDay: Day): Day[] => {
   return days.slice(0, days.indexOf(lastDay) + 1);
 };
 
-/** Reads "Monday", "Mon/Wed", "Mon-Fri", "MWF" and "월수금". `sampleCells` decide the language. */
+/** Reads "Monday", "Mon/Wed", "Mon-Fri", "MWF" and "월수금". It ignores a week, as in "Mon A". `sampleCells` decide the language. */
 export const createDayParser = (sampleCells: string[]): DayParser => {
-  const shortCells = [...new Set(sampleCells)].filter((cell) => cell.length <= MAX_TEXT_LENGTH);
+  const shortCells = [...new Set(sampleCells)]
+    .filter((cell) => cell.length <= MAX_TEXT_LENGTH)
+    .map((cell) => splitDayAndWeek(cell).dayText);
   const sampleNames = shortCells.flatMap((cell) => [normalizeName(cell), ...splitList(cell)]);
   const findDay = createDayNameLookup(sampleNames);
   const hasEnglishInitials = !sampleNames.some((name) => NON_ENGLISH_INITIAL.test(name));
@@ -60,7 +63,7 @@ export const createDayParser = (sampleCells: string[]): DayParser => {
   const cache = new Map<string, Day[]>();
   return (text) => {
     if (text.length > MAX_TEXT_LENGTH) return [];
-    const days = cache.get(text) ?? parseText(text);
+    const days = cache.get(text) ?? parseText(splitDayAndWeek(text).dayText);
     cache.set(text, days);
     return days;
   };

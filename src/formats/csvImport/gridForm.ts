@@ -1,49 +1,21 @@
-import { normalizeTitle } from '../../entities/event';
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
 import { scaleProgress, type Task } from '../scheduleImport/timeSlices';
-import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
+import { holdsTimes, listColumns, listUnusedColumnNotices, removeRepeatedColumns } from './columns';
+import { listGridEntries } from './gridEntries';
 import { type DayColumn, findGridHeaderIndex, listGridDayColumns, MAX_LEADING_ROW_COUNT } from './gridHeader';
 import { listGridNotices } from './gridNotices';
-import { readGridSlots, type Slot } from './gridSlots';
+import { readGridSlots } from './gridSlots';
+import { applyWeekRow, groupRowsByWeek, isWeekRow, type WeekRows } from './gridWeeks';
+import { fillMergedCells } from './mergedCells';
 import { createQuestionnaire } from './questions';
-import { getAxisNames, getCell, type Row, toSingleLine } from './rows';
-import { SAMPLE_ROW_COUNT, type Table, type TableEntry } from './table';
-import { chooseTimeColumns } from './timeColumns';
-
-/** What people type into a free slot. */
-const EMPTY_CELL_PATTERN = /^[\s./–—-]*$/;
-
-const DITTO_PATTERN = /^(?:["“”〃]|''|ditto)$/i;
+import { getAxisNames, type Row } from './rows';
+import { limitToWeeks, SAMPLE_ROW_COUNT, type Table } from './table';
+import { chooseTimeColumns, type TimeColumns } from './timeColumns';
+import { fillMergedWeeks, findWeekColumn } from './weekColumn';
 
 export const SECOND_GRID_REASON = 'It’s in a second grid. Save that as its own file to import it';
 
-const isSameText = (first: string, second: string): boolean => normalizeTitle(first) === normalizeTitle(second);
-
-/** A cell's first line is the title, and its other lines are the location. Equal cells whose times touch are merged. */
-function* listColumnEntries(slots: Slot[], column: DayColumn): Task<TableEntry[]> {
-  const entries: TableEntry[] = [];
-  let cell = '';
-  for (const [index, slot] of slots.entries()) {
-    yield index / slots.length;
-    const writtenCell = getCell(slot.row, column);
-    if (!DITTO_PATTERN.test(writtenCell)) cell = writtenCell;
-    if (EMPTY_CELL_PATTERN.test(cell)) continue;
-
-    const [title = '', ...otherLines] = cell.split('\n').map((line) => toSingleLine(line).trim());
-    const location = otherLines.filter(Boolean).join(', ');
-    const previous = entries.at(-1);
-    if (
-      previous?.endMin === slot.startMin &&
-      isSameText(previous.title, title) &&
-      isSameText(previous.location, location)
-    ) {
-      previous.endMin = slot.endMin;
-    } else {
-      entries.push({ ...slot, title, location, notes: '', occurrence: { day: column.day } });
-    }
-  }
-  return entries;
-}
+type GridPart = Pick<Table, 'entries' | 'problems' | 'notices'>;
 
 /** A second grid can be another week or another person's, and can have other days in its columns. */
 const splitAtNextHeader = (rows: Row[]): [Row[], Row[]] => {
@@ -51,38 +23,62 @@ const splitAtNextHeader = (rows: Row[]): [Row[], Row[]] => {
   return index < 0 ? [rows, []] : [rows.slice(0, index), rows.slice(index)];
 };
 
+function* readWeekRows({ weeks, rows }: WeekRows, dayColumns: DayColumn[], timeColumns: TimeColumns): Task<GridPart> {
+  const { slots, problems, notices } = yield* scaleProgress(readGridSlots(rows, timeColumns), 0, 0.8);
+  const entries = yield* scaleProgress(listGridEntries(slots, dayColumns), 0.8, 1);
+  return { entries: entries.map((entry) => limitToWeeks(entry, weeks)), problems, notices };
+}
+
 /** Reads days across and times down. Returns `null` if the rows have no header of days or no column of times. */
 export function* readGridForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
   const headerIndex = findGridHeaderIndex(rows.slice(0, MAX_LEADING_ROW_COUNT + 1));
   const header = rows[headerIndex];
   if (!header) return null;
 
-  const [bodyRows, surplusRows] = splitAtNextHeader(rows.slice(headerIndex + 1));
-  const dayColumns = listGridDayColumns(header.cells);
-  const otherColumns = listColumns(header, bodyRows).filter(
+  const namedDayColumns = listGridDayColumns(header.cells);
+  const weekRow = [rows[headerIndex - 1], rows[headerIndex + 1]].find((row) => isWeekRow(row, namedDayColumns));
+  const dayColumns = weekRow ? applyWeekRow(header, namedDayColumns, weekRow) : namedDayColumns;
+  const [bodyRows, surplusRows] = splitAtNextHeader(rows.slice(headerIndex + 1).filter((row) => row !== weekRow));
+  const otherColumns = removeRepeatedColumns(listColumns(header, bodyRows)).filter(
     ({ index }) => !dayColumns.some((other) => other.index === index),
   );
   if (!otherColumns.some(holdsTimes)) return null;
 
   const questionnaire = createQuestionnaire(answers);
-  const timeColumns = chooseTimeColumns(otherColumns, questionnaire);
-  const table = { leadingRows: rows.slice(0, headerIndex), questions: questionnaire.questions };
+  const weekColumn = findWeekColumn(otherColumns);
+  const timeColumns = chooseTimeColumns(
+    otherColumns.filter((column) => column !== weekColumn),
+    questionnaire,
+  );
+  // The rows of weeks A and B can share one merged time.
+  const timedRows = weekColumn
+    ? Object.values(timeColumns)
+        .filter((column) => column !== null)
+        .reduce(fillMergedCells, bodyRows)
+    : bodyRows;
+  const { groups, problems } = groupRowsByWeek(fillMergedWeeks(timedRows, weekColumn, questionnaire), weekColumn);
+  const leadingRows = rows.slice(0, headerIndex).filter((row) => row !== weekRow);
+  const table = { leadingRows, questions: questionnaire.questions };
   if (hasUnansweredQuestion(table.questions, answers)) return { ...table, entries: [], problems: [], notices: [] };
 
-  const { slots, problems, notices } = yield* scaleProgress(readGridSlots(bodyRows, timeColumns), 0, 0.8);
-  const entriesByColumn: TableEntry[][] = [];
-  const getProgress = (columnCount: number): number => 0.8 + (0.2 * columnCount) / dayColumns.length;
-  for (const [index, column] of dayColumns.entries()) {
-    entriesByColumn.push(
-      yield* scaleProgress(listColumnEntries(slots, column), getProgress(index), getProgress(index + 1)),
-    );
+  const parts: GridPart[] = [];
+  for (const [index, group] of groups.entries()) {
+    const task = readWeekRows(group, dayColumns, timeColumns);
+    parts.push(yield* scaleProgress(task, index / groups.length, (index + 1) / groups.length));
   }
-  const columnNotices = listUnusedColumnNotices(otherColumns, Object.values(timeColumns), header.isColumn);
-  const entries = entriesByColumn.flat();
+  const entries = parts.flatMap((part) => part.entries);
   return {
     ...table,
     entries,
-    problems: [...problems, ...surplusRows.map((row) => ({ row, reason: SECOND_GRID_REASON }))],
-    notices: [...notices, ...listGridNotices(dayColumns, entries, getAxisNames(header)), ...columnNotices],
+    problems: [
+      ...problems,
+      ...parts.flatMap((part) => part.problems),
+      ...surplusRows.map((row) => ({ row, reason: SECOND_GRID_REASON })),
+    ],
+    notices: [
+      ...new Set(parts.flatMap((part) => part.notices)),
+      ...listGridNotices(dayColumns, entries, getAxisNames(header)),
+      ...listUnusedColumnNotices(otherColumns, [weekColumn, ...Object.values(timeColumns)], header.isColumn),
+    ],
   };
 }

@@ -12,7 +12,7 @@ export const listGridNotices = (
   entries: TableEntry[],
   { rowName, columnName }: AxisNames,
 ): string[] => {
-  const days = dayColumns.map(({ day }) => day);
+  const days = dayColumns.filter(({ weeks }) => !weeks).map(({ day }) => day);
   const repeatedDays = days.filter((day, index) => days.indexOf(day) !== index);
   const timedEntries = entries.filter(({ title, location }) => CLOCK_TIME.test(title) || CLOCK_TIME.test(location));
   return [

@@ -1,13 +1,18 @@
 import type { ImportedSchedule, ScheduleReadOptions, ScheduleReadResult } from '../../entities/importedSchedule';
-import type { ImportAnswers, ImportQuestion } from '../../entities/importQuestion';
+import { hasUnansweredQuestion, type ImportAnswers, type ImportQuestion } from '../../entities/importQuestion';
 import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/timeSlices';
 import { findDelimiter } from './delimiter';
 import { readGridForm } from './gridForm';
 import { readListForm } from './listForm';
 import { collapseMarkedDays } from './markedDays';
-import { normalizeText, parseRows } from './rows';
+import { collapseWeekColumns } from './markedWeeks';
+import { createQuestionnaire } from './questions';
+import type { UserCalendar } from './rotationQuestion';
+import { normalizeText, parseRows, type Row } from './rows';
 import { createSchedule } from './schedule';
 import { readSidewaysGrid } from './sidewaysGrid';
+import type { Table } from './table';
+import { readWeekSections } from './weekSections';
 
 /** `questions` include the answered ones. While one has no answer, `schedule` has no candidates. */
 type CsvReadResult =
@@ -26,28 +31,37 @@ const TOO_MANY_EVENTS_MESSAGE = 'It has more than 10,000 events. Keep only the r
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT = /^"?sep=.*/i;
 
-function* readSpreadsheet(fileText: string, today: string, answers: ImportAnswers): Task<CsvReadResult> {
+function* readTable(rows: Row[], answers: ImportAnswers, today: string): Task<Table | null> {
+  const collapsedRows = yield* scaleProgress(collapseMarkedDays(rows), 0, 0.1);
+  return (
+    (yield* scaleProgress(readGridForm(collapsedRows, answers), 0.1, 1)) ??
+    (yield* scaleProgress(readSidewaysGrid(collapsedRows, answers), 0.1, 1)) ??
+    (yield* scaleProgress(readListForm(collapseWeekColumns(collapsedRows), answers, today), 0.1, 1))
+  );
+}
+
+function* readSpreadsheet(fileText: string, calendar: UserCalendar, answers: ImportAnswers): Task<CsvReadResult> {
   const text = normalizeText(fileText).replace(DELIMITER_HINT, '');
   const parsedRows = yield* scaleProgress(parseRows(text, findDelimiter(text)), 0, 0.25);
   if (!parsedRows) return { status: 'failed', message: DAMAGED_MESSAGE };
 
-  const rows = yield* scaleProgress(collapseMarkedDays(parsedRows), 0.25, 0.3);
-  const table =
-    (yield* scaleProgress(readGridForm(rows, answers), 0.3, 0.8)) ??
-    (yield* scaleProgress(readSidewaysGrid(rows, answers), 0.3, 0.8)) ??
-    (yield* scaleProgress(readListForm(rows, answers), 0.3, 0.8));
+  const tableTask = readWeekSections(parsedRows, (rows) => readTable(rows, answers, calendar.today));
+  const table = yield* scaleProgress(tableTask, 0.25, 0.8);
   if (!table) return { status: 'failed', message: NO_TABLE_MESSAGE };
 
-  const schedule = yield* scaleProgress(createSchedule(table, today), 0.8, 1);
+  const questionnaire = createQuestionnaire(answers);
+  const schedule = yield* scaleProgress(createSchedule(table, calendar, questionnaire), 0.8, 1);
   if (schedule.candidates.length > MAX_CANDIDATE_COUNT) return { status: 'failed', message: TOO_MANY_EVENTS_MESSAGE };
 
-  return { status: 'read', schedule, questions: table.questions };
+  const questions = [...table.questions, ...questionnaire.questions];
+  const candidates = hasUnansweredQuestion(questions, answers) ? [] : schedule.candidates;
+  return { status: 'read', schedule: { ...schedule, candidates }, questions };
 }
 
 /** A `ScheduleReader` that can also ask questions. Read again with their `answers`. */
 export const readCsvFile = async (
   text: string,
-  options: ScheduleReadOptions,
+  options: ScheduleReadOptions & UserCalendar,
   answers: ImportAnswers,
 ): Promise<CsvReadResult> =>
-  (await runInTimeSlices(readSpreadsheet(text, options.today, answers), options)) ?? { status: 'cancelled' };
+  (await runInTimeSlices(readSpreadsheet(text, options, answers), options)) ?? { status: 'cancelled' };

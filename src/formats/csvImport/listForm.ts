@@ -1,6 +1,7 @@
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
 import type { Task } from '../scheduleImport/timeSlices';
 import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
+import { createCourseDateParser, listCompleteDates, listCourseDateNotices, readCourseDateTexts } from './courseDates';
 import { isDate } from './dateParser';
 import { resolveDayHyphens } from './dayHyphen';
 import { createDayParser } from './dayParser';
@@ -15,6 +16,7 @@ import { SAMPLE_ROW_COUNT, type Table } from './table';
 import { has24HourTimes } from './timeColumns';
 import { isEvidentTime, removeTimes } from './timeParser';
 import { AFTERNOON_NOTICE } from './timeResolver';
+import { fillMergedWeeks, listTermWeekNotices } from './weekColumn';
 
 /** A title, a day and a time. */
 const MIN_CELL_COUNT = 3;
@@ -40,7 +42,7 @@ const splitAtHeader = (rows: Row[]): { leadingRows: Row[]; header: Row | undefin
 };
 
 /** Reads one event per row and day. Returns `null` if the rows have no column of days or none of times. */
-export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table | null> {
+export function* readListForm(rows: Row[], answers: ImportAnswers, today: string): Task<Table | null> {
   const { leadingRows, header, bodyRows } = splitAtHeader(rows);
   const allColumns = listColumns(header, bodyRows);
   if (listDayColumns(allColumns).length === 0 || !allColumns.some(holdsTimes)) return null;
@@ -48,9 +50,11 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
   const questionnaire = createQuestionnaire(answers);
   const columns = chooseListFormColumns(allColumns, questionnaire);
   const dayCells = [...new Set(bodyRows.map((row) => getCell(row, columns.day)))];
-  const dateOrder = questionnaire.findDateOrder(dayCells);
+  const courseDateTexts = bodyRows.map((row) => readCourseDateTexts(row, columns));
+  const dateOrder = questionnaire.findDateOrder([...dayCells, ...listCompleteDates(courseDateTexts, today)]);
   const dayNames = dayCells.slice(0, SAMPLE_ROW_COUNT).map(removeTimes);
   const parseDays = resolveDayHyphens(createDayParser(dayNames), dayNames, questionnaire);
+  const weekRows = fillMergedWeeks(bodyRows, columns.week, questionnaire);
   const table: Table = { leadingRows, entries: [], problems: [], notices: [], questions: questionnaire.questions };
   if (hasUnansweredQuestion(table.questions, answers)) return table;
 
@@ -60,10 +64,12 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
     durationUnit: columns.duration ? getDurationUnit(columns.duration) : 'minutes',
     headerCellCount: header?.cells.length ?? Infinity,
     parseDays,
+    parseCourseDates: createCourseDateParser(courseDateTexts, dateOrder, today),
     is24HourFile: has24HourTimes(bodyRows, columns),
   };
   // Only a list that starts with its days groups its rows by them.
-  const filledRows = columns.day && columns.day === allColumns[0] ? fillMergedCells(bodyRows, columns.day) : bodyRows;
+  const firstColumn = allColumns.find((column) => column !== columns.week);
+  const filledRows = columns.day && columns.day === firstColumn ? fillMergedCells(weekRows, columns.day) : weekRows;
   let assumesAfternoon = false;
   for (const [index, row] of filledRows.entries()) {
     const result = readListRow(row, context);
@@ -78,8 +84,10 @@ export function* readListForm(rows: Row[], answers: ImportAnswers): Task<Table |
 
   const notices = [
     ...(assumesAfternoon ? [AFTERNOON_NOTICE] : []),
-    ...(filledRows.some((row, index) => row !== bodyRows[index]) ? [MERGED_DAY_NOTICE] : []),
+    ...(filledRows.some((row, index) => row !== weekRows[index]) ? [MERGED_DAY_NOTICE] : []),
     ...(columns.duration ? listDurationNotices(columns.duration) : []),
+    ...listCourseDateNotices(courseDateTexts, dateOrder, context.parseCourseDates),
+    ...listTermWeekNotices(allColumns),
     ...listUnusedColumnNotices(allColumns, Object.values(columns)),
   ];
   return { ...table, notices };

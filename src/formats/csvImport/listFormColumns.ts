@@ -1,24 +1,51 @@
-import { type Column, findNamedColumn, findOnlyColumn, holdsDates, holdsRanges, listNamedColumns } from './columns';
+import {
+  type Column,
+  findNamedColumn,
+  findOnlyColumn,
+  holdsDates,
+  holdsRanges,
+  holdsWeekdays,
+  listNamedColumns,
+} from './columns';
+import {
+  canHoldCourseDates,
+  chooseCourseDateColumns,
+  type CourseDateColumns,
+  holdsDateRanges,
+  NO_COURSE_DATE_COLUMNS,
+} from './courseDateColumns';
 import { findDurationColumn } from './durationColumn';
 import type { Questionnaire } from './questions';
+import { chooseTextColumns, type TextColumns } from './textColumns';
 import { chooseTimeColumns, type TimeColumns } from './timeColumns';
+import { findWeekColumn } from './weekColumn';
 
 /** A column is `null` if the file lacks it, or while the question about it has no answer. */
 export type ListFormColumns = TimeColumns &
-  Record<'day' | 'endDate' | 'duration' | 'title' | 'location' | 'notes', Column | null>;
+  CourseDateColumns &
+  TextColumns &
+  Record<'day' | 'week' | 'endDate' | 'duration', Column | null>;
+
+/** A row whose last date differs from its first describes a course, where a calendar app's row repeats its date. */
+const spansCourses = (columns: Column[]): boolean => {
+  const [firstDates, lastDates] = (['start', 'end'] as const).map(
+    (role) => findNamedColumn(columns.filter(holdsDates), role)?.sampleCells,
+  );
+  const differingDates = lastDates?.filter((cell) => !firstDates?.includes(cell)) ?? [];
+  return columns.some(holdsDateRanges) || differingDates.length > (lastDates?.length ?? 0) / 2;
+};
 
 /** A group such as "M" or a subject such as "SU" looks like a day, so a header that says "Day" is preferred. */
 export const listDayColumns = (columns: Column[]): Column[] => {
-  const candidates = columns.filter(
-    (column) => column.kind === 'day' || column.kind === 'dayTime' || holdsDates(column),
-  );
+  const hasCourses = columns.some(holdsWeekdays) && spansCourses(columns);
+  const candidates = columns.filter((column) => holdsWeekdays(column) || (holdsDates(column) && !hasCourses));
   const namedCandidates = listNamedColumns(candidates, 'day');
   // A "Day" column with nothing readable still counts, so that each row is listed with its reason.
   return [namedCandidates, candidates].find(({ length }) => length > 0) ?? listNamedColumns(columns, 'day');
 };
 
 const findDayColumn = (columns: Column[]): Column | undefined => {
-  const weekdayColumns = columns.filter(({ kind }) => kind === 'day');
+  const weekdayColumns = columns.filter(holdsWeekdays);
   const dateColumns = columns.filter(holdsDates);
   // Beside a weekday, a first and a last date are those of the course, and a single date is that of the lesson.
   if (weekdayColumns.length > 0 && dateColumns.length !== 1) return findOnlyColumn(weekdayColumns);
@@ -29,13 +56,17 @@ const findDayColumn = (columns: Column[]): Column | undefined => {
   );
 };
 
-export const chooseListFormColumns = (columns: Column[], questionnaire: Questionnaire): ListFormColumns => {
+export const chooseListFormColumns = (allColumns: Column[], questionnaire: Questionnaire): ListFormColumns => {
   const { askColumn } = questionnaire;
-  const dayColumns = listDayColumns(columns);
+  const dayColumns = listDayColumns(allColumns);
   const day =
     findOnlyColumn(dayColumns) ??
     findDayColumn(dayColumns) ??
     askColumn('day', 'Which column has the days?', dayColumns);
+  const isWeekly = day !== null && holdsWeekdays(day);
+  const week = findWeekColumn(allColumns);
+  const courseDates = isWeekly ? chooseCourseDateColumns(allColumns, questionnaire) : NO_COURSE_DATE_COLUMNS;
+  const columns = allColumns.filter((column) => column !== week && !(isWeekly && canHoldCourseDates(column)));
   const otherDateColumns = columns.filter((column) => column !== day && holdsDates(column));
   const endDate = day && holdsDates(day) ? (findNamedColumn(otherDateColumns, 'end') ?? null) : null;
   const durationColumn = findDurationColumn(columns);
@@ -53,37 +84,5 @@ export const chooseListFormColumns = (columns: Column[], questionnaire: Question
         column.kind === 'day' ||
         column.roles.includes('location')),
   );
-  const namedLocation = findNamedColumn(textColumns, 'location');
-  const namedNotes = listNamedColumns(textColumns, 'notes')[0];
-  const filledColumns = textColumns.filter((column) => column !== namedLocation && column.sampleCells.length > 0);
-  const titleColumns =
-    filledColumns.length > 1 ? filledColumns.filter((column) => column !== namedNotes) : filledColumns;
-  const title =
-    titleColumns.length === 0
-      ? null
-      : (findNamedColumn(titleColumns, 'title') ??
-        findOnlyColumn(titleColumns) ??
-        askColumn('title', 'Which column has the titles?', titleColumns));
-
-  const otherColumns = titleColumns.filter((column) => column !== title);
-  const namedLocations = listNamedColumns(otherColumns, 'location');
-  // Where the headers name the title and no location, the other columns are something else, such as teachers.
-  const unnamedColumns = title?.roles.includes('title') ? [] : otherColumns;
-  const locationColumns = namedLocations.length > 0 ? namedLocations : unnamedColumns;
-  const location =
-    namedLocation ??
-    (title && locationColumns.length > 0
-      ? askColumn('location', 'Which column has the locations?', locationColumns, true)
-      : null);
-
-  return {
-    day,
-    endDate,
-    start,
-    end,
-    duration,
-    title,
-    location,
-    notes: namedNotes === title ? null : (namedNotes ?? null),
-  };
+  return { day, week, ...courseDates, endDate, start, end, duration, ...chooseTextColumns(textColumns, questionnaire) };
 };

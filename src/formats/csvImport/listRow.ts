@@ -1,36 +1,20 @@
 import { countDaysBetween } from '../../entities/isoDate';
 import { MINUTES_PER_DAY } from '../../entities/worklets/time';
-import { type DateOrder, isDate, parseDate } from './dateParser';
-import type { DayParser } from './dayParser';
+import { parseDate } from './dateParser';
 import { type DurationUnit, parseDuration } from './durationParser';
-import type { ListFormColumns } from './listFormColumns';
+import { type OccurrenceContext, readOccurrences } from './rowOccurrences';
 import { getCell, type Row, toSingleLine } from './rows';
 import { DAMAGED_REASON, quoteCell, type TableEntry } from './table';
 import { readRowTimes } from './timeColumns';
-import { removeTimes } from './timeParser';
 import { resolveRange } from './timeResolver';
 
-export type ListRowContext = {
-  columns: ListFormColumns;
-  dateOrder: DateOrder;
+export type ListRowContext = OccurrenceContext & {
   durationUnit: DurationUnit;
   headerCellCount: number;
-  parseDays: DayParser;
   is24HourFile: boolean;
 };
 
 type RowResult = { entries: TableEntry[]; assumesAfternoon: boolean } | { reason: string };
-
-const parseOccurrences = (cell: string, { dateOrder, parseDays }: ListRowContext): TableEntry['occurrence'][] => {
-  const date = parseDate(cell, dateOrder);
-  return date ? [{ date }] : parseDays(removeTimes(cell)).map((day) => ({ day }));
-};
-
-const describeDayProblem = (cell: string): string => {
-  if (cell === '') return 'It has no day';
-  if (isDate(cell)) return `${quoteCell(cell)} has its day and month in another order than the other dates`;
-  return `${quoteCell(cell)} isn’t a clear day or date. Write the day in full, or the date with its year`;
-};
 
 /** Whether the row has an end date that is neither the start's nor, past midnight, the next. */
 const endsOnOtherDate = (row: Row, { columns, dateOrder }: ListRowContext, reachesMidnight: boolean): boolean => {
@@ -50,9 +34,8 @@ export const readListRow = (row: Row, context: ListRowContext): RowResult => {
   if (row.isDamaged) return { reason: DAMAGED_REASON };
   if (row.cells.length > headerCellCount) return { reason: 'It has more cells than the header' };
 
-  const dayCell = getCell(row, columns.day);
-  const occurrences = parseOccurrences(dayCell, context);
-  if (occurrences.length === 0) return { reason: describeDayProblem(dayCell) };
+  const occurrences = readOccurrences(row, context);
+  if ('reason' in occurrences) return occurrences;
 
   const times = readRowTimes(row, columns);
   if ('reason' in times) return times;

@@ -2,13 +2,8 @@ import { formatDay } from '../../entities/day';
 import type { Task } from '../scheduleImport/timeSlices';
 import { findGridHeaderIndex, listGridDayColumns, MAX_LEADING_ROW_COUNT } from './gridHeader';
 import { findHeaderRoles } from './headerRoles';
+import { isMark, isUnmarked } from './marks';
 import { getCell, type Row } from './rows';
-
-const MARKED_PATTERN = /^(?:[xy1*•✓✔]|yes|true)$/i;
-const UNMARKED_PATTERN = /^(?:[n0-]?|no|false)$/i;
-
-/** Some lists mark the column "W" with a "W". */
-const isMark = (cell: string, headerCell: string): boolean => MARKED_PATTERN.test(cell) || cell === headerCell;
 
 /**
  * A course list with a column of marks for each day has the header of a grid. This replaces those columns with one
@@ -29,7 +24,7 @@ export function* collapseMarkedDays(rows: Row[]): Task<Row[]> {
   });
   const collapsedRows = [...rows.slice(0, headerIndex), replaceDayCells(header, 'Day')];
   for (const row of rows.slice(headerIndex + 1)) {
-    const filledColumns = dayColumns.filter((column) => !UNMARKED_PATTERN.test(getCell(row, column)));
+    const filledColumns = dayColumns.filter((column) => !isUnmarked(getCell(row, column)));
     if (!filledColumns.every((column) => isMark(getCell(row, column), getCell(header, column)))) return rows;
 
     collapsedRows.push(replaceDayCells(row, filledColumns.map(({ day }) => formatDay(day, 'long')).join(' ')));

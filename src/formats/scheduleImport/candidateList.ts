@@ -11,13 +11,16 @@ import { scaleProgress, type Task } from './timeSlices';
 
 export type CandidateList = Omit<ImportedSchedule, 'suggestedName'>;
 
+export const PASSED_DATES_NOTICE =
+  'All the dates in this file have passed, so its weekly pattern is imported without them.';
+
 const COVERAGE_NOTICES: Record<DateCoverage, string[]> = {
   current: [],
-  passed: ['All the dates in this file have passed, so its weekly pattern is imported without them.'],
+  passed: [PASSED_DATES_NOTICE],
   singleWeek: ['This file covers one week, so its events repeat every week.'],
 };
 
-const getCoverage = (seriesList: Series[], today: EpochDay): DateCoverage => {
+export const getCoverage = (seriesList: Series[], today: EpochDay): DateCoverage => {
   const firstDay = seriesList.reduce((earliest, series) => Math.min(earliest, getFirstDay(series)), Infinity);
   const lastDay = seriesList.reduce((latest, series) => Math.max(latest, getLastDay(series)), -Infinity);
   if (lastDay - firstDay < 7) return 'singleWeek';
@@ -47,9 +50,8 @@ const listNotices = (seriesList: Series[], weekCount: number, coverage: DateCove
 export function* listCandidates(
   seriesList: Series[],
   declaredRotation: Rotation | undefined,
-  today: EpochDay,
+  coverage: DateCoverage,
 ): Task<CandidateList> {
-  const coverage = getCoverage(seriesList, today);
   const parts = seriesList.flatMap(splitSeriesAtMidnight).sort(compareRelevance);
   const keptParts = parts.slice(0, MAX_EVENT_COUNT);
   const weeklyParts = keptParts.filter((series) => !isOneOff(series));

@@ -30,6 +30,7 @@ export const importIntoEmptyStore = async (text) => {
     clock: createFakeClock(),
   });
   const importPreviewService = createImportPreviewService({
+    settingsService: createSettingsService(),
     clock: createFakeClock(),
     deviceSettings: { getTimeZone: () => 'UTC' },
   });
