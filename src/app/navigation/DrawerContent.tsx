@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,10 +13,11 @@ import { DrawerTimetableList } from './DrawerTimetableList';
 /** In a shorter window, the links scroll with the timetables, which would otherwise have space for one row. */
 const MIN_PINNED_LINKS_HEIGHT = 500;
 
-export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement => {
+export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElement | null => {
   const { top, bottom, left } = useSafeAreaInsets();
   const { hideSnackbar } = useSnackbar();
   const isOpen = useDrawerStatus() === 'open';
+  const [hasOpened, setHasOpened] = useState(isOpen);
   const hasPinnedLinks = useWindowDimensions().height >= MIN_PINNED_LINKS_HEIGHT;
   const links = <DrawerLinks onClose={onClose} />;
 
@@ -24,6 +25,10 @@ export const DrawerContent = ({ onClose }: { onClose: () => void }): ReactElemen
   useEffect(() => {
     if (isOpen) hideSnackbar();
   }, [isOpen, hideSnackbar]);
+
+  // The navigator mounts the closed drawer with the grid, whose first paint the rows would delay.
+  if (isOpen && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   return (
     <View

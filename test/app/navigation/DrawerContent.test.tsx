@@ -9,8 +9,16 @@ const timetables = [buildTimetable({ name: 'School' }), buildTimetable({ name: '
 
 beforeEach(() => setWindowSize(PHONE_SIZE));
 
+it('mounts no rows before its first opening', async () => {
+  await renderApp({ timetables });
+
+  expect(screen.queryByLabelText('Family', { includeHiddenElements: true })).toBeNull();
+});
+
 it('checks only the open timetable', async () => {
   await renderApp({ timetables });
+
+  await pressButton('Menu');
 
   expect(getDrawerItem('School')).toBeChecked();
   expect(getDrawerItem('Family')).not.toBeChecked();

@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { WeekView } from '../../../../entities/weekView';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { ToolbarButton } from '../ToolbarButton';
 import { ZoomSheet } from '.';
 
 export const ZoomButton = ({ view }: { view: WeekView }): ReactElement => {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const isZoomed = view.timetable.zoomRanges.length > 0;
 
   return (
@@ -15,9 +16,10 @@ export const ZoomButton = ({ view }: { view: WeekView }): ReactElement => {
         label="Zoom"
         isActive={isZoomed}
         valueText={isZoomed ? 'On' : 'Off'}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => sheet.open()}
       />
-      <ZoomSheet isOpen={isSheetOpen} view={view} onClose={() => setIsSheetOpen(false)} />
+      {/* Until the first opening, the form would only delay the grid's first paint. */}
+      {sheet.key > 0 && <ZoomSheet isOpen={sheet.isOpen} view={view} onClose={sheet.close} />}
     </>
   );
 };
