@@ -52,7 +52,7 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
         getItemLayout={(_pages, index) => ({ index, length: pageWidth, offset: index * pageWidth })}
         initialScrollIndex={pageIndex}
         initialNumToRender={2}
-        windowSize={5}
+        windowSize={3}
         horizontal
         showsHorizontalScrollIndicator={false}
         snapToInterval={pageWidth}
