@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,8 @@ const ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.c
 
 type Props = PropsWithChildren<{ isOpen: boolean; header?: ReactNode; onRequestClose: () => void }>;
 
-export const SheetPanel = ({ isOpen, header, onRequestClose, children }: Props): ReactElement => {
+/** Memoized, because `ModalLayer` renders again whenever any modal opens or closes. */
+export const SheetPanel = memo(({ isOpen, header, onRequestClose, children }: Props) => {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -67,7 +68,7 @@ export const SheetPanel = ({ isOpen, header, onRequestClose, children }: Props):
       </BottomSheet>
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },

@@ -9,13 +9,15 @@ import type { Timetable } from '../../../../entities/timetable';
 import { DayPicker } from '../../../components/DayPicker';
 import { FieldError } from '../../../components/FieldError';
 import { useSettings } from '../../../hooks/useSettings';
+import { useFieldError } from './useFieldError';
 
 type Props = { timetable: Timetable; weekFirstDate: string; isSingleSelect: boolean };
 
 /** Replacing the single day moves the event, so its dates and weeks move along. */
 export const DaysField = ({ timetable, weekFirstDate, isSingleSelect }: Props): ReactElement => {
   const { weekStart } = useSettings();
-  const { field, fieldState } = useController<EventDraft, 'days'>({ name: 'days' });
+  const { field } = useController<EventDraft, 'days'>({ name: 'days' });
+  const error = useFieldError('days');
   const { getValues, setValue, trigger } = useFormContext<EventDraft>();
 
   const changeDays = (days: Day[]) => {
@@ -37,7 +39,7 @@ export const DaysField = ({ timetable, weekFirstDate, isSingleSelect }: Props): 
         onChange={changeDays}
         isSingleSelect={isSingleSelect}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error} />
     </View>
   );
 };

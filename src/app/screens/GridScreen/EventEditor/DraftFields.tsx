@@ -1,15 +1,13 @@
 import { memo } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimetableEvent } from '../../../../entities/event';
-import type { EventDraft } from '../../../../entities/eventDraft';
 import type { TitleIndex } from '../../../../entities/suggestions';
 import type { Timetable } from '../../../../entities/timetable';
-import { ColorPicker } from '../../../components/ColorPicker';
 import { ListSection } from '../../../components/ListSection';
 import { spacing } from '../../../styles/theme';
 import { AlertFields } from './AlertFields';
+import { ColorField } from './ColorField';
 import { DatesField } from './DatesField';
 import { DaysField } from './DaysField';
 import { LocationField } from './LocationField';
@@ -28,30 +26,21 @@ type Props = {
 };
 
 /** Each field subscribes to its own value, so a change of the form's state need not render them all. */
-export const DraftFields = memo(({ timetable, weekFirstDate, event, titleIndex, prefill }: Props) => {
-  const color = useController<EventDraft, 'color'>({ name: 'color' });
-
-  const changeColor = (value: string) => {
-    prefill.markAsSet('color');
-    color.field.onChange(value);
-  };
-
-  return (
-    <View style={styles.fields}>
-      <TitleField event={event} titleIndex={titleIndex} prefill={prefill} />
-      <ColorPicker value={color.field.value} onChange={changeColor} error={color.fieldState.error?.message} />
-      <DaysField timetable={timetable} weekFirstDate={weekFirstDate} isSingleSelect={!!event} />
-      {timetable.rotationWeekCount > 1 && <WeeksField weekCount={timetable.rotationWeekCount} />}
-      <ListSection>
-        <TimingField periodPlan={timetable.periodPlan} />
-        <LocationField onEdit={() => prefill.markAsSet('location')} />
-        <AlertFields timetable={timetable} eventId={event?.id} />
-        <DatesField weekFirstDate={event ? weekFirstDate : null} />
-        <NotesField />
-      </ListSection>
-    </View>
-  );
-});
+export const DraftFields = memo(({ timetable, weekFirstDate, event, titleIndex, prefill }: Props) => (
+  <View style={styles.fields}>
+    <TitleField event={event} titleIndex={titleIndex} prefill={prefill} />
+    <ColorField onEdit={() => prefill.markAsSet('color')} />
+    <DaysField timetable={timetable} weekFirstDate={weekFirstDate} isSingleSelect={!!event} />
+    {timetable.rotationWeekCount > 1 && <WeeksField weekCount={timetable.rotationWeekCount} />}
+    <ListSection>
+      <TimingField periodPlan={timetable.periodPlan} />
+      <LocationField onEdit={() => prefill.markAsSet('location')} />
+      <AlertFields timetable={timetable} eventId={event?.id} />
+      <DatesField weekFirstDate={event ? weekFirstDate : null} />
+      <NotesField />
+    </ListSection>
+  </View>
+));
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },

@@ -9,9 +9,11 @@ import { createWrappingInputProps } from '../../../components/wrappingInputProps
 import { useFontScale } from '../../../hooks/useFontScale';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../styles/theme';
 import { InputRow } from './InputRow';
+import { useFieldError } from './useFieldError';
 
 export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement => {
-  const { field, fieldState } = useController<EventDraft, 'location'>({ name: 'location' });
+  const { field } = useController<EventDraft, 'location'>({ name: 'location' });
+  const error = useFieldError('location');
   const isInline = useFontScale() <= MAX_BAR_FONT_SCALE;
 
   const changeLocation = (text: string) => {
@@ -20,7 +22,7 @@ export const LocationField = ({ onEdit }: { onEdit: () => void }): ReactElement 
   };
 
   return (
-    <InputRow icon="location" error={fieldState.error?.message}>
+    <InputRow icon="location" error={error}>
       <View style={isInline && styles.inline}>
         <View aria-hidden style={styles.label}>
           <Typography>Location</Typography>

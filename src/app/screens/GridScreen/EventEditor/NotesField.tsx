@@ -7,12 +7,14 @@ import { Input } from '../../../components/Input';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { sizes, spacing } from '../../../styles/theme';
 import { InputRow } from './InputRow';
+import { useFieldError } from './useFieldError';
 
 export const NotesField = (): ReactElement => {
-  const { field, fieldState } = useController<EventDraft, 'notes'>({ name: 'notes' });
+  const { field } = useController<EventDraft, 'notes'>({ name: 'notes' });
+  const error = useFieldError('notes');
 
   return (
-    <InputRow icon="notes" error={fieldState.error?.message}>
+    <InputRow icon="notes" error={error}>
       <Input
         ref={field.ref}
         label="Notes"

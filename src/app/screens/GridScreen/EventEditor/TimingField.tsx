@@ -20,6 +20,7 @@ import { spacing } from '../../../styles/theme';
 import { ClockTimesRow } from './ClockTimesRow';
 import { PeriodsRow } from './PeriodsRow';
 import { UnassignedBanner } from './UnassignedBanner';
+import { useFieldError } from './useFieldError';
 
 const MODE_OPTIONS = [
   { value: true, label: 'Periods' },
@@ -28,7 +29,8 @@ const MODE_OPTIONS = [
 
 export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): ReactElement => {
   const { trigger } = useFormContext<EventDraft>();
-  const { field, fieldState } = useController<EventDraft, 'timing'>({ name: 'timing' });
+  const { field } = useController<EventDraft, 'timing'>({ name: 'timing' });
+  const error = useFieldError('timing');
   const hour24 = useHour24();
   const days = sortDays(useWatch<EventDraft, 'days'>({ name: 'days' }), useSettings().weekStart);
   const timing = days[0] === undefined ? field.value : updatePeriodTimes(field.value, periodPlan, days[0]);
@@ -59,7 +61,7 @@ export const TimingField = ({ periodPlan }: { periodPlan: PeriodPlan | null }): 
           onChange={changeTiming}
         />
       ) : (
-        <ClockTimesRow timing={timing} error={fieldState.error?.message} onChange={changeTiming} />
+        <ClockTimesRow timing={timing} error={error} onChange={changeTiming} />
       )}
     </View>
   );

@@ -13,7 +13,11 @@ export const useDraftForm = (
   initialDraft: EventDraft,
   event: TimetableEvent | undefined,
 ): UseFormReturn<EventDraft> => {
-  const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(createDraftSchema(timetable, event)) });
+  const form = useForm<EventDraft>({
+    defaultValues: initialDraft,
+    // Builds the schema on each validation, which is rarer than a render.
+    resolver: (...parameters) => zodResolver(createDraftSchema(timetable, event))(...parameters),
+  });
   const baseEventRef = useRef(event);
 
   useEffect(() => {

@@ -13,6 +13,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useTheme } from '../../../../contexts/ThemeContext';
 import { useFontScale } from '../../../../hooks/useFontScale';
 import { spacing } from '../../../../styles/theme';
+import { useFieldError } from '../useFieldError';
 import { DateRows } from './DateRows';
 import { SkipDateButton } from './SkipDateButton';
 
@@ -29,7 +30,8 @@ export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
   const { colors } = useTheme();
   const minSummaryWidth = MIN_SUMMARY_WIDTH * useFontScale();
   const { trigger } = useFormContext<EventDraft>();
-  const { field, fieldState } = useController<EventDraft, 'recurrence'>({ name: 'recurrence' });
+  const { field } = useController<EventDraft, 'recurrence'>({ name: 'recurrence' });
+  const error = useFieldError('recurrence');
   const days = useWatch<EventDraft, 'days'>({ name: 'days' });
   const [isExpanded, setIsExpanded] = useState(false);
   const recurrence = field.value;
@@ -74,7 +76,7 @@ export const DatesField = ({ weekFirstDate }: Props): ReactElement => {
           />
         )}
       </View>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error} />
       {isExpanded && <DateRows recurrence={recurrence} days={days} onChange={changeRecurrence} />}
     </View>
   );
