@@ -1,5 +1,5 @@
 import { normalizeTitle, type TimetableEvent } from './event';
-import { hasSameTitleAndColor, type TitleAndColor } from './preset';
+import type { TitleAndColor } from './preset';
 
 const MAX_SUGGESTION_COUNT = 20;
 
@@ -27,18 +27,44 @@ export const findPrefillSource = (
   return matches.find((event) => event.color === color) ?? matches[0];
 };
 
-/**
- * The `presets` whose title contains `query`: prefix matches first, and otherwise in their given order. A title that
- * the timetable already uses is suggested in the color that it has there.
- */
-export const listSuggestions = (presets: TitleAndColor[], query: string, titleIndex: TitleIndex): TitleAndColor[] => {
-  const normalizedQuery = normalizeTitle(query);
-  const findMatchIndex = (preset: TitleAndColor) => normalizeTitle(preset.title).indexOf(normalizedQuery);
-  const prefixMatches = presets.filter((preset) => findMatchIndex(preset) === 0);
-  const infixMatches = presets.filter((preset) => findMatchIndex(preset) > 0);
+/** A suggestion with its normalized title. */
+type Candidate = TitleAndColor & { key: string };
 
-  return [...prefixMatches, ...infixMatches]
+/**
+ * The `presets` in their given order, then the timetable's other titles, such as imported ones, the newest first.
+ * A title that the timetable already uses has the color that it has there.
+ */
+export const listCandidates = (presets: TitleAndColor[], titleIndex: TitleIndex): Candidate[] => {
+  const candidates = new Map<string, Candidate>();
+  const presetKeys = new Set<string>();
+
+  for (const { title, color: presetColor } of presets) {
+    const key = normalizeTitle(title);
+    const color = findPrefillSource(titleIndex, title, presetColor)?.color ?? presetColor;
+    presetKeys.add(key);
+    if (!candidates.has(color + key)) candidates.set(color + key, { title, color, key });
+  }
+  for (const [key, [event]] of titleIndex) {
+    if (event && !presetKeys.has(key))
+      candidates.set(event.color + key, { title: event.title, color: event.color, key });
+  }
+  return [...candidates.values()];
+};
+
+/** Lower is better: the whole title, its start, the start of a later word, any other part. */
+const getMatchRank = (key: string, query: string): number => {
+  if (key === query) return 0;
+  if (key.startsWith(query)) return 1;
+  return key.includes(` ${query}`) ? 2 : 3;
+};
+
+/** The `candidates` whose title contains `query`: the closest matches first, and otherwise in their given order. */
+export const listSuggestions = (candidates: Candidate[], query: string): TitleAndColor[] => {
+  const normalizedQuery = normalizeTitle(query);
+
+  return candidates
+    .filter(({ key }) => key.includes(normalizedQuery))
+    .sort((first, second) => getMatchRank(first.key, normalizedQuery) - getMatchRank(second.key, normalizedQuery))
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ title, color }) => ({ title, color: findPrefillSource(titleIndex, title, color)?.color ?? color }))
-    .filter((suggestion, index, all) => all.findIndex((other) => hasSameTitleAndColor(other, suggestion)) === index);
+    .map(({ title, color }) => ({ title, color }));
 };

@@ -1,31 +1,50 @@
-import { createTitleIndex, findPrefillSource, listSuggestions } from '../../src/entities/suggestions';
+import { createTitleIndex, findPrefillSource, listCandidates, listSuggestions } from '../../src/entities/suggestions';
 import { buildEvent, buildPreset } from '../builders';
 
 const BLUE = '#1B74CF';
 const GREEN = '#1B8552';
 
-describe('listSuggestions', () => {
-  it('keeps the presets that contain the query, in their order', () => {
-    const presets = ['World History', 'Math', 'Art History'].map((title) => buildPreset({ title }));
+describe('listCandidates', () => {
+  it('lists a title once, in the color that it has in the timetable', () => {
+    const presets = [buildPreset({ color: BLUE }), buildPreset({ color: GREEN })];
 
-    expect(listSuggestions(presets, ' hist', new Map()).map(({ title }) => title)).toEqual([
+    expect(listCandidates(presets, createTitleIndex([buildEvent({ color: GREEN })]))).toMatchObject([
+      { title: 'Math', color: GREEN },
+    ]);
+  });
+
+  it('lists the titles of the timetable after the presets, the newest first', () => {
+    const titleIndex = createTitleIndex(['Art', 'Biology', 'Art', 'Music'].map((title) => buildEvent({ title })));
+
+    const candidates = listCandidates([buildPreset({ title: 'Math' })], titleIndex);
+
+    expect(candidates.map(({ title }) => title)).toEqual(['Math', 'Music', 'Art', 'Biology']);
+  });
+});
+
+describe('listSuggestions', () => {
+  const listSuggestedTitles = (titles: string[], query: string) => {
+    const presets = titles.map((title) => buildPreset({ title }));
+    return listSuggestions(listCandidates(presets, new Map()), query).map(({ title }) => title);
+  };
+
+  it('keeps the titles that contain the query, in their order', () => {
+    expect(listSuggestedTitles(['World History', 'Math', 'Art History'], ' hist')).toEqual([
       'World History',
       'Art History',
     ]);
   });
 
-  it('lists the presets that start with the query first', () => {
-    const presets = ['Chemistry', 'Music'].map((title) => buildPreset({ title }));
-
-    expect(listSuggestions(presets, 'm', new Map()).map(({ title }) => title)).toEqual(['Music', 'Chemistry']);
+  it('lists the titles that start with the query first', () => {
+    expect(listSuggestedTitles(['Chemistry', 'Music'], 'm')).toEqual(['Music', 'Chemistry']);
   });
 
-  it('suggests a title once, in the color that it has in the timetable', () => {
-    const presets = [buildPreset({ color: BLUE }), buildPreset({ color: GREEN })];
+  it('lists the title that equals the query before longer ones', () => {
+    expect(listSuggestedTitles(['Art History', 'Art'], 'art')).toEqual(['Art', 'Art History']);
+  });
 
-    expect(listSuggestions(presets, '', createTitleIndex([buildEvent({ color: GREEN })]))).toEqual([
-      { title: 'Math', color: GREEN },
-    ]);
+  it('lists a match at the start of a word before one inside a word', () => {
+    expect(listSuggestedTitles(['Earth Science', 'Modern Art'], 'art')).toEqual(['Modern Art', 'Earth Science']);
   });
 });
 

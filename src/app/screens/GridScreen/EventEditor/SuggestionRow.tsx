@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getColorName } from '../../../../entities/color';
@@ -9,14 +9,21 @@ import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
-type Props = { suggestions: TitleAndColor[]; onChoose: (suggestion: TitleAndColor) => void };
+type Props = { query: string; suggestions: TitleAndColor[]; onChoose: (suggestion: TitleAndColor) => void };
 
 /** Keeps its height without suggestions, so that the form does not move during typing. */
-export const SuggestionRow = ({ suggestions, onChoose }: Props): ReactElement => {
+export const SuggestionRow = ({ query, suggestions, onChoose }: Props): ReactElement => {
   const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The closest match is first, where a row that was scrolled would hide it.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [query]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -40,7 +47,7 @@ export const SuggestionRow = ({ suggestions, onChoose }: Props): ReactElement =>
       ))}
       {suggestions.length === 0 && (
         <Typography variant="label" color="secondaryText">
-          No matching presets
+          No matching titles
         </Typography>
       )}
     </ScrollView>

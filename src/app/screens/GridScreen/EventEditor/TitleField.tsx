@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,24 +6,25 @@ import { useStore } from 'zustand';
 import type { TimetableEvent } from '../../../../entities/event';
 import type { EventDraft } from '../../../../entities/eventDraft';
 import { hasSameTitleAndColor } from '../../../../entities/preset';
-import { listSuggestions, type TitleIndex } from '../../../../entities/suggestions';
+import { listCandidates, listSuggestions, type TitleIndex } from '../../../../entities/suggestions';
 import { TitleTextField } from '../../../components/TitleTextField';
 import { useServices } from '../../../contexts/ServiceContext';
 import { SuggestionRow } from './SuggestionRow';
+import { useFieldError } from './useFieldError';
 import type { Prefill } from './usePrefill';
 
 type Props = { event: TimetableEvent | undefined; titleIndex: TitleIndex; prefill: Prefill };
 
 export const TitleField = ({ event, titleIndex, prefill }: Props): ReactElement => {
   const presets = useStore(useServices().presetService.store);
-  const { field, fieldState } = useController<EventDraft, 'title'>({ name: 'title' });
+  const { field } = useController<EventDraft, 'title'>({ name: 'title' });
+  const error = useFieldError('title');
 
-  const listAlternatives = (query: string) =>
-    listSuggestions(presets, query, titleIndex).filter(
-      (suggestion) => !event || !hasSameTitleAndColor(suggestion, event),
-    );
-  const allSuggestions = listAlternatives('');
-  const isTitleEdited = field.value !== event?.title;
+  const alternatives = useMemo(
+    () => listCandidates(presets, titleIndex).filter((candidate) => !event || !hasSameTitleAndColor(candidate, event)),
+    [presets, titleIndex, event],
+  );
+  const query = field.value === event?.title ? '' : field.value;
 
   return (
     <View>
@@ -31,12 +32,13 @@ export const TitleField = ({ event, titleIndex, prefill }: Props): ReactElement 
         ref={field.ref}
         value={field.value}
         onChangeText={prefill.applyTitle}
-        error={fieldState.error?.message}
+        error={error}
         autoFocus={!event}
       />
-      {allSuggestions.length > 0 && (
+      {alternatives.length > 0 && (
         <SuggestionRow
-          suggestions={isTitleEdited ? listAlternatives(field.value) : allSuggestions}
+          query={query}
+          suggestions={listSuggestions(alternatives, query)}
           onChoose={prefill.applySuggestion}
         />
       )}

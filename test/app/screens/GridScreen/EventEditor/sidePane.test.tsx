@@ -50,7 +50,7 @@ describe('unsaved changes', () => {
   it('are discarded for another block only after a question', async () => {
     await renderChangedDraft();
 
-    await openEvent(/^Art/);
+    await openEvent(/^Art, /);
     await pressButton('Discard');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Art');
@@ -105,7 +105,7 @@ describe('a change in the grid', () => {
     await openEvent(/^Math/);
     await act(async () => performBlockAction(/^Math/, 'lengthen'));
 
-    await openEvent(/^Art/);
+    await openEvent(/^Art, /);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Art');
   });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildEvent, buildPreset, buildTimetable } from '../../../../builders';
 import { enterText, openEvent, PHONE_SIZE, pressButton, pressRadio, setWindowSize } from '../../../../editorDriver';
@@ -40,13 +41,28 @@ describe('a new event', () => {
     expect(listSuggestionLabels()).toEqual(['Use Biology, Green']);
   });
 
+  it('suggests a title of the timetable that has no preset', async () => {
+    await pressButton('Use Art, Green');
+
+    expectColorAndLocation('Green', 'Studio');
+  });
+
+  it('scrolls back to the first suggestion when the title changes', async () => {
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+    scrollTo.mockClear();
+
+    await enterText('Title', 'b');
+
+    expect(scrollTo).toHaveBeenCalledWith({ x: 0, animated: false });
+  });
+
   it('suggests the last used preset first', async () => {
     await enterText('Title', 'Math');
     await pressButton('Save');
 
     await pressButton('Add');
 
-    expect(listSuggestionLabels()).toEqual(['Use Math, Blue', 'Use Biology, Green']);
+    expect(listSuggestionLabels()).toEqual(['Use Math, Blue', 'Use Biology, Green', 'Use Art, Green']);
   });
 
   it("takes a suggestion's color over a picked one", async () => {
@@ -84,8 +100,8 @@ describe('a new event', () => {
 describe('an existing event', () => {
   beforeEach(() => openEvent(/^Math/));
 
-  it('suggests the other presets', () => {
-    expect(listSuggestionLabels()).toEqual(['Use Biology, Green']);
+  it('suggests the other titles', () => {
+    expect(listSuggestionLabels()).toEqual(['Use Biology, Green', 'Use Art, Green']);
   });
 
   it('keeps its location when it takes a known title', async () => {
