@@ -9,6 +9,7 @@ import { checkBundles } from './checks/bundles';
 import { checkCodegen } from './checks/codegen';
 import { checkFonts } from './checks/fonts';
 import { checkLicenses } from './checks/licenses';
+import { checkPrivacyManifest } from './checks/privacyManifest';
 import { checkSounds } from './checks/sounds';
 import { checkSwiftSyntax } from './checks/swiftSyntax';
 import { checkUsageDescriptions } from './checks/usageDescriptions';
@@ -27,6 +28,7 @@ const CHECKS: Record<string, Check> = {
   'widget-extension': checkWidgetExtension,
   'app-group': checkAppGroup,
   'usage-descriptions': checkUsageDescriptions,
+  'privacy-manifest': checkPrivacyManifest,
   'asset-catalogs': checkAssetCatalogs,
   'swift-syntax': checkSwiftSyntax,
   'android-classes': checkAndroidClasses,

@@ -1,8 +1,5 @@
-import path from 'node:path';
-
-import { listFiles, readText } from '../files';
-import { getAppTarget, NATIVE_SOURCE_PATTERN, openXcodeProject } from '../iosProject';
-import { listLinkedLibraries } from '../reactNativeCli';
+import { getAppTarget, openXcodeProject } from '../iosProject';
+import { readIosSourceFiles } from '../iosSources';
 
 /** iOS terminates an app that uses one of these classes without its keys, and App Store Connect rejects the upload. */
 const REQUIRED_KEYS_BY_CLASS = {
@@ -14,15 +11,10 @@ const REQUIRED_KEYS_BY_CLASS = {
   PHPhotoLibrary: ['NSPhotoLibraryUsageDescription', 'NSPhotoLibraryAddUsageDescription'],
 };
 
-const listNativeSourceFiles = (): string[] =>
-  ['ios', ...listLinkedLibraries().flatMap(({ root, platforms }) => (platforms.ios ? [path.relative('.', root)] : []))]
-    .flatMap((directory) => listFiles(directory))
-    .filter((filePath) => NATIVE_SOURCE_PATTERN.test(filePath));
-
 /** Info.plist has a usage description for each protected resource that the app or a linked library uses. */
 export const checkUsageDescriptions = (): string[] => {
   const infoPlist = getAppTarget(openXcodeProject()).getDefaultConfiguration().getInfoPlist();
-  const sourceFiles = listNativeSourceFiles().map((filePath) => ({ filePath, text: readText(filePath) }));
+  const sourceFiles = readIosSourceFiles();
 
   return Object.entries(REQUIRED_KEYS_BY_CLASS).flatMap(([className, requiredKeys]) => {
     const sourceFile = sourceFiles.find(({ text }) => text.includes(className));
