@@ -11,7 +11,8 @@ export const collectDeliveries = ({ alertScheduler, clock, deviceSettings }: Fak
   while (clock.getNow() < endTime) {
     const now = new Date(clock.getNow().getTime() + MILLISECONDS_PER_MINUTE);
     clock.setNow(now);
-    for (const { title, soundId } of alertScheduler.deliverDue(getWallClockTime(now.getTime(), timeZone))) {
+    for (const { id, title, soundId } of alertScheduler.deliverDue(getWallClockTime(now.getTime(), timeZone))) {
+      alertScheduler.deliveries.push({ notificationId: id, timestamp: now.getTime() });
       deliveries.push({ time: now.toISOString(), title, soundId });
     }
   }

@@ -1,4 +1,4 @@
-import type { AlertNotification } from '../entities/alertNotification';
+import type { AlertNotification, Delivery } from '../entities/alertNotification';
 
 /** `inexact`: notifications are allowed, but Android may delay them because exact alarms are not. */
 export type PermissionStatus = 'undetermined' | 'denied' | 'inexact' | 'granted';
@@ -16,6 +16,11 @@ export type AlertScheduler = {
   schedule: (notification: AlertNotification) => Promise<string>;
   cancel: (ids: string[]) => Promise<void>;
   listPendingIds: () => Promise<string[]>;
+  /**
+   * The deliveries that the device remembers. Android has the last one of each pending weekly notification, and iOS those
+   * that the user has not cleared.
+   */
+  listDeliveries: () => Promise<Delivery[]>;
   pendingCount: () => Promise<number>;
   /** Call it once. It also reports the press that launched the app, and can report one press twice. */
   setPressListener: (listener: (notificationId: string) => void) => Promise<void>;

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { PlannedAlert } from './alertPlan';
@@ -7,6 +8,9 @@ import { MINUTES_PER_HOUR } from './worklets/time';
 
 /** From UTC+14 to UTC-12. */
 const MAX_CLOCK_SETBACK_MINUTES = 26 * MINUTES_PER_HOUR;
+
+/** Without the exact-alarm permission, Android can deliver this late. */
+const MAX_DELIVERY_DELAY_MINUTES = MINUTES_PER_HOUR;
 
 const firingSchema = z.object({ eventId: z.string(), slot: z.int(), fireTime: z.int() });
 
@@ -41,7 +45,12 @@ export const includesFiring = (firings: PendingFiring[], { eventId, slot, fireTi
 export const listFiringsAfter = (firings: Firing[], time: WallClockTime): Firing[] =>
   firings.filter(({ fireTime }) => fireTime > time);
 
-type DeviceState = { now: WallClockTime; utcOffsetMin: number; pendingFirings: PendingFiring[] };
+type DeviceState = {
+  now: WallClockTime;
+  utcOffsetMin: number;
+  pendingFirings: PendingFiring[];
+  weeklyDeliveries: (Omit<Firing, 'fireTime'> & { timestamp: number })[];
+};
 
 /** Those that were scheduled, are due at the previous UTC offset and are no longer pending. */
 const listDatedDeliveries = (
@@ -56,9 +65,24 @@ const listDatedDeliveries = (
     .filter((firing) => !includesFiring(pendingFirings, firing));
 };
 
+/** Those whose next time the device has already delivered, at the UTC offset of the checkpoint. */
+const listRecordedDeliveries = (
+  { utcOffsetMin }: AlertCheckpoint,
+  alerts: UpcomingAlert[],
+  { weeklyDeliveries }: DeviceState,
+): Firing[] =>
+  alerts.map(toFiring).filter((firing) =>
+    weeklyDeliveries.some(({ eventId, slot, timestamp }) => {
+      const delayMin = Math.round(timestamp / millisecondsInMinute) + utcOffsetMin - firing.fireTime;
+      return (
+        eventId === firing.eventId && slot === firing.slot && delayMin >= 0 && delayMin <= MAX_DELIVERY_DELAY_MINUTES
+      );
+    }),
+  );
+
 /**
  * Those that came due since the checkpoint. A weekly notification stays pending after a delivery, so once the UTC offset
- * has changed, nothing shows whether it fired before that change.
+ * has changed, only the device's record shows whether it fired before that change.
  */
 const listWeeklyDeliveries = (
   { nextWeeklyFireTime, utcOffsetMin }: AlertCheckpoint,
@@ -82,6 +106,7 @@ export const listDeliveredFirings = (
   const newFirings = [
     ...listDatedDeliveries(checkpoint, alerts, device),
     ...listWeeklyDeliveries(checkpoint, alerts, device),
+    ...listRecordedDeliveries(checkpoint, alerts, device),
   ].filter((firing) => !includesFiring(deliveredFirings, firing));
   return listFiringsAfter([...deliveredFirings, ...newFirings], device.now - MAX_CLOCK_SETBACK_MINUTES);
 };

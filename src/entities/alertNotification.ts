@@ -18,6 +18,8 @@ export type AlertNotification = {
   body: string;
 };
 
+export type Delivery = { notificationId: string; timestamp: number };
+
 const REMINDER_ID_PREFIX = 'reminder/';
 
 export type NotificationOptions = { hour24: boolean; includesTimetableName: boolean; timeZone: string };

@@ -9,11 +9,17 @@ import {
   listFiringsAfter,
   toFiring,
 } from './alertCheckpoint';
-import { type AlertNotification, createNotification, createReminder, parsePendingFiring } from './alertNotification';
+import {
+  type AlertNotification,
+  createNotification,
+  createReminder,
+  type Delivery,
+  parsePendingFiring,
+} from './alertNotification';
 import { hasEnabledAlerts } from './alertPlan';
 import type { Timetable } from './timetable';
 import { listUpcomingAlerts, type UpcomingAlert } from './upcomingAlerts';
-import { getTimestamp, getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from './wallClock';
+import { getTimestamp, getUtcOffsetMin, getWallClockTime, MINUTES_PER_WEEK, type WallClockTime } from './wallClock';
 
 /** Android can deliver late, and a sync can run in the very minute of an alert. */
 const LATE_DELIVERY_MS = 15 * millisecondsInMinute;
@@ -26,6 +32,8 @@ type ScheduleInputs = {
   checkpoint: AlertCheckpoint | null;
   maxPendingCount: number;
   pendingIds: string[];
+  /** Needed only if the UTC offset differs from that of `checkpoint`. */
+  deliveries: Delivery[];
   /** The pending notifications of timetables that could not be read. */
   unreadableIds: string[];
 };
@@ -59,17 +67,25 @@ const isAwaitingDelivery = (
 export const createAlertSchedule = (inputs: ScheduleInputs): AlertSchedule => {
   const { timetables, timestamp, timeZone, hour24, checkpoint, maxPendingCount, pendingIds, unreadableIds } = inputs;
   const now = getWallClockTime(timestamp, timeZone);
-  const utcOffsetMin = now - Math.floor(timestamp / millisecondsInMinute);
+  const utcOffsetMin = getUtcOffsetMin(timestamp, timeZone);
 
   const knownRepeats = listFiringsAfter(checkpoint?.deliveredFirings ?? [], now);
   // Twice the cap still includes the first omitted alert once the delivered ones are removed.
   const candidates = listUpcomingAlerts(timetables, now, 2 * maxPendingCount, knownRepeats);
   const pendingFirings = pendingIds.flatMap((id) => parsePendingFiring(id) ?? []);
+  const weeklyDeliveries = inputs.deliveries.flatMap((delivery) => {
+    const firing = parsePendingFiring(delivery.notificationId);
+    return firing?.fireTime === null ? [{ ...firing, timestamp: delivery.timestamp }] : [];
+  });
   const deliveredFirings = checkpoint
-    ? listDeliveredFirings(checkpoint, candidates, { now, utcOffsetMin, pendingFirings })
+    ? listDeliveredFirings(checkpoint, candidates, { now, utcOffsetMin, pendingFirings, weeklyDeliveries })
     : [];
   const repeats = listFiringsAfter(deliveredFirings, now);
-  const upcomingAlerts = candidates.filter((alert) => !includesFiring(repeats, toFiring(alert)));
+  // A weekly alert that turns out to be delivered needs its dated firings instead.
+  const hasWeeklyRepeat = candidates.some((alert) => alert.isWeekly && includesFiring(repeats, toFiring(alert)));
+  const upcomingAlerts = (
+    hasWeeklyRepeat ? listUpcomingAlerts(timetables, now, 2 * maxPendingCount, repeats) : candidates
+  ).filter((alert) => !includesFiring(repeats, toFiring(alert)));
 
   const retainedIds = pendingIds.filter((id) => unreadableIds.includes(id) || isAwaitingDelivery(id, now, inputs));
   const capacity = Math.max(0, maxPendingCount - retainedIds.length);

@@ -58,6 +58,9 @@ export const getWallClockTime = (timestamp: number, timeZone: string): WallClock
   return utcTimestamp / millisecondsInMinute;
 };
 
+export const getUtcOffsetMin = (timestamp: number, timeZone: string): number =>
+  getWallClockTime(timestamp, timeZone) - Math.floor(timestamp / millisecondsInMinute);
+
 /** Converts `time` with the UTC offset that `timeZone` has `dayCount` days later. */
 const applyUtcOffset = (time: WallClockTime, timeZone: string, dayCount: number): number => {
   const utcMinute = time + dayCount * MINUTES_PER_DAY;

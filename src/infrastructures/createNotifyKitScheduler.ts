@@ -11,7 +11,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 
 import type { AlertScheduler, PermissionStatus } from '../clients/alertScheduler';
-import type { AlertNotification } from '../entities/alertNotification';
+import type { AlertNotification, Delivery } from '../entities/alertNotification';
 import { getNextTimestamp, getTimestamp } from '../entities/wallClock';
 import { getDeviceTimeZone } from './getDeviceTimeZone';
 import { createAndroidNotification, createIosNotification } from './notifyKitNotification';
@@ -34,6 +34,17 @@ const createTrigger = ({ trigger }: AlertNotification): TimestampTrigger => ({
     ? { timestamp: getNextTimestamp(trigger, Date.now(), getDeviceTimeZone()), repeatFrequency: RepeatFrequency.WEEKLY }
     : { timestamp: getTimestamp(trigger.fireTime, getDeviceTimeZone()) }),
 });
+
+/** The library's patch writes `deliveryTimestamp` into a weekly trigger each time that it fires. */
+const listAndroidDeliveries = async (): Promise<Delivery[]> =>
+  (await notifee.getTriggerNotifications()).flatMap(({ notification: { id }, trigger }) =>
+    id && 'deliveryTimestamp' in trigger ? [{ notificationId: id, timestamp: Number(trigger.deliveryTimestamp) }] : [],
+  );
+
+const listIosDeliveries = async (): Promise<Delivery[]> =>
+  (await notifee.getDisplayedNotifications()).flatMap(({ id, date }) =>
+    id ? [{ notificationId: id, timestamp: Number(date) }] : [],
+  );
 
 /** Relies on the library's patch, with which a trigger keeps the local time of its timestamp. */
 export const createNotifyKitScheduler = (): AlertScheduler => {
@@ -60,6 +71,7 @@ export const createNotifyKitScheduler = (): AlertScheduler => {
 
     cancel: (ids) => notifee.cancelTriggerNotifications(ids),
     listPendingIds: () => notifee.getTriggerNotificationIds(),
+    listDeliveries: isAndroid ? listAndroidDeliveries : listIosDeliveries,
     pendingCount: async () => (await notifee.getTriggerNotificationIds()).length,
 
     setPressListener: async (listener) => {

@@ -2,10 +2,11 @@ import type { AlertScheduler, PermissionStatus } from '../clients/alertScheduler
 import type { Clock } from '../clients/clock';
 import type { DeviceSettings } from '../clients/deviceSettings';
 import { type AlertCoverage, listCoverages } from '../entities/alertCoverage';
-import { parseNotificationId } from '../entities/alertNotification';
+import { type Delivery, parseNotificationId } from '../entities/alertNotification';
 import { type AlertSchedule, createAlertSchedule, diffSchedule, type ScheduleEntry } from '../entities/alertSchedule';
 import { hasSameJson } from '../entities/jsonEquality';
 import { listUnscheduledAlerts, type UnscheduledAlert } from '../entities/unscheduledAlerts';
+import { getUtcOffsetMin } from '../entities/wallClock';
 import type { PersistedStores } from './persistedStores';
 import type { StorageService } from './storageService';
 import { selectTimetable } from './timetableStore';
@@ -44,7 +45,13 @@ export const createAlertSync = ({
     );
   };
 
-  const createSchedule = (pendingIds: string[]): AlertSchedule => {
+  const hasClockBeenSetBack = (): boolean => {
+    const { alertCheckpoint } = settingsService.store.getState();
+    const utcOffsetMin = getUtcOffsetMin(clock.getNow().getTime(), deviceSettings.getTimeZone());
+    return alertCheckpoint !== null && utcOffsetMin < alertCheckpoint.utcOffsetMin;
+  };
+
+  const createSchedule = (pendingIds: string[], deliveries: Delivery[]): AlertSchedule => {
     const { hour24, alertCheckpoint } = settingsService.store.getState();
     return createAlertSchedule({
       timetables: timetableStore.getState().timetables,
@@ -54,6 +61,7 @@ export const createAlertSync = ({
       checkpoint: alertCheckpoint,
       maxPendingCount: alertScheduler.maxPendingCount,
       pendingIds,
+      deliveries,
       unreadableIds: pendingIds.filter(belongsToUnreadableTimetable),
     });
   };
@@ -87,7 +95,8 @@ export const createAlertSync = ({
       const permission = await alertScheduler.getPermissionStatus();
       const canSchedule = permission === 'granted' || permission === 'inexact';
       const pendingIds = await alertScheduler.listPendingIds();
-      const schedule = createSchedule(pendingIds);
+      const deliveries = hasClockBeenSetBack() ? await alertScheduler.listDeliveries() : [];
+      const schedule = createSchedule(pendingIds, deliveries);
       if (canSchedule) saveCheckpoint(schedule);
 
       const { obsoleteIds, missingEntries } = diffSchedule(schedule, pendingIds);
@@ -101,7 +110,7 @@ export const createAlertSync = ({
     } catch (error) {
       diagnosticsService.recordError('alerts.sync', error);
       // Without the pending list, no alert is known to be scheduled.
-      const schedule = createSchedule([]);
+      const schedule = createSchedule([], []);
       return { unscheduledAlerts: listUnscheduledAlerts(schedule, schedule.entries), coverages: [] };
     }
   };

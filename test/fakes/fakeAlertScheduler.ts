@@ -1,5 +1,5 @@
 import type { PermissionStatus } from '../../src/clients/alertScheduler';
-import type { AlertNotification } from '../../src/entities/alertNotification';
+import type { AlertNotification, Delivery } from '../../src/entities/alertNotification';
 import { getWeeklyTime, type WallClockTime } from '../../src/entities/wallClock';
 
 const MAX_PENDING_COUNT = 64;
@@ -7,6 +7,7 @@ const MAX_PENDING_COUNT = 64;
 /** In-memory notifications with the cap of iOS, beyond which it drops them silently. Set `failures` to make calls reject. */
 export const createFakeAlertScheduler = () => {
   const pending = new Map<string, AlertNotification>();
+  const deliveries: Delivery[] = [];
   const calls = {
     scheduled: [] as AlertNotification[],
     cancelledIds: [] as string[],
@@ -24,6 +25,7 @@ export const createFakeAlertScheduler = () => {
 
   return {
     pending,
+    deliveries,
     calls,
     failures,
     permission,
@@ -68,6 +70,7 @@ export const createFakeAlertScheduler = () => {
       throwIfFailing('listPendingIds');
       return [...pending.keys()];
     },
+    listDeliveries: async () => [...deliveries],
     pendingCount: async () => pending.size,
     setPressListener: async (listener: (notificationId: string) => void) => {
       pressListener = listener;

@@ -88,3 +88,13 @@ test('the launch intent of an app restored from the recents screen is not a pres
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('a delivery is read from the trigger that fired', async () => {
+  const { scheduler, nativeModule } = loadScheduler('android');
+  nativeModule.getTriggerNotifications.mockResolvedValue([
+    { notification: { id: 'fired' }, trigger: { deliveryTimestamp: 1_805_097_000_000 } },
+    { notification: { id: 'unfired' }, trigger: {} },
+  ]);
+
+  expect(await scheduler.listDeliveries()).toEqual([{ notificationId: 'fired', timestamp: 1_805_097_000_000 }]);
+});

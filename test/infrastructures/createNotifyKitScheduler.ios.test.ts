@@ -108,3 +108,10 @@ test('the press that launched the app is reported', async () => {
 
   expect(listener.mock.calls).toEqual([[NOTIFICATION.id]]);
 });
+
+test('a delivery is read from the notification center', async () => {
+  const { scheduler, nativeModule } = loadScheduler('ios');
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ id: 'fired', date: 1_805_097_000_000 }]);
+
+  expect(await scheduler.listDeliveries()).toEqual([{ notificationId: 'fired', timestamp: 1_805_097_000_000 }]);
+});

@@ -50,3 +50,38 @@ test('a weekly alert whose time passed in the previous zone only after the depar
 
   expect(listDeliveryTimes(clients, '2027-03-16T00:00Z')).toEqual(['2027-03-15T12:50:00.000Z']);
 });
+
+describe('an alert that was delivered in flight, with no sync before the time zone changed', () => {
+  /** It fires at 8:50 in Berlin. The next sync is at 7:00 in New York. */
+  const flyToNewYork = async () => {
+    const services = await launchInBerlin('2027-03-15T06:00Z');
+    listDeliveryTimes(services.clients, '2027-03-15T11:00Z');
+    services.clients.deviceSettings.getTimeZone.mockReturnValue('America/New_York');
+    await services.alertService.syncAlerts();
+    return services;
+  };
+
+  test('next fires a week later', async () => {
+    const { clients } = await flyToNewYork();
+
+    expect(listDeliveryTimes(clients, '2027-03-23T00:00Z')).toEqual(['2027-03-22T12:50:00.000Z']);
+  });
+
+  test('is not scheduled again by a later sync', async () => {
+    const { alertService, clients } = await flyToNewYork();
+
+    await alertService.syncAlerts();
+
+    expect(listDeliveryTimes(clients, '2027-03-16T00:00Z')).toEqual([]);
+  });
+});
+
+test('last week’s delivery does not silence an alert after travel west', async () => {
+  const { alertService, clients } = await launchInBerlin('2027-03-08T06:00Z');
+  listDeliveryTimes(clients, '2027-03-15T06:00Z');
+
+  clients.deviceSettings.getTimeZone.mockReturnValue('Europe/London');
+  await alertService.syncAlerts();
+
+  expect(listDeliveryTimes(clients, '2027-03-16T00:00Z')).toEqual(['2027-03-15T08:50:00.000Z']);
+});
