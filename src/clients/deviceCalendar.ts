@@ -5,6 +5,8 @@ import type { DateRange } from '../entities/isoDate';
 export type WritableCalendar = { id: string; title: string; accountName: string; color: string; isDefault: boolean };
 
 export type DeviceCalendar = {
+  /** Never prompts. `undetermined` means that the app has never asked. */
+  getPermissionStatus: () => Promise<'undetermined' | 'denied' | 'granted'>;
   /** Prompts if the system still allows it. Resolves with whether the app may read and write events. */
   requestPermission: () => Promise<boolean>;
   /** Opens the app's page in the system settings, where a denied permission can be granted. */

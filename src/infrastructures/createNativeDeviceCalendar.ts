@@ -23,6 +23,12 @@ const listOccurrencesStartingIn = async (calendarIds: string[], start: Date, end
 };
 
 export const createNativeDeviceCalendar = (): DeviceCalendar => ({
+  getPermissionStatus: async () => {
+    const status = await CalendarEvents.checkPermissions();
+    if (status === 'undetermined') return status;
+    return status === 'authorized' ? 'granted' : 'denied';
+  },
+
   requestPermission: async () => (await CalendarEvents.requestPermissions()) === 'authorized',
 
   openSettings: () => Linking.openSettings(),

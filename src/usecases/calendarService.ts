@@ -9,6 +9,7 @@ import {
 } from '../entities/calendarEntry';
 import { getSearchRange } from '../entities/calendarRange';
 import type { TimetableEvent } from '../entities/event';
+import { listExportChanges } from '../entities/exportChanges';
 import {
   countExportedEvents,
   type ExportedSeries,
@@ -30,7 +31,7 @@ type ExportRequest = {
   timetable: Timetable;
   options: CalendarExportOptions;
   calendarId: string;
-  /** They lose their occurrences within the dates of `options`, and keep the others. */
+  /** Those that are outdated lose their occurrences within the dates of `options`, and keep the others. */
   replacedSeries: ExportedSeries[];
   onProgress: (finishedCount: number, eventCount: number) => void;
 };
@@ -44,6 +45,8 @@ type RemovalReport = { removedCount: number; failedCount: number };
 export type CalendarService = Pick<DeviceCalendar, 'openSettings'> & {
   /** Asks for the permission, and resolves with `null` if it is denied. `range` keeps only the series that overlap it. */
   readCalendars: (timetable: Timetable, range?: DateRange) => Promise<CalendarContents | null>;
+  /** Never prompts and never rejects. Resolves with `null` if the calendars cannot be read. */
+  findExport: (timetable: Timetable) => Promise<CalendarContents | null>;
   /** The earlier export is touched only after every event is written. */
   exportEvents: (request: ExportRequest) => Promise<ExportReport>;
   removeSeries: (exportedSeries: ExportedSeries[]) => Promise<RemovalReport>;
@@ -62,6 +65,17 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
   const { applyChange } = createCalendarWriter(deviceCalendar, (error) =>
     diagnosticsService.recordError('calendar.write', error),
   );
+
+  const readContents = async (timetable: Timetable): Promise<CalendarContents> => {
+    const calendars = await deviceCalendar.listWritableCalendars();
+    const calendarIds = calendars.map(({ id }) => id);
+    const searchRange = getSearchRange(timetable.createdAt, clock.getNow());
+    const occurrences = calendars.length > 0 ? await deviceCalendar.listOccurrences(calendarIds, searchRange) : [];
+    return {
+      calendars: [...calendars].sort((first, second) => Number(second.isDefault) - Number(first.isDefault)),
+      exportedSeries: listExportedSeries(occurrences, timetable.id),
+    };
+  };
 
   /** Resolves with the number of events with a series that could not be replaced by what `listRemainder` returns for them. */
   const replaceSeries = async (
@@ -86,22 +100,32 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
 
     readCalendars: async (timetable, range) => {
       if (!(await deviceCalendar.requestPermission())) return null;
-
-      const calendars = await deviceCalendar.listWritableCalendars();
-      const calendarIds = calendars.map(({ id }) => id);
-      const searchRange = getSearchRange(timetable.createdAt, clock.getNow());
-      const occurrences = calendars.length > 0 ? await deviceCalendar.listOccurrences(calendarIds, searchRange) : [];
-      const exportedSeries = listExportedSeries(occurrences, timetable.id);
+      const { calendars, exportedSeries } = await readContents(timetable);
       return {
-        calendars: [...calendars].sort((first, second) => Number(second.isDefault) - Number(first.isDefault)),
+        calendars,
         exportedSeries: range ? exportedSeries.filter((series) => hasOccurrenceIn(series, range)) : exportedSeries,
       };
     },
 
+    findExport: async (timetable) => {
+      try {
+        const status = await deviceCalendar.getPermissionStatus();
+        if (status === 'undetermined') return { calendars: [], exportedSeries: [] };
+        return status === 'granted' ? await readContents(timetable) : null;
+      } catch (error) {
+        diagnosticsService.recordError('calendar.read', error);
+        return null;
+      }
+    },
+
     exportEvents: async ({ timetable, options, calendarId, replacedSeries, onProgress }) => {
       const exportedEvents = listExportedEvents(timetable, options);
+      const { additions, outdatedSeries } = listExportChanges(exportedEvents, replacedSeries, {
+        calendarId,
+        range: options,
+      });
       const failedEvents: TimetableEvent[] = [];
-      for (const [index, { event, entry, dates }] of exportedEvents.entries()) {
+      for (const [index, { event, entry, dates }] of additions.entries()) {
         onProgress(index, exportedEvents.length);
         const isAdded = await applyChange({ calendarId, addedSeries: toWeeklySeries(entry, dates) });
         if (!isAdded) failedEvents.push(event);
@@ -109,8 +133,8 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
 
       const unreplacedCount =
         failedEvents.length > 0
-          ? countExportedEvents(replacedSeries)
-          : await replaceSeries(replacedSeries, (series) => listSeriesOutside(series, options));
+          ? countExportedEvents(outdatedSeries)
+          : await replaceSeries(outdatedSeries, (series) => listSeriesOutside(series, options));
       return { addedCount: exportedEvents.length - failedEvents.length, failedEvents, unreplacedCount };
     },
 

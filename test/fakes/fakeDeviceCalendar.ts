@@ -8,6 +8,7 @@ export const createFakeDeviceCalendar = () => {
   const seriesById = new Map<string, WeeklySeries & { calendarId: string }>();
   const state = {
     isDenied: false,
+    hasPrompted: false,
     calendars: [
       { id: 'family', title: 'Family', accountName: 'Shared', color: '#F9A254', isDefault: false },
       { id: 'personal', title: 'Personal', accountName: 'On this device', color: '#1B74CF', isDefault: true },
@@ -26,7 +27,14 @@ export const createFakeDeviceCalendar = () => {
     state,
     seriesById,
     listAllOccurrences,
-    requestPermission: async () => !state.isDenied,
+    getPermissionStatus: async () => {
+      if (!state.hasPrompted) return 'undetermined' as const;
+      return state.isDenied ? ('denied' as const) : ('granted' as const);
+    },
+    requestPermission: async () => {
+      state.hasPrompted = true;
+      return !state.isDenied;
+    },
     openSettings: async () => {
       state.isDenied = false;
     },

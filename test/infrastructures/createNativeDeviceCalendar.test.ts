@@ -7,6 +7,7 @@ import { getDeviceTimeZone } from '../../src/infrastructures/getDeviceTimeZone';
 import { parseRange } from '../builders';
 
 jest.mock('react-native-calendar-events', () => ({
+  checkPermissions: jest.fn(),
   requestPermissions: jest.fn(),
   findCalendars: jest.fn(),
   fetchAllEvents: jest.fn(),
@@ -25,6 +26,16 @@ const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
 beforeEach(() => {
   Object.values(CalendarEvents).forEach((method) => method.mockReset());
   getDeviceTimeZone.mockReturnValue('America/New_York');
+});
+
+test.each([
+  ['undetermined', 'undetermined'],
+  ['restricted', 'denied'],
+  ['authorized', 'granted'],
+])('the library’s status %s is %s', async (libraryStatus, expectedStatus) => {
+  CalendarEvents.checkPermissions.mockResolvedValue(libraryStatus);
+
+  expect(await deviceCalendar.getPermissionStatus()).toBe(expectedStatus);
 });
 
 test.each([

@@ -168,6 +168,38 @@ describe('a second export', () => {
   });
 });
 
+describe('an unchanged event', () => {
+  test('keeps its series in a second export', async () => {
+    const { exportRange, deviceCalendar } = await setUpCalendar();
+    await exportRange(timetable, MARCH);
+    const seriesIds = [...deviceCalendar.seriesById.keys()];
+
+    await exportRange(timetable, MARCH);
+
+    expect([...deviceCalendar.seriesById.keys()]).toEqual(seriesIds);
+  });
+
+  test('keeps its series and gains the other weeks in a longer export', async () => {
+    const { exportRange, deviceCalendar, listEntries } = await setUpCalendar();
+    await exportRange(timetable, { ...MARCH, lastDate: '2027-03-14' });
+    const seriesIds = [...deviceCalendar.seriesById.keys()];
+
+    await exportRange(timetable, MARCH);
+
+    expect([...deviceCalendar.seriesById.keys()]).toEqual(expect.arrayContaining(seriesIds));
+    expect(listEntries().filter((entry) => entry.endsWith('Math'))).toHaveLength(5);
+  });
+
+  test('moves if another calendar is chosen', async () => {
+    const { exportRange, deviceCalendar } = await setUpCalendar();
+    await exportRange(timetable, MARCH);
+
+    await exportRange(timetable, MARCH, 'family');
+
+    expect(deviceCalendar.listAllOccurrences().filter(({ calendarId }) => calendarId !== 'family')).toEqual([]);
+  });
+});
+
 describe('removal', () => {
   test('deletes the marked entries of every range and calendar, and nothing else', async () => {
     const { exportRange, removeExport, deviceCalendar, listEntries } = await setUpCalendar();

@@ -1,7 +1,5 @@
-import type { WritableCalendar } from '../../../clients/deviceCalendar';
 import { formatDay } from '../../../entities/day';
 import type { TimetableEvent } from '../../../entities/event';
-import { countExportedEvents, type ExportedSeries } from '../../../entities/exportedSeries';
 import { formatCount } from '../../../entities/timetableSummary';
 import type { ExportReport } from '../../../usecases/calendarService';
 
@@ -12,14 +10,6 @@ export const describeExportedCount = (exportedCount: number, eventCount: number)
   if (exportedCount === 0) return 'No events fall on these dates. Choose other dates.';
   if (exportedCount < eventCount) return `These dates include ${exportedCount} of your ${eventCount} events.`;
   return `${formatCount(eventCount, 'event')} will repeat between these dates, as in your timetable.`;
-};
-
-/** "3 events in “Personal” and “Family”". */
-export const describeSeries = (exportedSeries: ExportedSeries[], calendars: WritableCalendar[]): string => {
-  const titles = calendars
-    .filter(({ id }) => exportedSeries.some(({ calendarId }) => calendarId === id))
-    .map(({ title }) => `“${title}”`);
-  return `${formatCount(countExportedEvents(exportedSeries), 'event')} in ${titles.join(' and ')}`;
 };
 
 const describeEvents = (events: TimetableEvent[]): string => {

@@ -5,13 +5,14 @@ import type { CalendarExportOptions } from '../../../entities/calendarEntry';
 import type { Timetable } from '../../../entities/timetable';
 import { formatCount } from '../../../entities/timetableSummary';
 import type { CalendarContents } from '../../../usecases/calendarService';
+import { describeSeries } from '../../../usecases/describeSeries';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
 import type { CalendarProblem } from './CalendarProblemBanner';
 import { CalendarSheet } from './CalendarSheet';
-import { describeFailedExport, describeSeries } from './calendarText';
+import { describeFailedExport } from './calendarText';
 
 /** An export that waits for a calendar to be chosen and then, if it has one, for the consent to replace. */
 type PendingExport = CalendarContents & { options: CalendarExportOptions; calendar?: WritableCalendar };
@@ -94,7 +95,7 @@ export const useCalendarExport = (
           <ConfirmDialog
             isOpen
             title="Replace the earlier export?"
-            message={`This timetable already has ${describeSeries(pendingExport.exportedSeries, pendingExport.calendars)} on these dates. Other dates and your own entries stay as they are.`}
+            message={`This timetable already has ${describeSeries(pendingExport.exportedSeries, pendingExport.calendars)} on these dates. Those that changed are added anew, without guests you invited. Everything else stays as it is.`}
             confirmLabel="Replace"
             onConfirm={() => writeEvents({ ...pendingExport, calendar: chosenCalendar })}
             onCancel={cancelExport}

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import type { Timetable } from '../../../entities/timetable';
 import { formatCount } from '../../../entities/timetableSummary';
 import type { CalendarContents } from '../../../usecases/calendarService';
+import { describeSeries } from '../../../usecases/describeSeries';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
 import type { CalendarProblem } from './CalendarProblemBanner';
-import { describeSeries } from './calendarText';
 
 type CalendarRemoval = {
   start: () => void;

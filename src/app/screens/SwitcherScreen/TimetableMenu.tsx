@@ -1,9 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timetable } from '../../../entities/timetable';
-import { formatCount } from '../../../entities/timetableSummary';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { LockedBanner } from '../../components/LockedBanner';
@@ -12,17 +11,18 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { radii } from '../../styles/theme';
+import { DeleteTimetableDialog } from './DeleteTimetableDialog';
 import { RenameSheet } from './RenameSheet';
 
 type Props = { timetable: Timetable; onDuplicated: (copy: Timetable) => void };
 
 /** Opens when it mounts, and stays mounted through its closing animation. Give it a new `key` to open it again. */
 export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement => {
-  const { timetableService } = useServices();
+  const { timetableService, calendarService } = useServices();
   const { showSnackbar } = useSnackbar();
   const [openModal, setOpenModal] = useState<'menu' | 'rename' | 'delete' | null>('menu');
   const closeModal = () => setOpenModal(null);
-  const { id, name, locked, events } = timetable;
+  const { name, locked } = timetable;
 
   const duplicateTimetable = () => {
     const result = timetableService.addCopy(timetable);
@@ -31,11 +31,11 @@ export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement 
     if (result.ok) onDuplicated(result.value);
   };
 
-  const deleteTimetable = () => {
-    const result = timetableService.deleteTimetable(id);
-    closeModal();
-    showSnackbar({ text: result.ok ? `Deleted “${name}”` : result.message });
-  };
+  const exportSearch = useMutation({
+    mutationFn: () => calendarService.findExport(timetable),
+    // The user can close the menu during the search.
+    onSuccess: () => setOpenModal((modal) => (modal === 'menu' ? 'delete' : modal)),
+  });
 
   return (
     <>
@@ -51,18 +51,22 @@ export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement 
         <ListSection footer={locked ? 'Unlock this timetable to rename or delete it.' : undefined}>
           <ListRow icon="copy" label="Duplicate" onPress={duplicateTimetable} />
           <ListRow icon="edit" label="Rename" isDisabled={locked} onPress={() => setOpenModal('rename')} />
-          <ListRow icon="delete" label="Delete" isDanger isDisabled={locked} onPress={() => setOpenModal('delete')} />
+          <ListRow
+            icon="delete"
+            label="Delete"
+            isDanger
+            isDisabled={locked}
+            isBusy={exportSearch.isPending}
+            onPress={() => exportSearch.mutate()}
+          />
         </ListSection>
       </Sheet>
       <RenameSheet isOpen={openModal === 'rename'} timetable={timetable} onClose={closeModal} />
-      <ConfirmDialog
+      <DeleteTimetableDialog
         isOpen={openModal === 'delete'}
-        title={`Delete “${name}”?`}
-        message={`${events.length > 0 ? `Its ${formatCount(events.length, 'event')} will be deleted too. ` : ''}This can’t be undone.`}
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={deleteTimetable}
-        onCancel={closeModal}
+        timetable={timetable}
+        calendarContents={exportSearch.data ?? null}
+        onClose={closeModal}
       />
     </>
   );

@@ -54,6 +54,7 @@ describe('adding', () => {
 
   test('again replaces the earlier export after asking', async () => {
     const { deviceCalendar } = await openScreenAfterExport();
+    for (const series of deviceCalendar.seriesById.values()) series.entry = { ...series.entry, location: 'Old room' };
 
     await addToCalendar();
     await pressButton('Replace');
