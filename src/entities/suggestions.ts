@@ -31,8 +31,8 @@ export const findPrefillSource = (
 type Candidate = TitleAndColor & { key: string };
 
 /**
- * The `presets` in their given order, then the timetable's other titles, such as imported ones, the newest first.
- * A title that the timetable already uses has the color that it has there.
+ * The `presets` that the timetable uses, in the color that they have there; its other titles, such as imported ones,
+ * the newest first; then the remaining `presets`.
  */
 export const listCandidates = (presets: TitleAndColor[], titleIndex: TitleIndex): Candidate[] => {
   const candidates = new Map<string, Candidate>();
@@ -48,7 +48,9 @@ export const listCandidates = (presets: TitleAndColor[], titleIndex: TitleIndex)
     if (event && !presetKeys.has(key))
       candidates.set(event.color + key, { title: event.title, color: event.color, key });
   }
-  return [...candidates.values()];
+  return [...candidates.values()].sort(
+    (first, second) => Number(titleIndex.has(second.key)) - Number(titleIndex.has(first.key)),
+  );
 };
 
 /** Lower is better: the whole title, its start, the start of a later word, any other part. */

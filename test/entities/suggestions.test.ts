@@ -13,12 +13,15 @@ describe('listCandidates', () => {
     ]);
   });
 
-  it('lists the titles of the timetable after the presets, the newest first', () => {
-    const titleIndex = createTitleIndex(['Art', 'Biology', 'Art', 'Music'].map((title) => buildEvent({ title })));
+  it('lists the presets that the timetable uses, its other titles, then the other presets', () => {
+    const presets = ['Gym', 'Math'].map((title) => buildPreset({ title }));
+    const titleIndex = createTitleIndex(
+      ['Math', 'Art', 'Biology', 'Art', 'Music'].map((title) => buildEvent({ title })),
+    );
 
-    const candidates = listCandidates([buildPreset({ title: 'Math' })], titleIndex);
+    const candidates = listCandidates(presets, titleIndex);
 
-    expect(candidates.map(({ title }) => title)).toEqual(['Math', 'Music', 'Art', 'Biology']);
+    expect(candidates.map(({ title }) => title)).toEqual(['Math', 'Music', 'Art', 'Biology', 'Gym']);
   });
 });
 

@@ -1,19 +1,19 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { getColorName } from '../../../../entities/color';
 import type { TitleAndColor } from '../../../../entities/preset';
-import { ColorDot } from '../../../components/ColorDot';
-import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
-import { useTheme } from '../../../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../../../styles/theme';
+import { sizes, spacing } from '../../../styles/theme';
+import { SuggestionChip } from './SuggestionChip';
+
+const INITIAL_CHIP_COUNT = 5;
 
 type Props = { query: string; suggestions: TitleAndColor[]; onChoose: (suggestion: TitleAndColor) => void };
 
 /** Keeps its height without suggestions, so that the form does not move during typing. */
 export const SuggestionRow = ({ query, suggestions, onChoose }: Props): ReactElement => {
-  const { colors } = useTheme();
+  // The chips beyond the edge of the sheet mount after its first paint.
+  const mountedCount = useDeferredValue(Infinity, INITIAL_CHIP_COUNT);
   const scrollRef = useRef<ScrollView>(null);
 
   // The closest match is first, where a row that was scrolled would hide it.
@@ -30,20 +30,8 @@ export const SuggestionRow = ({ query, suggestions, onChoose }: Props): ReactEle
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {suggestions.map(({ title, color }) => (
-        <Touchable
-          key={color + title}
-          aria-label={`Use ${title}, ${getColorName(color)}`}
-          onPress={() => onChoose({ title, color })}
-          style={styles.target}
-        >
-          <View style={[styles.chip, { backgroundColor: colors.field }]}>
-            <ColorDot color={color} size={10} />
-            <Typography variant="label" weight="medium" numberOfLines={1} style={styles.title}>
-              {title}
-            </Typography>
-          </View>
-        </Touchable>
+      {suggestions.slice(0, mountedCount).map(({ title, color }) => (
+        <SuggestionChip key={color + title} title={title} color={color} onChoose={onChoose} />
       ))}
       {suggestions.length === 0 && (
         <Typography variant="label" color="secondaryText">
@@ -62,15 +50,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.screenMargin,
   },
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: 240,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-  },
-  title: { flexShrink: 1 },
 });

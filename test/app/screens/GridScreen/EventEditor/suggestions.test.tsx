@@ -57,12 +57,12 @@ describe('a new event', () => {
   });
 
   it('suggests the last used preset first', async () => {
-    await enterText('Title', 'Math');
+    await enterText('Title', 'Art');
     await pressButton('Save');
 
     await pressButton('Add');
 
-    expect(listSuggestionLabels()).toEqual(['Use Math, Blue', 'Use Biology, Green', 'Use Art, Green']);
+    expect(listSuggestionLabels()).toEqual(['Use Art, Green', 'Use Math, Blue', 'Use Biology, Green']);
   });
 
   it("takes a suggestion's color over a picked one", async () => {
@@ -101,7 +101,7 @@ describe('an existing event', () => {
   beforeEach(() => openEvent(/^Math/));
 
   it('suggests the other titles', () => {
-    expect(listSuggestionLabels()).toEqual(['Use Biology, Green', 'Use Art, Green']);
+    expect(listSuggestionLabels()).toEqual(['Use Art, Green', 'Use Biology, Green']);
   });
 
   it('keeps its location when it takes a known title', async () => {
