@@ -6,9 +6,7 @@ import { spacing } from '../styles/theme';
 /** Buttons side by side, or one above the other if their labels need the space. */
 export const ButtonRow = ({ children }: PropsWithChildren): ReactElement => (
   <View style={styles.row}>
-    {Children.map(children, (button) => (
-      <View style={styles.cell}>{button}</View>
-    ))}
+    {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
   </View>
 );
 

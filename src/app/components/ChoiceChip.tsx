@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: CHIP_INSET,
+    padding: CHIP_INSET,
     opacity: 1,
   },
 });

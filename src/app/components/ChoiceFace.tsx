@@ -36,6 +36,12 @@ export const ChoiceFace = ({ text, isSelected, isDisabled }: Props): ReactElemen
 };
 
 const styles = StyleSheet.create({
-  face: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.field },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 2,
+    borderRadius: radii.field,
+  },
   text: { textAlign: 'center' },
 });

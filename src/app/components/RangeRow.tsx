@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { preventTimeWrapping } from '../../entities/timeWrapping';
 import type { IconName } from '../assets/icons';
 import { spacing } from '../styles/theme';
 import { FieldError } from './FieldError';
@@ -33,7 +34,7 @@ export const RangeRow = ({ icon, label, description, error, ...edges }: Props): 
 
   return (
     <View>
-      <ListRow icon={icon} label={label} description={description}>
+      <ListRow icon={icon} label={label} description={description && preventTimeWrapping(description)}>
         <View style={styles.chips}>
           {renderChip('start')}
           <Typography aria-hidden color="secondaryText">
@@ -53,6 +54,6 @@ export const RangeRow = ({ icon, label, description, error, ...edges }: Props): 
 };
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: spacing.sm },
   picker: { paddingBottom: spacing.sm },
 });

@@ -4,13 +4,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { clamp } from '../../entities/worklets/time';
 import { useTheme } from '../contexts/ThemeContext';
 import { useFontScale } from '../hooks/useFontScale';
-import { fontFamilies, radii, spacing } from '../styles/theme';
+import { fontFamilies, radii, sizes, spacing } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Typography } from './Typography';
 
 const DIGIT_WIDTH = 10;
 const MIN_VALUE_WIDTH = 52;
+const FIELD_INSET = (sizes.touchTarget - sizes.field) / 2;
 
 type Props = {
   label: string;
@@ -58,7 +59,8 @@ export const Stepper = ({
   };
 
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.field }]}>
+    <View style={styles.stepper}>
+      <View style={[styles.field, { backgroundColor: colors.field }]} />
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
@@ -101,7 +103,8 @@ export const Stepper = ({
 };
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  field: { position: 'absolute', top: FIELD_INSET, bottom: FIELD_INSET, left: 0, right: 0, borderRadius: radii.field },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   input: { fontFamily: fontFamilies.medium, fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

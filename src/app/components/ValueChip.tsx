@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { radii, sizes, spacing } from '../styles/theme';
@@ -27,30 +27,34 @@ export const ValueChip = ({ label, text, isExpanded, onPress, isInvalid, isDisab
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.chip,
-        { backgroundColor: colors.field, borderColor: isExpanded ? colors[color] : colors.field },
-        isDisabled && styles.readOnly,
-      ]}
+      style={styles.target}
     >
-      <Typography weight="medium" color={color} isTabular>
-        {text}
-      </Typography>
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor: colors.field, borderColor: isExpanded ? colors[color] : colors.field },
+          isDisabled && styles.readOnly,
+        ]}
+      >
+        <Typography weight="medium" color={color} isTabular>
+          {text}
+        </Typography>
+      </View>
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
+  // The value is still information, so a disabled chip loses its field instead of its contrast.
+  target: { justifyContent: 'center', flexShrink: 1, minHeight: sizes.touchTarget, opacity: 1 },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',
-    flexShrink: 1,
     minWidth: 60,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.field,
     paddingHorizontal: spacing.sm + 2,
     borderWidth: 1.5,
     borderRadius: radii.field,
   },
-  // The value is still information, so the chip loses its field instead of its contrast.
-  readOnly: { opacity: 1, backgroundColor: 'transparent', borderWidth: 0, minWidth: 0, paddingHorizontal: 0 },
+  readOnly: { backgroundColor: 'transparent', borderWidth: 0, minWidth: 0, paddingHorizontal: 0 },
 });

@@ -103,7 +103,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screenMargin: 20, xl: 24,
 
 export const radii = { block: 6, field: 10, button: 14, card: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, row: 52, appBar: 56, maxContentWidth: 560 };
+/** `field` is the visible height of a chip or a stepper, inside its touch target. */
+export const sizes = { touchTarget: 44, field: 36, row: 52, appBar: 56, maxContentWidth: 560 };
 
 export const opacities = { pressed: 0.6, disabled: 0.35 };
 

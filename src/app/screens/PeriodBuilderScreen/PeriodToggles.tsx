@@ -22,7 +22,7 @@ export const PeriodToggles = ({ plan, schedule, onChange }: Props): ReactElement
   );
 
   return (
-    <View role="group" aria-label="Periods that run" style={styles.rows}>
+    <View role="group" aria-label="Periods that run">
       {rows.map((rowPeriods, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {rowPeriods.map((period) => (
@@ -43,6 +43,5 @@ export const PeriodToggles = ({ plan, schedule, onChange }: Props): ReactElement
 };
 
 const styles = StyleSheet.create({
-  rows: { gap: 2 * CHIP_INSET },
   row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -CHIP_INSET },
 });

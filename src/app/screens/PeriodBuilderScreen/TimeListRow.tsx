@@ -21,7 +21,7 @@ export const TimeListRow = ({ badge, text, color, durationMinutes }: Props): Rea
       <Typography color={color} isTabular style={styles.times}>
         {preventTimeWrapping(text)}
       </Typography>
-      <Typography variant="label" color="secondaryText" isTabular>
+      <Typography color="secondaryText" isTabular>
         {durationMinutes} min
       </Typography>
     </View>
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget + spacing.xs,
+    minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
   badge: { alignItems: 'center' },

@@ -35,10 +35,12 @@ export const EventActions = ({ event, events, onReviewGroup, onDuplicate, onDele
   return (
     <View style={styles.actions}>
       {isHintRequested && !hasGroupChange && <FieldError message="Change the title or color first" />}
-      {hasGroup && <Button variant="tonal" label="Apply to group…" onPress={reviewGroup} />}
       <ButtonRow>
-        <Button variant="tonal" label="Duplicate" onPress={onDuplicate} />
-        <Button variant="danger" label="Delete" onPress={onDelete} />
+        {hasGroup && <Button variant="tonal" label="Apply to group…" onPress={reviewGroup} style={styles.button} />}
+        <ButtonRow>
+          <Button variant="tonal" label="Duplicate" onPress={onDuplicate} style={styles.button} />
+          <Button variant="danger" label="Delete" onPress={onDelete} style={styles.button} />
+        </ButtonRow>
       </ButtonRow>
     </View>
   );
@@ -46,4 +48,6 @@ export const EventActions = ({ event, events, onReviewGroup, onDuplicate, onDele
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm, paddingTop: spacing.sm },
+  // With the default padding, the three buttons would not share a row on a phone.
+  button: { paddingHorizontal: spacing.md },
 });
