@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildEvent, buildTimetable, parseRange } from '../../builders';
 import { pressButton, pressRadio } from '../../editorDriver';
@@ -10,9 +11,12 @@ const buildTimetables = (count) =>
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 const getMonday = () => screen.getByTestId('free-time-day-1');
 
-const openComparison = async () => {
+const layoutComparisonGrid = () =>
+  fireEvent(screen.getByTestId('comparison-grid'), 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+
+const openComparison = async (shiftRange = '13:45-16:00') => {
   const school = buildTimetable({ name: 'School', events: [buildEvent(parseRange('8:00-13:00'))] });
-  const shift = buildEvent({ title: 'Shift', ...parseRange('13:45-16:00'), skippedDates: ['2027-03-15'] });
+  const shift = buildEvent({ title: 'Shift', ...parseRange(shiftRange), skippedDates: ['2027-03-15'] });
   await openSwitcher([school, buildTimetable({ name: 'Work', events: [shift] })]);
   await pressButton('Compare');
   await pressButton('Find free time');
@@ -67,7 +71,17 @@ it('resolves another week by its dates', async () => {
 it('names the timetable of each block', async () => {
   await openComparison();
 
-  fireEvent(screen.getByTestId('comparison-grid'), 'layout', { nativeEvent: { layout: { width: 390 } } });
+  layoutComparisonGrid();
 
   expect(screen.getByRole('img', { name: 'Work: Shift, Monday, 13:45 to 16:00' })).toBeOnTheScreen();
+});
+
+it('scrolls past the early hours that a night shift adds', async () => {
+  await openComparison('0:00-6:00');
+  layoutComparisonGrid();
+
+  fireEvent(screen.getByTestId('comparison-hours'), 'contentSizeChange');
+
+  // 8:00, at the minimum of 32 points an hour.
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 8 * 32, animated: false });
 });

@@ -24,7 +24,9 @@ import { FreeTimeList } from './FreeTimeList';
 import { Legend } from './Legend';
 
 const DEFAULT_MIN_DURATION = 30;
-const MIN_TWO_PANE_WIDTH = 800;
+const MIN_TWO_PANE_WIDTH = 640;
+/** The share of the window that the grid takes above the list, so that the list starts on the first screen. */
+const STACKED_GRID_HEIGHT_RATIO = 0.64;
 
 export const CompareScreen = ({
   route,
@@ -56,6 +58,17 @@ export const CompareScreen = ({
     } as const;
   };
 
+  const grid = (
+    <>
+      <Legend timetables={timetables} />
+      <ComparisonGrid
+        comparison={comparison}
+        minDuration={minDuration}
+        style={hasTwoPanes ? styles.fill : { height: height * STACKED_GRID_HEIGHT_RATIO }}
+        getBlockProps={getBlockProps}
+      />
+    </>
+  );
   const list = (
     <FreeTimeList
       comparison={comparison}
@@ -81,30 +94,26 @@ export const CompareScreen = ({
         />
       }
     >
-      <View style={styles.panes}>
-        <ScrollView style={styles.gridPane}>
-          <Legend timetables={timetables} />
-          <ComparisonGrid
-            comparison={comparison}
-            minDuration={minDuration}
-            preferredHeight={height * (hasTwoPanes ? 0.8 : 0.55)}
-            getBlockProps={getBlockProps}
-          />
-          {!hasTwoPanes && <View style={styles.listBelow}>{list}</View>}
-        </ScrollView>
-        {hasTwoPanes && (
+      {hasTwoPanes ? (
+        <View style={styles.panes}>
+          <View style={styles.fill}>{grid}</View>
           <View style={[styles.listPane, { borderColor: colors.divider }]}>
             <ScrollContent>{list}</ScrollContent>
           </View>
-        )}
-      </View>
+        </View>
+      ) : (
+        <ScrollView>
+          {grid}
+          <View style={[styles.listBelow, { borderColor: colors.divider }]}>{list}</View>
+        </ScrollView>
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  gridPane: { flex: 1 },
+  fill: { flex: 1 },
   listPane: { width: 320, borderLeftWidth: 1 },
-  listBelow: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xl },
+  listBelow: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xl, borderTopWidth: 1 },
 });
