@@ -14,21 +14,42 @@ import { Typography } from './Typography';
 /** `text` wraps down to this width before `action` moves below it. */
 const MIN_TEXT_WIDTH = 120;
 
+type Action = { label: string; onPress: () => void };
+
 type Props = {
   icon: IconName;
   text: string;
   tone?: 'neutral' | 'danger';
-  action?: { label: string; onPress: () => void };
+  action?: Action;
+  /** Placed before `action`. */
+  secondaryAction?: Action;
   onDismiss?: () => void;
   /** For a banner inside a column of content, as opposed to one that spans the screen. */
   isInset?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, isInset, style }: Props): ReactElement => {
+export const Banner = ({
+  icon,
+  text,
+  tone = 'neutral',
+  action,
+  secondaryAction,
+  onDismiss,
+  isInset,
+  style,
+}: Props): ReactElement => {
   const { colors } = useTheme();
   const isDanger = tone === 'danger';
   useAnnouncement(text);
+
+  const renderAction = ({ label, onPress }: Action) => (
+    <Touchable onPress={() => onPress()} style={styles.action}>
+      <Typography variant="label" weight="semiBold" color={isDanger ? 'danger' : 'accentOnField'}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
 
   return (
     <View
@@ -46,11 +67,10 @@ export const Banner = ({ icon, text, tone = 'neutral', action, onDismiss, isInse
             {text}
           </Typography>
           {action && (
-            <Touchable onPress={() => action.onPress()} style={[styles.action, !onDismiss && styles.lastAction]}>
-              <Typography variant="label" weight="semiBold" color={isDanger ? 'danger' : 'accentOnField'}>
-                {action.label}
-              </Typography>
-            </Touchable>
+            <View style={[styles.actions, !onDismiss && styles.trailingActions]}>
+              {secondaryAction && renderAction(secondaryAction)}
+              {renderAction(action)}
+            </View>
           )}
         </View>
       </MaxFontScaleContext>
@@ -74,11 +94,13 @@ const styles = StyleSheet.create({
   inset: { borderRadius: radii.field },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, padding: spacing.sm },
+  actions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
   action: {
+    flexShrink: 1,
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm,
   },
-  lastAction: { paddingRight: spacing.md },
+  trailingActions: { paddingRight: spacing.md },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Timetable } from '../../entities/timetable';
 import { useServices } from '../contexts/ServiceContext';
 import { Banner } from './Banner';
 
+type Props = { timetable: Timetable; style?: StyleProp<ViewStyle> };
+
 /** Renders nothing while the timetable is unlocked. */
-export const LockedBanner = ({ timetable }: { timetable: Timetable }): ReactElement | null => {
+export const LockedBanner = ({ timetable, style }: Props): ReactElement | null => {
   const { editService } = useServices();
   if (!timetable.locked) return null;
 
@@ -14,6 +17,7 @@ export const LockedBanner = ({ timetable }: { timetable: Timetable }): ReactElem
       icon="lockFilled"
       text="Timetable locked"
       action={{ label: 'Unlock', onPress: () => editService.setOptions(timetable.id, { locked: false }) }}
+      style={style}
     />
   );
 };

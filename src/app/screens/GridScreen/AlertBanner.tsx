@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { hasAlerts } from '../../../entities/alertPlan';
@@ -18,8 +19,10 @@ const BLOCKER_TEXTS: Record<AlertBlocker, { text: string; label: string }> = {
   inexact: { text: 'Alerts may arrive late', label: 'Allow alarms' },
 };
 
+type Props = { timetable: Timetable; style: StyleProp<ViewStyle> };
+
 /** Says why alerts do not fire. A dismissal lasts while the timetable is open, and for good if its alerts are off. */
-export const AlertBanner = ({ timetable }: { timetable: Timetable }): ReactElement | null => {
+export const AlertBanner = ({ timetable, style }: Props): ReactElement | null => {
   const navigation = useNavigation();
   const { alertService } = useServices();
   const { dismissedAlertOfferIds } = useSettings();
@@ -40,6 +43,7 @@ export const AlertBanner = ({ timetable }: { timetable: Timetable }): ReactEleme
       text={text}
       action={{ label, onPress: blocker ? resolveBlocker : () => navigation.navigate('Alerts') }}
       onDismiss={() => (blocker === 'off' ? alertService.dismissAlertOffer(timetable.id) : setDismissedText(text))}
+      style={style}
     />
   );
 };

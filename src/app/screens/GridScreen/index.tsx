@@ -5,19 +5,19 @@ import { getDay } from '../../../entities/day';
 import { getDefaultPlacement } from '../../../entities/defaultPlacement';
 import type { Timetable } from '../../../entities/timetable';
 import { selectOpenTimetable } from '../../../usecases/timetableStore';
-import { LockedBanner } from '../../components/LockedBanner';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServiceContext';
 import { useSettings } from '../../hooks/useSettings';
 import { useTimetableStore } from '../../hooks/useTimetableStore';
-import { AlertBanner } from './AlertBanner';
 import type { EditorTarget } from './editorTarget';
 import { EventEditor } from './EventEditor';
 import { useEditorController } from './EventEditor/useEditorController';
 import { GridAppBar } from './GridAppBar';
+import { GridBanners } from './GridBanners';
 import { GridToolbar } from './GridToolbar';
 import { GridViewport } from './GridViewport';
 import { useEditorDestination } from './useEditorDestination';
+import { useHiddenEvents } from './useHiddenEvents';
 import { useShownWeek } from './useShownWeek';
 import { WeekSwitch } from './WeekSwitch';
 
@@ -26,6 +26,7 @@ const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement =>
   const { weekStart } = useSettings();
   const { width, height } = useWindowDimensions();
   const week = useShownWeek(timetable);
+  const hiddenEvents = useHiddenEvents(week.view.timetable);
   const editor = useEditorController(week.view.firstDate);
 
   const addEvent = () => {
@@ -49,10 +50,13 @@ const OpenTimetable = ({ timetable }: { timetable: Timetable }): ReactElement =>
           <GridAppBar timetable={timetable} accessory={isLandscape && weekSwitch} requestLeave={editor.requestClose} />
         }
       >
-        <LockedBanner timetable={timetable} />
-        <AlertBanner timetable={timetable} />
-        {!isLandscape && weekSwitch}
-        <GridViewport week={week} editorTarget={editor.target} onOpenEditor={editor.requestOpen} />
+        <GridBanners timetable={timetable} hiddenEvents={hiddenEvents} weekSwitch={!isLandscape && weekSwitch} />
+        <GridViewport
+          timetable={hiddenEvents.shownTimetable}
+          week={week}
+          editorTarget={editor.target}
+          onOpenEditor={editor.requestOpen}
+        />
         <GridToolbar view={week.view} onAdd={addEvent} />
       </Screen>
       <EventEditor timetable={timetable} week={week} controller={editor} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -8,6 +8,7 @@ import {
   buildPeriodTimetable,
   buildTimetable,
   parseRange,
+  parseTime,
 } from '../../../builders';
 import { pressButton } from '../../../editorDriver';
 import { createFakeClients } from '../../../fakes';
@@ -21,6 +22,14 @@ it('invites the first event on an empty grid', async () => {
   await renderGrid();
 
   expect(screen.getByText('Drag on the grid to add your first event')).toBeOnTheScreen();
+});
+
+it('keeps its hints clear of the gutter', async () => {
+  await renderGrid();
+
+  const { left } = StyleSheet.flatten(screen.getByTestId('day-column-1').props.style);
+
+  expect(screen.getByTestId('grid-hints')).toHaveStyle({ left });
 });
 
 it('labels a block with its title, day, times and location', async () => {
@@ -75,6 +84,33 @@ describe('events outside the view', () => {
     await pressButton('Show');
 
     expect(screen.getAllByRole('button', { name: /^(Hike|Run),/ })).toHaveLength(2);
+  });
+
+  it('are inside the saved days and hours after "Keep"', async () => {
+    const app = await renderGrid({ events });
+
+    await pressButton('Show');
+    await pressButton('Keep');
+
+    expect(app.getOpenTimetable()).toMatchObject({ days: [1, 2, 3, 4, 5, 6], rangeStartMin: parseTime('6:00') });
+  });
+
+  it('are counted again when "Keep" is undone', async () => {
+    const app = await renderGrid({ events });
+    await pressButton('Show');
+    await pressButton('Keep');
+
+    await act(async () => app.editService.undo());
+
+    expect(screen.getByText('2 events are outside this view')).toBeOnTheScreen();
+  });
+
+  it('cannot be kept in view in a locked timetable', async () => {
+    await renderGrid({ events, locked: true });
+
+    await pressButton('Show');
+
+    expect(screen.queryByRole('button', { name: 'Keep' })).toBeNull();
   });
 });
 

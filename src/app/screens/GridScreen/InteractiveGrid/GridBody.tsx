@@ -102,6 +102,7 @@ export const GridBody = (props: Props): ReactElement => {
       {!isLocked && !activeTarget && !editorTarget && (
         <GridHints
           height={height}
+          gutterWidth={columns[0]?.left ?? 0}
           hasRotation={timetable.rotationWeekCount > 1}
           isEmpty={timetable.events.length === 0}
           isScrollable={scroll.isScrollable}

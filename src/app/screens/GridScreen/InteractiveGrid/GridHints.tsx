@@ -4,19 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
-import { MAX_GRID_FONT_SCALE } from '../../../components/WeekGrid/GridText';
+import { MAX_GRID_FONT_SCALE, useGridFontScale } from '../../../components/WeekGrid/GridText';
 import { useServices } from '../../../contexts/ServiceContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useSettings } from '../../../hooks/useSettings';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
-type Props = { height: number; hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
+/** Times the font scale. It breaks the first hint into two even lines. */
+const MAX_CARD_WIDTH = 212;
 
-/** Floats over the grid, so that showing or hiding a hint does not resize the rows. */
-export const GridHints = memo(({ height, hasRotation, isEmpty, isScrollable }: Props) => {
+type Props = { height: number; gutterWidth: number; hasRotation: boolean; isEmpty: boolean; isScrollable: boolean };
+
+/** Floats over the day columns, so that showing or hiding a hint does not resize the rows. */
+export const GridHints = memo(({ height, gutterWidth, hasRotation, isEmpty, isScrollable }: Props) => {
   const { colors } = useTheme();
   const { settingsService } = useServices();
   const { isHoldHintDismissed } = useSettings();
+  const fontScale = useGridFontScale();
   const hasHoldHint = isScrollable && !isHoldHintDismissed;
   if (!isEmpty && !hasHoldHint) return null;
 
@@ -24,10 +28,10 @@ export const GridHints = memo(({ height, hasRotation, isEmpty, isScrollable }: P
   const floatingStyle = { backgroundColor: colors.field, borderWidth: 1, borderColor: colors.control };
 
   return (
-    <View pointerEvents="box-none" style={[styles.overlay, { height }]}>
+    <View testID="grid-hints" pointerEvents="box-none" style={[styles.overlay, { left: gutterWidth, height }]}>
       <View pointerEvents="none" style={styles.center}>
         {isEmpty && (
-          <View style={[styles.card, floatingStyle]}>
+          <View style={[styles.card, floatingStyle, { maxWidth: MAX_CARD_WIDTH * fontScale }]}>
             <Icon name="touch" size={32} color={colors.accent} />
             <Typography weight="medium" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.text}>
               {hasRotation
@@ -50,9 +54,9 @@ export const GridHints = memo(({ height, hasRotation, isEmpty, isScrollable }: P
 });
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', padding: spacing.md },
-  center: { flex: 1, justifyContent: 'center' },
-  card: { alignItems: 'center', gap: spacing.sm, maxWidth: 280, padding: spacing.lg, borderRadius: radii.card },
+  overlay: { position: 'absolute', right: 0, bottom: 0, alignItems: 'center', padding: spacing.md },
+  center: { flex: 1, justifyContent: 'center', maxWidth: '100%' },
+  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
   text: { textAlign: 'center' },
   banner: { width: '100%', maxWidth: sizes.maxContentWidth, borderRadius: radii.button },
 });
