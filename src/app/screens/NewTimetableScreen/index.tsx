@@ -12,13 +12,13 @@ import { DaysSection } from '../../components/TimetableFields/DaysSection';
 import { HoursSection } from '../../components/TimetableFields/HoursSection';
 import { NameField } from '../../components/TimetableFields/NameField';
 import { Typography } from '../../components/Typography';
-import { useCreateTimetable } from '../../hooks/useCreateTimetable';
+import { useCreateAndOpenTimetable } from '../../hooks/useCreateAndOpenTimetable';
 import { spacing } from '../../styles/theme';
 import { ModePicker, type TimetableMode } from './ModePicker';
 
 export const NewTimetableScreen = (): ReactElement => {
   const navigation = useNavigation();
-  const createTimetable = useCreateTimetable();
+  const createTimetable = useCreateAndOpenTimetable();
   const [mode, setMode] = useState<TimetableMode>('clock');
   const { control, formState, getFieldState, handleSubmit, resetField } = useForm({
     resolver: zodResolver(timetableDetailsSchema),

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { fitHoursToPlan } from '../../../entities/timetableDetails';
-import { useCreateTimetable } from '../../hooks/useCreateTimetable';
+import { useCreateAndOpenTimetable } from '../../hooks/useCreateAndOpenTimetable';
 import type { RootStackParamList } from '../../navigation/routes';
 import { PeriodPlanForm } from './PeriodPlanForm';
 
@@ -10,7 +10,7 @@ type Props = NativeStackScreenProps<RootStackParamList, 'NewTimetablePeriods'>;
 
 /** The Period Builder as the wizard's second step. The timetable does not exist until this is saved. */
 export const NewTimetablePeriodsScreen = ({ route }: Props): ReactElement => {
-  const createTimetable = useCreateTimetable();
+  const createTimetable = useCreateAndOpenTimetable();
   const { details } = route.params;
 
   return (

@@ -16,7 +16,7 @@ import { FirstTimetableCard } from './FirstTimetableCard';
 import { ImportButton } from './ImportButton';
 import { SwitcherAppBar } from './SwitcherAppBar';
 import { TimetableCard } from './TimetableCard';
-import { TimetableMenu } from './TimetableMenu';
+import { TimetableOptionsSheet } from './TimetableOptionsSheet';
 import { UnreadableRecordCard } from './UnreadableRecordCard';
 
 export const SwitcherScreen = (): ReactElement => {
@@ -51,11 +51,11 @@ export const SwitcherScreen = (): ReactElement => {
           timetables.findIndex(({ id }) => id === initialTimetableId),
         )}
       >
-        <Button icon="add" label="New timetable" onPress={openWizard} style={styles.button} />
+        <Button icon="add" label="New timetable" onPress={openWizard} style={[styles.button, styles.mainButton]} />
         <ImportButton style={styles.button} />
       </Carousel>
       {menuTimetable && (
-        <TimetableMenu
+        <TimetableOptionsSheet
           key={menu.openCount}
           timetable={menuTimetable}
           onDuplicated={(copy) => setInitialTimetableId(copy.id)}
@@ -69,4 +69,5 @@ export const SwitcherScreen = (): ReactElement => {
 const styles = StyleSheet.create({
   // With the default padding, the two buttons would not share a row on the narrowest phones.
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  mainButton: { flexGrow: 4 },
 });

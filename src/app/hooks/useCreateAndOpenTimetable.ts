@@ -3,8 +3,8 @@ import type { TimetableDetails } from '../../entities/timetable';
 import { useServices } from '../contexts/ServiceContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
 
-/** The returned function also opens the new timetable, which replaces the wizard's screens with the grid. */
-export const useCreateTimetable = (): ((details: TimetableDetails, plan: PeriodPlan | null) => void) => {
+/** Opening the new timetable replaces the wizard's screens with the grid. */
+export const useCreateAndOpenTimetable = (): ((details: TimetableDetails, plan: PeriodPlan | null) => void) => {
   const { timetableService } = useServices();
   const { showSnackbar } = useSnackbar();
 

@@ -17,7 +17,7 @@ import { RenameSheet } from './RenameSheet';
 type Props = { timetable: Timetable; onDuplicated: (copy: Timetable) => void };
 
 /** Opens when it mounts, and stays mounted through its closing animation. Give it a new `key` to open it again. */
-export const TimetableMenu = ({ timetable, onDuplicated }: Props): ReactElement => {
+export const TimetableOptionsSheet = ({ timetable, onDuplicated }: Props): ReactElement => {
   const { timetableService, calendarService } = useServices();
   const { showSnackbar } = useSnackbar();
   const [openModal, setOpenModal] = useState<'menu' | 'rename' | 'delete' | null>('menu');
