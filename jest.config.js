@@ -16,5 +16,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.svg$': '<rootDir>/test/svgTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // A worker's heap grows with each test file, and freeing 1.5 GB takes longer than the 500 ms in which it must exit.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 60_000,
 };
