@@ -10,6 +10,15 @@ const RANGE_SEPARATOR = /\s*[-–—~]\s*|\s+to\s+/i;
 /** Such a letter shows that the file's initials are not English ones: in "L M X J V", M is Tuesday. */
 const NON_ENGLISH_INITIAL = /^[dljvxq]$/;
 
+const LEADING_EVERY = /^(?:every|each)\s+/i;
+const DAYS_BY_GROUP_NAME = new Map<string, readonly Day[]>([
+  ['daily', ALL_DAYS],
+  ['everyday', ALL_DAYS],
+  ['weekdays', [1, 2, 3, 4, 5]],
+  ['everyweekday', [1, 2, 3, 4, 5]],
+  ['weekends', [6, 0]],
+]);
+
 /** Returns the days that a cell names, or none if any part of it is not a day. */
 export type DayParser = (text: string) => Day[];
 
@@ -60,10 +69,15 @@ export const createDayParser = (sampleCells: string[]): DayParser => {
     return readings.find((days) => days.length > 0) ?? (/[a-z]/.test(name) ? [] : parseNames(Array.from(name)));
   };
 
+  const parseCell: DayParser = (text) => {
+    const { dayText } = splitDayAndWeek(text);
+    return [...(DAYS_BY_GROUP_NAME.get(normalizeName(dayText)) ?? parseText(dayText.replace(LEADING_EVERY, '')))];
+  };
+
   const cache = new Map<string, Day[]>();
   return (text) => {
     if (text.length > MAX_TEXT_LENGTH) return [];
-    const days = cache.get(text) ?? parseText(splitDayAndWeek(text).dayText);
+    const days = cache.get(text) ?? parseCell(text);
     cache.set(text, days);
     return days;
   };

@@ -1,6 +1,6 @@
 import { hasUnansweredQuestion, type ImportAnswers } from '../../entities/importQuestion';
 import type { Task } from '../scheduleImport/timeSlices';
-import { holdsTimes, listColumns, listUnusedColumnNotices } from './columns';
+import { holdsTimes, holdsWeekdays, listColumns, listUnusedColumnNotices } from './columns';
 import { createCourseDateParser, listCompleteDates, listCourseDateNotices, readCourseDateTexts } from './courseDates';
 import { isDate } from './dateParser';
 import { resolveDayHyphens } from './dayHyphen';
@@ -87,7 +87,7 @@ export function* readListForm(rows: Row[], answers: ImportAnswers, today: string
     ...(filledRows.some((row, index) => row !== weekRows[index]) ? [MERGED_DAY_NOTICE] : []),
     ...(columns.duration ? listDurationNotices(columns.duration) : []),
     ...listCourseDateNotices(courseDateTexts, dateOrder, context.parseCourseDates),
-    ...listTermWeekNotices(allColumns),
+    ...(columns.day && holdsWeekdays(columns.day) ? listTermWeekNotices(allColumns) : []),
     ...listUnusedColumnNotices(allColumns, Object.values(columns)),
   ];
   return { ...table, notices };

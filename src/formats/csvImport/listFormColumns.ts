@@ -15,6 +15,7 @@ import {
   NO_COURSE_DATE_COLUMNS,
 } from './courseDateColumns';
 import { findDurationColumn } from './durationColumn';
+import { isExactHeader } from './headerRoles';
 import type { Questionnaire } from './questions';
 import { chooseTextColumns, type TextColumns } from './textColumns';
 import { chooseTimeColumns, type TimeColumns } from './timeColumns';
@@ -49,8 +50,9 @@ const findDayColumn = (columns: Column[]): Column | undefined => {
   const dateColumns = columns.filter(holdsDates);
   // Beside a weekday, a first and a last date are those of the course, and a single date is that of the lesson.
   if (weekdayColumns.length > 0 && dateColumns.length !== 1) return findOnlyColumn(weekdayColumns);
-  const [firstDateColumn] = dateColumns;
-  if (weekdayColumns.length > 0 && firstDateColumn?.roles.some((role) => role !== 'day')) return undefined;
+  // "Exam date" or "Start date" is not necessarily the lesson's.
+  const dateHeader = dateColumns[0]?.header ?? '';
+  if (weekdayColumns.length > 0 && dateHeader !== '' && !isExactHeader(dateHeader, 'day')) return undefined;
   return (
     findNamedColumn(dateColumns, 'start') ?? findOnlyColumn(dateColumns.filter(({ roles }) => !roles.includes('end')))
   );

@@ -9,6 +9,9 @@ const NO_HEADER_REASON = 'Its week has no header. Repeat the header below the na
 /** Four weeks and one for every week. A file with more labels is a diary, not a rotation. */
 const MAX_SECTION_COUNT = 5;
 
+/** Within a sentence, as in "Swimming once a week", these head no section. */
+const PROSE_LABEL_PATTERN = /^(?:a|all|both|each|every) weeks?$/i;
+
 type Section = { label: string; rows: Row[] };
 type TableReader = (rows: Row[]) => Task<Table | null>;
 
@@ -19,6 +22,7 @@ const findSectionLabel = (row: Row): string => {
   const [firstCell = '', ...otherCells] = row.cells.filter(Boolean);
   const label = findWeekLabel(firstCell);
   if (!label || otherCells.some(findWeekLabel) || (parseWeeks(label)?.indexes.length ?? 1) > 1) return '';
+  if (label !== firstCell && PROSE_LABEL_PATTERN.test(label)) return '';
   return otherCells.every(isEvidentTime) || listGridDayColumns(otherCells).length > 0 ? label : '';
 };
 

@@ -53,3 +53,17 @@ test('a second meeting in the same cell is not dropped silently', async () => {
 
   expect(schedule.omissions).toMatchObject([{ source: expect.stringMatching(/^Line 3/) }]);
 });
+
+test('a column of exam dates does not replace the weekdays without a question', async () => {
+  const text = 'Course,Day,Time,Exam date\nMath,Mon,9:00-10:00,2027-05-12';
+
+  expect((await readCsv(text)).questions).toMatchObject([{ text: 'Which column has the days?' }]);
+});
+
+test.each([
+  ['Weekdays', 5],
+  ['Daily', 7],
+  ['Every Monday', 1],
+])('the day %s gives %d events', async (dayCell, expectedCount) => {
+  expect(await readSlots(buildListText(`Gym,${dayCell},9:00,10:00`))).toHaveLength(expectedCount);
+});

@@ -111,6 +111,12 @@ test('a row with an unclear week is listed with the fix', async () => {
   expect(schedule.omissions).toMatchObject([{ reason: expect.stringMatching('“Fortnightly” isn’t a clear week') }]);
 });
 
+test('a remark that says "a week" does not begin week A', async () => {
+  const text = 'Subject,Day,Time\nWeek A\nMath,Mon,9:00-10:00\nWeek B\nPool once a week\nArt,Mon,9:00-10:00';
+
+  expect(await readWeeks(text)).toEqual(['Mon Math A', 'Mon Art B']);
+});
+
 test('the week numbers of a term are no rotation, and a notice says why', async () => {
   expect(await readCsv(buildList('Weeks', ['1-12', '2', '3']))).toMatchObject({
     questions: [],
