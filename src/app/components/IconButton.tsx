@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { IconName } from '../assets/icons';
 import { sizes } from '../styles/theme';
@@ -15,10 +16,15 @@ type Props = {
   isDisabled?: boolean;
 };
 
-export const IconButton = ({ icon, label, onPress, size, color, isDisabled }: Props): ReactElement => (
+const IconButtonView = memo(({ icon, label, onPress, size, color, isDisabled }: Props) => (
   <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
     <Icon name={icon} size={size} color={color} />
   </Touchable>
+));
+
+/** A new `onPress` alone does not render the button's views. */
+export const IconButton = (props: Props): ReactElement => (
+  <IconButtonView {...props} onPress={useLatestCallback(props.onPress)} />
 );
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { IconName } from '../../assets/icons';
 import { Icon } from '../../components/Icon';
@@ -18,7 +19,7 @@ type Props = {
   valueText?: string;
 };
 
-export const ToolbarButton = ({ icon, label, onPress, isDisabled, isActive, valueText }: Props): ReactElement => {
+const ToolbarButtonView = memo(({ icon, label, onPress, isDisabled, isActive, valueText }: Props) => {
   const color = isActive ? 'accent' : 'text';
   const { colors } = useTheme();
 
@@ -30,7 +31,12 @@ export const ToolbarButton = ({ icon, label, onPress, isDisabled, isActive, valu
       </GridText>
     </Touchable>
   );
-};
+});
+
+/** Every edit renders the toolbar with new handlers. A new `onPress` alone does not render the button's views. */
+export const ToolbarButton = (props: Props): ReactElement => (
+  <ToolbarButtonView {...props} onPress={useLatestCallback(props.onPress)} />
+);
 
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.row, gap: spacing.xs / 2 },
