@@ -9,6 +9,8 @@ const LINE_HEIGHT_RATIO = 1.25;
 const MIN_TEXT_WIDTH_IN_EM = 1.9;
 /** Text is enlarged only as far as a line of about six letters still fits. */
 const MIN_ENLARGED_TEXT_WIDTH_IN_EM = 3.6;
+/** In a narrower block, the start time would reach from edge to edge. */
+const MIN_START_TIME_WIDTH_IN_EM = 2.9;
 const WIDE_BLOCK_WIDTH = 100;
 
 export type BlockTextOptions = {
@@ -83,7 +85,8 @@ export const layoutBlockText = (
   };
   if (isUnassigned) addDetail('Unassigned period', wrapText('Unassigned period', detailFontSize, width).length);
   if (!hasOwnTimes) addDetail(event.location, 1);
-  if (hasStartTime || hasOwnTimes) {
+  const isStartTimeCramped = !hasEndTime && width < smallFontSize * MIN_START_TIME_WIDTH_IN_EM;
+  if ((hasStartTime && !isStartTimeCramped) || hasOwnTimes) {
     const timeRange = (hasEndTime || hasOwnTimes) && fitTime(formatTimeRange(event, hour24), detailFontSize, width);
     const startTime = fitTime(formatTime(event.startMin, hour24), detailFontSize, width);
     addDetail(timeRange || startTime, 1);

@@ -22,6 +22,10 @@ it('shows no text in a block too narrow for a letter and an ellipsis', () => {
   expect(listLines(20, 100)).toEqual([]);
 });
 
+it('shows no start time in a block half as wide as a phone’s column', () => {
+  expect(listLines(34, 100)).toEqual(['Math', 'B204']);
+});
+
 it('drops "AM" rather than cutting the time', () => {
   expect(listLines(45, 100, { hour24: false }).at(-1)).toBe('10:30');
 });
