@@ -1,8 +1,5 @@
 module.exports = {
-  presets: [
-    // zod re-exports its messages in some 60 languages, which would all be evaluated at launch.
-    ['module:@react-native/babel-preset', { lazyImportExportTransform: (path) => path.endsWith('/locales/index.js') }],
-  ],
+  presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

@@ -3,20 +3,8 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const defaultConfig = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaultConfig.resolver;
 
-// The CommonJS build of @hookform/resolvers would add that of react-hook-form beside the app's ES module.
-const resolveRequest = (context, moduleName, platform) =>
-  context.resolveRequest(
-    moduleName === 'react-hook-form' ? { ...context, isESMImport: true } : context,
-    moduleName,
-    platform,
-  );
-
 // SVG files compile to components instead of being bundled as image assets.
 module.exports = mergeConfig(defaultConfig, {
   transformer: { babelTransformerPath: require.resolve('react-native-svg-transformer/react-native') },
-  resolver: {
-    assetExts: assetExts.filter((extension) => extension !== 'svg'),
-    sourceExts: [...sourceExts, 'svg'],
-    resolveRequest,
-  },
+  resolver: { assetExts: assetExts.filter((extension) => extension !== 'svg'), sourceExts: [...sourceExts, 'svg'] },
 });
