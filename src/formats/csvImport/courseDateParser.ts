@@ -25,9 +25,11 @@ export const isCourseDate = (text: string): boolean => isDate(addYear(text, LEAP
 
 /** Splits "7 Sep - 18 Dec 2027". Returns `null` unless both sides are dates. */
 export const splitDateRange = (text: string): CourseDateTexts | null => {
-  if (text.length > MAX_TEXT_LENGTH) return null;
+  if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
   const parts = RANGE_SEPARATORS.map((separator) => text.split(separator)).find(({ length }) => length === 2);
-  const [firstText = '', lastText = ''] = parts ?? [];
+  if (!parts) return null;
+
+  const [firstText = '', lastText = ''] = parts;
   return isCourseDate(firstText) && isCourseDate(lastText) ? { firstText, lastText } : null;
 };
 

@@ -11,6 +11,7 @@ import { chooseListFormColumns, listDayColumns } from './listFormColumns';
 import { type ListRowContext, readListRow } from './listRow';
 import { fillMergedCells } from './mergedCells';
 import { createQuestionnaire } from './questions';
+import { createOccurrenceReader } from './rowOccurrences';
 import { getCell, type Row } from './rows';
 import { SAMPLE_ROW_COUNT, type Table } from './table';
 import { has24HourTimes } from './timeColumns';
@@ -58,13 +59,13 @@ export function* readListForm(rows: Row[], answers: ImportAnswers, today: string
   const table: Table = { leadingRows, entries: [], problems: [], notices: [], questions: questionnaire.questions };
   if (hasUnansweredQuestion(table.questions, answers)) return table;
 
+  const parseCourseDates = createCourseDateParser(courseDateTexts, dateOrder, today);
   const context: ListRowContext = {
     columns,
     dateOrder,
     durationUnit: columns.duration ? getDurationUnit(columns.duration) : 'minutes',
     headerCellCount: header?.cells.length ?? Infinity,
-    parseDays,
-    parseCourseDates: createCourseDateParser(courseDateTexts, dateOrder, today),
+    readOccurrences: createOccurrenceReader({ columns, dateOrder, parseDays, parseCourseDates }),
     is24HourFile: has24HourTimes(bodyRows, columns),
   };
   // Only a list that starts with its days groups its rows by them.
@@ -86,7 +87,7 @@ export function* readListForm(rows: Row[], answers: ImportAnswers, today: string
     ...(assumesAfternoon ? [AFTERNOON_NOTICE] : []),
     ...(filledRows.some((row, index) => row !== weekRows[index]) ? [MERGED_DAY_NOTICE] : []),
     ...(columns.duration ? listDurationNotices(columns.duration) : []),
-    ...listCourseDateNotices(courseDateTexts, dateOrder, context.parseCourseDates),
+    ...listCourseDateNotices(courseDateTexts, dateOrder, parseCourseDates),
     ...(columns.day && holdsWeekdays(columns.day) ? listTermWeekNotices(allColumns) : []),
     ...listUnusedColumnNotices(allColumns, Object.values(columns)),
   ];

@@ -1,14 +1,18 @@
 import { countDaysBetween } from '../../entities/isoDate';
 import { MINUTES_PER_DAY } from '../../entities/worklets/time';
-import { parseDate } from './dateParser';
+import { type DateOrder, parseDate } from './dateParser';
 import { type DurationUnit, parseDuration } from './durationParser';
-import { type OccurrenceContext, readOccurrences } from './rowOccurrences';
+import type { ListFormColumns } from './listFormColumns';
+import type { OccurrenceReader } from './rowOccurrences';
 import { getCell, type Row, toSingleLine } from './rows';
 import { DAMAGED_REASON, quoteCell, type TableEntry } from './table';
 import { readRowTimes } from './timeColumns';
 import { resolveRange } from './timeResolver';
 
-export type ListRowContext = OccurrenceContext & {
+export type ListRowContext = {
+  columns: ListFormColumns;
+  dateOrder: DateOrder;
+  readOccurrences: OccurrenceReader;
   durationUnit: DurationUnit;
   headerCellCount: number;
   is24HourFile: boolean;
@@ -34,7 +38,7 @@ export const readListRow = (row: Row, context: ListRowContext): RowResult => {
   if (row.isDamaged) return { reason: DAMAGED_REASON };
   if (row.cells.length > headerCellCount) return { reason: 'It has more cells than the header' };
 
-  const occurrences = readOccurrences(row, context);
+  const occurrences = context.readOccurrences(row);
   if ('reason' in occurrences) return occurrences;
 
   const times = readRowTimes(row, columns);

@@ -15,7 +15,7 @@ import { findWeekLabel, isFortnightly, parseWeeks, splitDayAndWeek } from './wee
 /** A fortnightly course becomes an entry for each of its dates, so its length needs a limit. */
 const MAX_FORTNIGHTLY_DAY_COUNT = 366;
 
-export type OccurrenceContext = {
+type OccurrenceContext = {
   columns: ListFormColumns;
   dateOrder: DateOrder;
   parseDays: DayParser;
@@ -45,11 +45,15 @@ const listOccurrencesInWeeks = (
     .map((epochDay) => ({ date: formatEpochDay(epochDay) }));
 };
 
-/** When the event of `row` takes place, or why that is unclear, in the user's words. */
-export const readOccurrences = (
+type OccurrenceResult = TableEntry['occurrence'][] | { reason: string };
+
+/** When the event of a row takes place, or why that is unclear, in the user's words. */
+export type OccurrenceReader = (row: Row) => OccurrenceResult;
+
+const readOccurrences = (
   row: Row,
   { columns, dateOrder, parseDays, parseCourseDates }: OccurrenceContext,
-): TableEntry['occurrence'][] | { reason: string } => {
+): OccurrenceResult => {
   const dayCell = getCell(row, columns.day);
   const date = parseDate(dayCell, dateOrder);
   if (date) return [{ date }];
@@ -65,4 +69,16 @@ export const readOccurrences = (
   const occurrences = listOccurrencesInWeeks(days, weekText, dates);
   if (!occurrences) return { reason: describeWeekProblem(weekText) };
   return occurrences.length > 0 ? occurrences : { reason: 'Its day doesn’t fall between its start and end date' };
+};
+
+/** It reads each combination of cells once, because most rows share their day, week and dates with others. */
+export const createOccurrenceReader = (context: OccurrenceContext): OccurrenceReader => {
+  const { day, week, firstDate, lastDate } = context.columns;
+  const cache = new Map<string, OccurrenceResult>();
+  return (row) => {
+    const key = JSON.stringify([day, week, firstDate, lastDate].map((column) => getCell(row, column)));
+    const result = cache.get(key) ?? readOccurrences(row, context);
+    cache.set(key, result);
+    return result;
+  };
 };

@@ -41,6 +41,7 @@ const parseWeekName = (name: string): WeekSet | undefined => {
 
 /** Reads "A", "Week 2", "A/B" and "odd". Returns `null` for "" or "both", and `undefined` for any other text. */
 export const parseWeeks = (text: string): WeekSet | null | undefined => {
+  if (text === '') return null;
   const names = foldText(text).replace(FILLER_PATTERN, ' ').trim();
   if (EVERY_WEEK_PATTERN.test(names)) return null;
 
