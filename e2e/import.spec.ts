@@ -35,6 +35,17 @@ test('an ambiguous date is imported as answered', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Math, Tuesday, 9:00 to 10:00' })).toBeVisible();
 });
 
+test('a spreadsheet’s rotation begins with the week that the user names', async ({ page, openApp }) => {
+  await openApp();
+  await importFile(page, 'Subject,Day,Time,Week\nMath,Mon,9:00-10:00,A\nArt,Mon,9:00-10:00,B');
+
+  await page.getByRole('radio', { name: 'Week B' }).tap();
+  await tapButton(page, 'Import');
+
+  await expect(page.getByRole('button', { name: /^Art, Monday/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Math/ })).toBeHidden();
+});
+
 test('"Untick all" leaves the rows in place', async ({ page, openApp }) => {
   await openApp();
   await importFile(page, buildListText('Math,Mon,9:00,10:00'));

@@ -95,7 +95,7 @@ export const useCalendarExport = (
           <ConfirmDialog
             isOpen
             title="Replace the earlier export?"
-            message={`This timetable already has ${describeSeries(pendingExport.exportedSeries, pendingExport.calendars)} on these dates. Those that changed are added anew, without guests you invited. Everything else stays as it is.`}
+            message={`This timetable already has ${describeSeries(pendingExport.exportedSeries, pendingExport.calendars)} on these dates. Any that changed or move are added anew, without guests you invited. Other dates and your own entries stay as they are.`}
             confirmLabel="Replace"
             onConfirm={() => writeEvents({ ...pendingExport, calendar: chosenCalendar })}
             onCancel={cancelExport}

@@ -15,7 +15,10 @@ const describeDates = ({ event, isOneOff }: OfferedEvent): string => {
   const { weeks, firstDate, lastDate, skippedDates } = event;
   if (isOneOff && firstDate) return `Once, on ${formatLongDate(firstDate)}`;
 
-  const bounds = [firstDate && `From ${formatShortDate(firstDate)}`, lastDate && `until ${formatShortDate(lastDate)}`];
+  const bounds = [
+    firstDate && `From ${formatShortDate(firstDate)}`,
+    lastDate && `${firstDate ? 'until' : 'Until'} ${formatShortDate(lastDate)}`,
+  ];
   return [
     weeks && `Week ${weeks.map(formatRotationWeek).join(', ')}`,
     bounds.filter(Boolean).join(' '),
