@@ -4,7 +4,7 @@ import { listContentLines } from './contentLines';
 import { repairLine } from './lineRepair';
 
 /** `values` are in the JSON form of iCalendar (RFC 7265), and empty if ical.js rejected the line. */
-export type Property = { name: string; zoneName: string | null; hasRange: boolean; values: unknown[] };
+export type Property = { name: string; zoneName: string | null; range: string | null; values: unknown[] };
 /** Names are in lower case. `isComplete` is false if the END line is missing. */
 export type Component = { name: string; properties: Property[]; children: Component[]; isComplete: boolean };
 
@@ -21,9 +21,9 @@ const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
 const parseProperty = (name: string, line: string): Property => {
   try {
     const [, parameters, , ...values] = loadIcal().parse.property(repairLine(name, line)) as ParsedLine;
-    return { name, zoneName: parameters.tzid ?? null, hasRange: parameters.range !== undefined, values };
+    return { name, zoneName: parameters.tzid ?? null, range: parameters.range?.toUpperCase() ?? null, values };
   } catch {
-    return { name, zoneName: null, hasRange: false, values: [] };
+    return { name, zoneName: null, range: null, values: [] };
   }
 };
 

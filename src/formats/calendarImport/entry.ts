@@ -12,6 +12,7 @@ import {
   readStart,
 } from './entryTimes';
 import { convertHtmlNotes } from './htmlNotes';
+import { applyRangeOverrides, type RangeOverride } from './rangeOverrides';
 import { readRepeatRule } from './repeatRule';
 import { expandRule, type SeriesDates } from './ruleExpansion';
 import type { SchoolClock } from './schoolClock';
@@ -27,6 +28,8 @@ export type EntryContext = {
   today: EpochDay;
   /** By UID, the dates that an entry with RECURRENCE-ID replaces. */
   replacedDays: Map<string, Set<EpochDay>>;
+  /** By UID. */
+  rangeOverrides: Map<string, RangeOverride[]>;
 };
 
 const getSingleLine = (entry: Component, name: string): string => getText(entry, name).replace(/[ \n\t]+/g, ' ');
@@ -65,7 +68,7 @@ const spansWholeDay = ({ startTime, durationMin }: Interval): boolean =>
   getModulo(startTime, MINUTES_PER_DAY) === 0 && durationMin >= MINUTES_PER_DAY - 1;
 
 /** The occurrences of `entry`, as at least one series. Throws `UnusableEntryError` if it has none. */
-export const readEntry = (entry: Component, { clock, today, replacedDays }: EntryContext): Series[] => {
+export const readEntry = (entry: Component, { clock, today, replacedDays, rangeOverrides }: EntryContext): Series[] => {
   checkEntry(entry);
   const start = readStart(entry);
   const first = readFirstInterval(entry, start, clock);
@@ -80,10 +83,11 @@ export const readEntry = (entry: Component, { clock, today, replacedDays }: Entr
     createSeries(interval, { days: [getEpochDay(interval.startTime)], weekInterval: null, continuesUntil: null });
   if (isOverride(entry)) return [createSingle(first)];
 
-  const excludedDays = listPropertyDays(entry, 'exdate', clock);
+  const uid = getText(entry, 'uid');
+  const removedDays = new Set([...listPropertyDays(entry, 'exdate', clock), ...(replacedDays.get(uid) ?? [])]);
   const listRuleSeries = (): Series[] => {
     const rule = readRepeatRule(listProperties(entry, 'rrule'), start.time);
-    const latestDay = [...excludedDays, getEpochDay(first.startTime)].reduce(
+    const latestDay = [...removedDays, getEpochDay(first.startTime)].reduce(
       (latest, day) => Math.max(latest, day),
       today,
     );
@@ -97,14 +101,15 @@ export const readEntry = (entry: Component, { clock, today, replacedDays }: Entr
     throw new UnusableEntryError('It stops repeating before its first date');
   }
 
-  const excludedDaySet = new Set(excludedDays);
-  const replacedDaySet = replacedDays.get(getText(entry, 'uid'));
-  const remainingSeries = seriesList
-    .map((series) => ({
-      ...series,
-      days: series.days.filter((day) => !excludedDaySet.has(day) && !replacedDaySet?.has(day)),
-    }))
-    .filter(({ days }) => days.length > 0);
+  // The time of RECURRENCE-ID is often absent or wrong, so a shift is measured from the occurrence on its date.
+  const getOriginalStartMin = (day: EpochDay): number =>
+    (seriesList.find(({ days }) => days.includes(day)) ?? createSingle(first)).startMin;
+  // EXDATE and RECURRENCE-ID name original dates, so they apply before a range override moves the dates.
+  const remainingSeries = applyRangeOverrides(
+    seriesList.map((series) => ({ ...series, days: series.days.filter((day) => !removedDays.has(day)) })),
+    rangeOverrides.get(uid) ?? [],
+    getOriginalStartMin,
+  ).filter(({ days }) => days.length > 0);
   if (remainingSeries.length === 0) throw new UnusableEntryError('All its dates are cancelled or moved');
   return remainingSeries;
 };

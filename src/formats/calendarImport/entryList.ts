@@ -8,6 +8,7 @@ import { findDateTime } from './dateTime';
 import { type EntryContext, getEntryTitle, isOverride, readEntry } from './entry';
 import { listPropertyDays } from './entryTimes';
 import { inheritTexts } from './inheritedTexts';
+import { isRangeOverride, type RangeOverride } from './rangeOverrides';
 import { findOutdatedEntries } from './revisions';
 import type { SchoolClock } from './schoolClock';
 import { UnusableEntryError } from './unusableEntryError';
@@ -18,22 +19,34 @@ const MAX_DATE_COUNT = 2_000_000;
 export type EntryList = { seriesList: Series[]; omissions: ImportOmission[] };
 
 const describeEntry = (entry: Component, clock: SchoolClock): string => {
-  const start = findDateTime(findProperty(entry, 'dtstart'));
-  return describeSource(getEntryTitle(entry), start && getEpochDay(clock.convertTime(start, null)));
+  const start = findDateTime(findProperty(entry, 'dtstart') ?? findProperty(entry, 'recurrence-id'));
+  const source = describeSource(getEntryTitle(entry), start && getEpochDay(clock.convertTime(start, null)));
+  return start && isRangeOverride(entry) ? `${source} and later` : source;
+};
+
+/** Reads `override` and records in `context` what it changes in its series, also if `readEntry` throws. */
+const readOverride = (override: Component, context: EntryContext): Series[] => {
+  const { clock, replacedDays, rangeOverrides } = context;
+  const uid = getText(override, 'uid');
+  const [originalDay] = listPropertyDays(override, 'recurrence-id', clock);
+  if (uid === '' || originalDay === undefined) return readEntry(override, context);
+
+  replacedDays.set(uid, (replacedDays.get(uid) ?? new Set<EpochDay>()).add(originalDay));
+  if (!isRangeOverride(override)) return readEntry(override, context);
+
+  // `replacement` stays undefined if `readEntry` throws, which removes the later occurrences too.
+  const rangeOverride: RangeOverride = { originalDay, replacement: undefined };
+  rangeOverrides.set(uid, [...(rangeOverrides.get(uid) ?? []), rangeOverride]);
+  const seriesList = readEntry(override, context);
+  rangeOverride.replacement = seriesList[0];
+  return seriesList;
 };
 
 export function* readEntries(entries: Component[], clock: SchoolClock, today: EpochDay): Task<EntryList> {
-  const context: EntryContext = { clock, today, replacedDays: new Map() };
+  const context: EntryContext = { clock, today, replacedDays: new Map(), rangeOverrides: new Map() };
   const seriesList: Series[] = [];
   const omissions: ImportOmission[] = [];
   let dateCount = 0;
-
-  const recordReplacedDays = (override: Component): void => {
-    const uid = getText(override, 'uid');
-    const days = context.replacedDays.get(uid) ?? new Set();
-    listPropertyDays(override, 'recurrence-id', clock).forEach((day) => days.add(day));
-    if (uid !== '') context.replacedDays.set(uid, days);
-  };
 
   const seriesEntries = entries.filter((entry) => !isOverride(entry));
   // Overrides are read first, because they remove dates from the other entries.
@@ -43,8 +56,7 @@ export function* readEntries(entries: Component[], clock: SchoolClock, today: Ep
     try {
       if (dateCount > MAX_DATE_COUNT) throw new UnusableEntryError('The file has too many repeating events');
       if (outdatedEntries.has(entry)) throw new UnusableEntryError('The file has a newer version of it');
-      if (isOverride(entry)) recordReplacedDays(entry);
-      for (const series of readEntry(entry, context)) {
+      for (const series of isOverride(entry) ? readOverride(entry, context) : readEntry(entry, context)) {
         seriesList.push(series);
         dateCount += series.days.length;
       }

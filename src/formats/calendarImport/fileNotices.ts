@@ -7,7 +7,8 @@ const DEVICE_ZONE_NOTICE = 'The file names no time zone, so times are shown in t
 
 const hasUtcStart = (entry: Component): boolean => String(findProperty(entry, 'dtstart')?.values[0]).endsWith('Z');
 
-const changesFutureDates = (entry: Component): boolean => findProperty(entry, 'recurrence-id')?.hasRange === true;
+/** RFC 5545 deprecates this range of RFC 2445. */
+const changesPriorDates = (entry: Component): boolean => findProperty(entry, 'recurrence-id')?.range === 'THISANDPRIOR';
 
 /** What the reader assumed about the file as a whole, or could not read in it. */
 export const listFileNotices = (
@@ -20,7 +21,7 @@ export const listFileNotices = (
   ...createListNotices('Lines that can’t be read were skipped', invalidLines),
   ...(clock.usesDeviceZone && entries.some(hasUtcStart) ? [DEVICE_ZONE_NOTICE] : []),
   ...createListNotices(
-    'A change to all later dates was applied to the first one only',
-    entries.filter(changesFutureDates).map(getEntryTitle),
+    'A change to all earlier dates was applied to the last one only',
+    entries.filter(changesPriorDates).map(getEntryTitle),
   ),
 ];

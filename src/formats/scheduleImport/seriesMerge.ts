@@ -26,9 +26,17 @@ const canIncludeDay = ({ firstMember }: Group, day: EpochDay): boolean => {
   return isInPhase && (firstMember.continuesUntil === null || day <= getLastListedDay(firstMember));
 };
 
+/** Prefers the group with the same texts, then with the same location, then the one that runs around the date. */
 const findGroupOfSingle = (slotGroups: Group[], single: Series): Group | undefined => {
-  const groups = slotGroups.filter((group) => canIncludeDay(group, getFirstDay(single)));
-  return groups.find(({ firstMember }) => firstMember.location === single.location) ?? groups[0];
+  const day = getFirstDay(single);
+  const groups = slotGroups.filter((group) => canIncludeDay(group, day));
+  const locationGroups = groups.filter(({ firstMember }) => firstMember.location === single.location);
+  return (
+    locationGroups.find(({ firstMember }) => firstMember.notes === single.notes) ??
+    locationGroups[0] ??
+    groups.find(({ firstMember }) => getFirstDay(firstMember) <= day && day <= getLastListedDay(firstMember)) ??
+    groups[0]
+  );
 };
 
 const findUsualText = ({ firstMember, members }: Group, field: 'location' | 'notes'): string =>
