@@ -15,6 +15,8 @@ type ParsedLine = [name: string, parameters: { tzid?: string; range?: string }, 
 /** ical.js takes quadratic time in the number of a line's parameters, and cannot pause within a line. */
 const MAX_LINE_LENGTH = 100_000;
 const NAME_PATTERN = /^[\w-]+(?=[:;])/;
+/** Some calendars write each property of a template, also without a value. These count as absent. */
+const EMPTY_PROPERTY_PATTERN = /^(?:dtend|duration|exrule|recurrence-id|rrule)(?:;[^:]*)?:$/i;
 /** These are always direct children of the calendar, even after a sibling that lacks its END line. */
 const TOP_LEVEL_NAMES = new Set(['vevent', 'vtodo', 'vjournal', 'vtimezone']);
 
@@ -61,7 +63,7 @@ export function* parseFile(text: string): Task<ParsedFile> {
         hasUnmatchedEventEnd = true;
       }
     } else if (name && line.length <= MAX_LINE_LENGTH) {
-      openComponents.at(-1)?.properties.push(parseProperty(name, line));
+      if (!EMPTY_PROPERTY_PATTERN.test(line)) openComponents.at(-1)?.properties.push(parseProperty(name, line));
     } else if (line !== '' && openComponents.length > 0) {
       invalidLines.push(line);
     }

@@ -22,6 +22,8 @@ import { UnusableEntryError } from './unusableEntryError';
 const HORIZON_DAY_COUNT = 2 * 366;
 /** Bounds the work on one entry, during which the reader cannot pause. */
 const MAX_LISTED_DATE_COUNT = 5000;
+/** RFC 5545 has only the spelling "CANCELLED". */
+const CANCELLED_STATUS_PATTERN = /^CANCELL?ED$/i;
 
 export type EntryContext = {
   clock: SchoolClock;
@@ -54,7 +56,7 @@ const readTexts = (entry: Component): EntryTexts => ({
 const checkEntry = (entry: Component): void => {
   if (entry.name !== 'vevent') throw new UnusableEntryError('It’s a task or a note, not an event');
   if (!entry.isComplete) throw new UnusableEntryError('The file has only part of it');
-  if (getText(entry, 'status').toUpperCase() === 'CANCELLED') throw new UnusableEntryError('It’s cancelled');
+  if (CANCELLED_STATUS_PATTERN.test(getText(entry, 'status'))) throw new UnusableEntryError('It’s cancelled');
   if (findProperty(entry, 'exrule')) throw new UnusableEntryError('It skips dates in a pattern that can’t be read');
 
   const listedDates = [...listProperties(entry, 'rdate'), ...listProperties(entry, 'exdate')].flatMap(

@@ -1,8 +1,8 @@
 import { type Component, findProperty, getText } from './components';
 
-/** The title is part of the key, because some systems give different events the same UID. */
+/** Without RECURRENCE-ID, the title is part of the key, because some systems give different events the same UID. */
 const getRevisionKey = (entry: Component): string =>
-  JSON.stringify([getText(entry, 'uid'), getText(entry, 'summary'), findProperty(entry, 'recurrence-id')?.values]);
+  JSON.stringify([getText(entry, 'uid'), findProperty(entry, 'recurrence-id')?.values ?? getText(entry, 'summary')]);
 
 const getSequence = (entry: Component): number => Number(findProperty(entry, 'sequence')?.values[0] ?? 0);
 

@@ -6,6 +6,7 @@ test.each([
   ['DTSTART:20270301', 'It lasts all day'],
   ['X-MICROSOFT-CDO-ALLDAYEVENT:TRUE', 'It lasts all day'],
   ['STATUS:CANCELLED', 'It’s cancelled'],
+  ['STATUS:CANCELED', 'It’s cancelled'],
   ['DTSTART', 'It has no start time'],
   ['DURATION', 'It has no end time'],
   ['DTSTART:20270230T090000', 'One of its dates or times can’t be read'],
@@ -39,6 +40,13 @@ test('an earlier revision of an entry is left out', async () => {
     candidates: [parseRange('11:00-12:00')],
     omissions: [{ reason: 'The file has a newer version of it' }],
   });
+});
+
+test('an earlier revision of an override is left out even if its title differs', async () => {
+  const override = buildEntry('RECURRENCE-ID:20270301T090000');
+  const revision = buildEntry('RECURRENCE-ID:20270301T090000', 'SEQUENCE:1', 'SUMMARY:Algebra');
+
+  expect((await readSchedule(override, revision)).candidates).toMatchObject([{ title: 'Algebra' }]);
 });
 
 test('a task is left out', async () => {
