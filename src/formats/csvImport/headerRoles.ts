@@ -20,9 +20,15 @@ const WORDS_BY_ROLE: Record<HeaderRole, string> = {
   notes: 'notes note description comment comments details remarks notizen beschreibung remarques notas descripcion',
 };
 
+/** The folded words of `header`, which can be in camel case. */
+export const splitHeader = (header: string): string[] =>
+  foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .split(/[\s\d_./:*()[\]#-]+/)
+    .filter(Boolean);
+
 /** The roles that the words of `header` suggest. "Start date" has two. */
 export const findHeaderRoles = (header: string): HeaderRole[] => {
-  const words = foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2')).split(/[\s\d_./:*()[\]#-]+/);
+  const words = splitHeader(header);
   return HEADER_ROLES.filter((role) => WORDS_BY_ROLE[role].split(' ').some((word) => words.includes(word)));
 };
 

@@ -27,13 +27,17 @@ export type ListFormColumns = TimeColumns &
   TextColumns &
   Record<'day' | 'week' | 'endDate' | 'duration', Column | null>;
 
+const holdsLessonDates = (column: Column): boolean =>
+  holdsDates(column) && isExactHeader(column.header, 'day') && !holdsDateRanges(column);
+
 /** A row whose last date differs from its first describes a course, where a calendar app's row repeats its date. */
 const spansCourses = (columns: Column[]): boolean => {
   const [firstDates, lastDates] = (['start', 'end'] as const).map(
     (role) => findNamedColumn(columns.filter(holdsDates), role)?.sampleCells,
   );
   const differingDates = lastDates?.filter((cell) => !firstDates?.includes(cell)) ?? [];
-  return columns.some(holdsDateRanges) || differingDates.length > (lastDates?.length ?? 0) / 2;
+  const hasCourseRanges = columns.some(holdsDateRanges) && !columns.some(holdsLessonDates);
+  return hasCourseRanges || differingDates.length > (lastDates?.length ?? 0) / 2;
 };
 
 /** A group such as "M" or a subject such as "SU" looks like a day, so a header that says "Day" is preferred. */

@@ -1,3 +1,4 @@
+import { parseRange } from '../../builders';
 import { readCsv } from '../../csvFiles';
 
 const AUTUMN_DATES = { firstDate: '2027-09-06', lastDate: '2027-12-17' };
@@ -120,4 +121,46 @@ test('a rotation that lies ahead is asked about at its first week', async () => 
   const { questions } = await readCsv(buildList('Week,Start date,End date', 'B,2027-09-08,2027-12-17'));
 
   expect(questions).toMatchObject([{ text: 'Which week is 6–12 Sep?' }]);
+});
+
+describe.each([
+  ['Exam dates', '3 May - 14 May 2027'],
+  ['First exam', '2027-05-20'],
+  ['Pages', '1.1-1.4'],
+])('the column %s with %s', (header, cell) => {
+  const text = buildList(header, cell);
+
+  test('is asked about before it limits a course', async () => {
+    expect((await readCsv(text)).questions).toMatchObject([{ text: expect.stringMatching('each course’s') }]);
+  });
+
+  test('can be left out', async () => {
+    const candidates = await readCandidates(text, { dateRange: 'none', firstDate: 'none' });
+
+    expect(candidates).toMatchObject([{ firstDate: null, lastDate: null }]);
+  });
+});
+
+test('a range under an unknown header gives the course’s dates once it is chosen', async () => {
+  const text = buildList('Zeitraum', '06.09.2027 - 17.12.2027');
+
+  expect(await readCandidates(text, { dateRange: '3' })).toMatchObject([AUTUMN_DATES]);
+});
+
+test('a range in the notes stays a note', async () => {
+  expect(await readCandidates(buildList('Notes', '3 May - 7 May'))).toMatchObject([
+    { notes: '3 May - 7 May', firstDate: null },
+  ]);
+});
+
+test('a term’s range does not replace the date of each lesson', async () => {
+  const text = buildList('Date,Term', '2027-03-15,4 Jan - 30 Apr 2027', '2027-03-22,4 Jan - 30 Apr 2027');
+
+  expect(await readCandidates(text)).toMatchObject([{ firstDate: '2027-03-15', lastDate: '2027-03-22' }]);
+});
+
+test('times under "Day start" and "Day end" are not course dates', async () => {
+  expect(await readCandidates('Title,Day,Day start,Day end\nWork,Mon,9:00,17:00')).toMatchObject([
+    parseRange('9:00-17:00'),
+  ]);
 });
