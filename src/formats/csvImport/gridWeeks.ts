@@ -3,6 +3,7 @@ import type { Column } from './columns';
 import type { DayColumn } from './gridHeader';
 import { getCell, type Row } from './rows';
 import type { RowProblem } from './table';
+import { isEvidentTime } from './timeParser';
 import { describeWeekProblem } from './weekColumn';
 import { countRotationWeeks, parseWeeks, type WeekSet } from './weekParser';
 
@@ -13,11 +14,11 @@ export type WeekRows = { weeks: WeekSet | null; rows: Row[] };
 const findLeadingWeekCell = (row: Row, dayColumns: DayColumn[]): string =>
   row.cells.slice(0, dayColumns[0]?.index).find(parseWeeks) ?? '';
 
-/** Whether the cells of `row` over the days name several weeks, and nothing else. */
+/** Whether the cells of `row` over the days name several weeks, and nothing else. A row with a time holds lessons. */
 export const isWeekRow = (row: Row | undefined, dayColumns: DayColumn[]): row is Row => {
-  const cells = row
-    ? [findLeadingWeekCell(row, dayColumns), ...row.cells.slice(dayColumns[0]?.index)].filter(Boolean)
-    : [];
+  if (!row || row.cells.slice(0, dayColumns[0]?.index).some(isEvidentTime)) return false;
+
+  const cells = [findLeadingWeekCell(row, dayColumns), ...row.cells.slice(dayColumns[0]?.index)].filter(Boolean);
   const weekSets = cells.map(parseWeeks);
   const hasRepeatedDay = new Set(dayColumns.map(({ day }) => day)).size < dayColumns.length;
   // Without a repeated or merged day, "1, 2, 3" are dates and "A, B" are lessons.

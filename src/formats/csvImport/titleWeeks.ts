@@ -16,6 +16,9 @@ export const applyTitleWeeks = (entry: TableEntry): TableEntry[] => {
   if (!first || 'date' in entry.occurrence) return [entry];
 
   const second = parseTitle(entry.location);
+  // Limiting the title to its week would hide the other week's lesson, which could not be separated from the location.
+  if (!second && findWeekLabel(entry.location)) return [entry];
+
   const location = second ? '' : entry.location;
   return (second ? [first, second] : [first]).map(({ title, weeks }) =>
     limitToWeeks({ ...entry, title, location }, weeks),

@@ -31,9 +31,13 @@ const namesWeeks = (column: Column): boolean =>
 const findTermWeekCell = ({ sampleCells }: Column): string | undefined =>
   sampleCells.find((cell) => TERM_WEEK_PATTERN.test(cell) && !isFortnightly(cell));
 
+/** "Rotation" can also head a list of hospital wards, and "Week" a grid's times such as "1 PM". */
+const hasRotationCell = ({ sampleCells }: Column): boolean =>
+  sampleCells.some((cell) => parseWeeks(cell) || isFortnightly(cell));
+
 /** The column that gives each row its rotation weeks. */
 export const findWeekColumn = (columns: Column[]): Column | null =>
-  columns.find((column) => namesWeeks(column) && !findTermWeekCell(column)) ?? null;
+  columns.find((column) => namesWeeks(column) && hasRotationCell(column) && !findTermWeekCell(column)) ?? null;
 
 /** Says why a column of the term's week numbers has no effect. */
 export const listTermWeekNotices = (columns: Column[]): string[] =>

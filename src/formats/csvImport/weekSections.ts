@@ -1,5 +1,5 @@
 import { scaleProgress, type Task } from '../scheduleImport/timeSlices';
-import { listGridDayColumns } from './gridHeader';
+import { listGridDayColumns, MAX_LEADING_ROW_COUNT } from './gridHeader';
 import type { Row } from './rows';
 import { limitToWeeks, SAMPLE_ROW_COUNT, type Table, toLeadingRowProblem } from './table';
 import { isEvidentTime } from './timeParser';
@@ -26,6 +26,13 @@ const findSectionLabel = (row: Row): string => {
   return otherCells.every(isEvidentTime) || listGridDayColumns(otherCells).length > 0 ? label : '';
 };
 
+/** Whether a table's row follows `rows[index]` before the next label does. None follows the footnote "Test in week 4". */
+const precedesTableRow = (rows: Row[], index: number): boolean => {
+  const followingRows = rows.slice(index + 1, index + 1 + MAX_LEADING_ROW_COUNT);
+  const nextRow = followingRows.find((row) => !standsAlone(row) || findSectionLabel(row));
+  return !!nextRow && !standsAlone(nextRow);
+};
+
 /** Each section begins with the rows above the first label, which can hold a title or a shared header. */
 const splitIntoSections = (rows: Row[]): Section[] => {
   const sharedRows: Row[] = [];
@@ -33,9 +40,10 @@ const splitIntoSections = (rows: Row[]): Section[] => {
   for (const [index, row] of rows.entries()) {
     if (index === SAMPLE_ROW_COUNT && sections.length === 0) return [];
     const label = findSectionLabel(row);
-    if (label && sections.length === MAX_SECTION_COUNT) return [];
-    if (label) sections.push({ label, rows: [...sharedRows] });
-    if (!label || !standsAlone(row)) (sections.at(-1)?.rows ?? sharedRows).push(row);
+    const beginsSection = label !== '' && (!standsAlone(row) || precedesTableRow(rows, index));
+    if (beginsSection && sections.length === MAX_SECTION_COUNT) return [];
+    if (beginsSection) sections.push({ label, rows: [...sharedRows] });
+    if (!beginsSection || !standsAlone(row)) (sections.at(-1)?.rows ?? sharedRows).push(row);
   }
   return sections;
 };

@@ -117,6 +117,15 @@ test('a remark that says "a week" does not begin week A', async () => {
   expect(await readWeeks(text)).toEqual(['Mon Math A', 'Mon Art B']);
 });
 
+test('a footnote that mentions a week does not lengthen the rotation', async () => {
+  const text = 'Subject,Day,Time\nWeek 1\nMath,Mon,9:00-10:00\nWeek 2\nArt,Mon,9:00-10:00\nTest in week 4';
+
+  expect((await readCsv(text, { rotationWeek: '0' })).schedule).toMatchObject({
+    rotation: { weekCount: 2 },
+    omissions: [{ source: expect.stringMatching('Test in week 4') }],
+  });
+});
+
 test('the week numbers of a term are no rotation, and a notice says why', async () => {
   expect(await readCsv(buildList('Weeks', ['1-12', '2', '3']))).toMatchObject({
     questions: [],
@@ -132,6 +141,11 @@ test.each([
   ['one week in its title', 'Week 1\n,Mon,Tue\n9:00-10:00,Math,Gym'],
   ['lessons that are named by letters', ',Mon,Tue\n9:00-10:00,A,B'],
   ['"Week" in the corner of its grid', 'Week,Mon,Tue\n9.00-10.00,Math,Gym'],
+  ['"Week" above times such as "1 PM"', 'Week,Mon,Tue\n1 PM,Math,Gym\n2 PM,Art,Gym'],
+  ['hospital wards under "Rotation"', buildList('Rotation', ['Surgery', 'Pediatrics', 'Surgery'])],
+  ['footnotes that mention weeks', 'Subject,Day,Time\nMath,Mon,9:00-10:00\nNo labs in week 1\nTest in week 4'],
+  ['lettered lessons under repeated days', 'Time,Mon,Mon,Tue,Tue\n9:00-10:00,A,B,C,D'],
+  ['two weeks and a room in one cell', ',Mon,Tue\n9:00-10:00,"Math (Week A)\nArt (Week B)\nB204",Gym'],
 ])('a file with %s has no rotation', async (_trait, text) => {
   const { questions, schedule } = await readCsv(text);
 
