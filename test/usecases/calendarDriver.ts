@@ -6,7 +6,7 @@ export const setUpCalendar = async () => {
 
   const exportRange = async (source, range, calendarId = 'personal', onProgress = () => {}) => {
     const { exportedSeries } = await calendarService.readCalendars(source, range);
-    const options = { ...range, includeAlerts: false };
+    const options = { includeAlerts: false, ...range };
     return calendarService.exportEvents({
       timetable: source,
       options,

@@ -1,4 +1,4 @@
-import { buildEvent, buildTimetable, parseRange } from '../builders';
+import { buildAlert, buildEvent, buildTimetable, parseRange } from '../builders';
 import { setUpCalendar } from './calendarDriver';
 
 /** Mondays are the 1st, 8th, 15th, 22nd and 29th. */
@@ -198,6 +198,26 @@ describe('an unchanged event', () => {
 
     expect(deviceCalendar.listAllOccurrences().filter(({ calendarId }) => calendarId !== 'family')).toEqual([]);
   });
+});
+
+test.each([
+  ['location', { location: 'Hall' }],
+  ['note', { notes: 'Quiz' }],
+  ['alert', { alerts: [buildAlert()] }],
+  ['time', parseRange('9:00-10:30')],
+  ['day', { day: 2 }],
+  ['skipped date', { skippedDates: ['2027-03-15'] }],
+])('a second export after a changed %s gives the calendar of a first export', async (_field, change) => {
+  const changedTimetable = { ...timetable, events: [buildEvent({ location: 'B204', ...change })] };
+  const options = { ...MARCH, includeAlerts: true };
+  const expected = await setUpCalendar();
+  await expected.exportRange(changedTimetable, options);
+  const { exportRange, deviceCalendar } = await setUpCalendar();
+  await exportRange(timetable, options);
+
+  await exportRange(changedTimetable, options);
+
+  expect([...deviceCalendar.seriesById.values()]).toEqual([...expected.deviceCalendar.seriesById.values()]);
 });
 
 describe('removal', () => {
