@@ -5,13 +5,12 @@ import { describeEmptyCalendar } from '../scheduleImport/messages';
 import { mergeSeries } from '../scheduleImport/seriesMerge';
 import { applyTextLimits } from '../scheduleImport/textLimits';
 import { runInTimeSlices, scaleProgress, type Task } from '../scheduleImport/timeSlices';
-import { findDeclaredRotation, getCalendarName } from './calendarProperties';
+import { findDeclaredRotation, getCalendarName, listEntries } from './calendarProperties';
 import { parseFile } from './components';
 import { readEntries } from './entryList';
 import { listFileNotices } from './fileNotices';
 import { createSchoolClock } from './schoolClock';
 
-const ENTRY_NAMES = ['vevent', 'vtodo', 'vjournal'];
 const NOT_CALENDAR_MESSAGE = 'It isn’t a calendar file: it has no “BEGIN:VCALENDAR” line.';
 
 function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): Task<ScheduleReadResult> {
@@ -21,7 +20,7 @@ function* readSchedule(text: string, { today, timeZone }: ScheduleReadOptions): 
 
   const todayDay = parseEpochDay(today);
   const clock = createSchoolClock(file.calendars, timeZone);
-  const entries = file.calendars.flatMap(({ children }) => children).filter(({ name }) => ENTRY_NAMES.includes(name));
+  const entries = file.calendars.flatMap(listEntries);
   const entryList = yield* scaleProgress(readEntries(entries, clock, todayDay), 0.5, 0.8);
   const merged = yield* scaleProgress(mergeSeries(entryList.seriesList), 0.8, 0.9);
   const candidateList = yield* scaleProgress(

@@ -9,6 +9,7 @@ import { type OffsetLookup, readZoneDefinition } from './zoneDefinition';
 export type SchoolClock = {
   /** Whether the file names no zone whose offsets are known, so that the device's zone is the school's. */
   usesDeviceZone: boolean;
+  isKnownZone: (zoneName: string) => boolean;
   /** `value` on a clock in the named zone. For `null` or an unknown name, that is the clock at the school. */
   convertTime: (value: DateTime, zoneName: string | null) => WallClockTime;
 };
@@ -77,6 +78,7 @@ export const createSchoolClock = (calendars: Component[], deviceTimeZone: string
 
   return {
     usesDeviceZone: schoolZoneName === undefined,
+    isKnownZone: (zoneName) => findZone(zoneName) !== undefined,
     convertTime: ({ time, zoneName: sourceZoneName }, targetZoneName) => {
       const getSourceOffset = getZone(sourceZoneName);
       const getTargetOffset = getZone(targetZoneName);

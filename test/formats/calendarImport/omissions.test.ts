@@ -123,3 +123,11 @@ test('the duration and description of an alarm are not those of its event', asyn
 
   expect(findCandidate(schedule, 'Math')).toMatchObject({ ...parseRange('9:00-11:00'), notes: '' });
 });
+
+test('the entries of a cancellation message are left out', async () => {
+  const text = buildCalendar(ART_ENTRY) + buildCalendar('METHOD:CANCEL', buildEntry('STATUS:CONFIRMED'));
+
+  const { schedule } = await readText(text);
+
+  expect(schedule.omissions).toEqual([{ source: expect.stringContaining('Math'), reason: 'It’s cancelled' }]);
+});

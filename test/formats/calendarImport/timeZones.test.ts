@@ -90,3 +90,18 @@ test('a VTIMEZONE with a by-the-second rule is not expanded', async () => {
 
   expect(listImportedDates(schedule)).toEqual(['2027-03-22', '2027-03-29']);
 });
+
+test.each([
+  ['east', 'UNTIL=20270329T000000Z'],
+  ['west', 'UNTIL=20270329T170000Z'],
+])('a rule in an unknown zone %s of the device ends with the occurrence that UNTIL names', async (_side, until) => {
+  const entry = buildEntry('DTSTART;TZID=Campus:20270322T090000', `RRULE:FREQ=WEEKLY;${until}`);
+
+  expect(listImportedTimes(await readSchedule(entry))).toEqual(EXPECTED_TIMES);
+});
+
+test('a time with a numeric offset stays as written', async () => {
+  const entry = buildEntry('DTSTART:2027-03-22T09:00:00+01:00', 'RRULE:FREQ=WEEKLY;COUNT=2');
+
+  expect(listImportedTimes(await readSchedule(entry))).toEqual(EXPECTED_TIMES);
+});
