@@ -4,7 +4,7 @@ import { containsDate, type DateRange } from './isoDate';
 
 /** What an export has to do to an earlier one. */
 export type ExportChanges = {
-  /** Each event with the dates that no unchanged series shows, which can be none. */
+  /** The events with dates that no unchanged series shows, and those dates. */
   additions: (Omit<ExportedEvent, 'dates'> & { dates: string[] })[];
   outdatedSeries: ExportedSeries[];
 };
@@ -43,6 +43,8 @@ export const listExportChanges = (
     }
   }
 
-  const additions = pendingEvents.map(({ event, entry, missingDates }) => ({ event, entry, dates: [...missingDates] }));
+  const additions = pendingEvents
+    .filter(({ missingDates }) => missingDates.size > 0)
+    .map(({ event, entry, missingDates }) => ({ event, entry, dates: [...missingDates] }));
   return { additions, outdatedSeries };
 };

@@ -36,7 +36,10 @@ type ExportRequest = {
   onProgress: (finishedCount: number, eventCount: number) => void;
 };
 
-/** `unreplacedCount` is the number of earlier events that are still within the dates. */
+/**
+ * `addedCount` leaves out the events that the calendar already had. `unreplacedCount` is the number of earlier events
+ * that are still within the dates.
+ */
 export type ExportReport = { addedCount: number; failedEvents: TimetableEvent[]; unreplacedCount: number };
 
 /** Both are numbers of events. */
@@ -126,7 +129,7 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
       });
       const failedEvents: TimetableEvent[] = [];
       for (const [index, { event, entry, dates }] of additions.entries()) {
-        onProgress(index, exportedEvents.length);
+        onProgress(index, additions.length);
         const isAdded = await applyChange({ calendarId, addedSeries: toWeeklySeries(entry, dates) });
         if (!isAdded) failedEvents.push(event);
       }
@@ -135,7 +138,7 @@ export const createCalendarService = (dependencies: Dependencies): CalendarServi
         failedEvents.length > 0
           ? countExportedEvents(outdatedSeries)
           : await replaceSeries(outdatedSeries, (series) => listSeriesOutside(series, options));
-      return { addedCount: exportedEvents.length - failedEvents.length, failedEvents, unreplacedCount };
+      return { addedCount: additions.length - failedEvents.length, failedEvents, unreplacedCount };
     },
 
     removeSeries: async (exportedSeries) => {

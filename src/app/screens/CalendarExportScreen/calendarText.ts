@@ -19,17 +19,22 @@ const describeEvents = (events: TimetableEvent[]): string => {
   return names.join(', ') + (events.length > names.length ? ` and ${events.length - names.length} more` : '');
 };
 
+export const describeCompleteExport = ({ addedCount }: ExportReport, calendarTitle: string): string =>
+  addedCount === 0
+    ? `“${calendarTitle}” is up to date`
+    : `Added ${formatCount(addedCount, 'event')} to “${calendarTitle}”`;
+
 /** What an export that did not complete left in the calendar. */
 export const describeFailedExport = (report: ExportReport, calendarTitle: string): string => {
   const { addedCount, failedEvents, unreplacedCount } = report;
   const eventCountText = formatCount(addedCount + failedEvents.length, 'event');
+  const hasOnlyFailures = addedCount === 0 && failedEvents.length > 0;
   return [
-    addedCount === 0
-      ? `Nothing could be added to “${calendarTitle}”.`
-      : `Added ${addedCount} of ${eventCountText} to “${calendarTitle}”.`,
+    hasOnlyFailures && `Nothing could be added to “${calendarTitle}”.`,
+    addedCount > 0 && `Added ${addedCount} of ${eventCountText} to “${calendarTitle}”.`,
     addedCount > 0 && failedEvents.length > 0 && `Not added: ${describeEvents(failedEvents)}.`,
     unreplacedCount > 0 && `The calendar still has ${formatCount(unreplacedCount, 'event')} from your earlier export.`,
-    addedCount === 0 ? 'Try another calendar, or share the calendar file.' : 'Add again to put this right.',
+    hasOnlyFailures ? 'Try another calendar, or share the calendar file.' : 'Add again to put this right.',
   ]
     .filter(Boolean)
     .join(' ');

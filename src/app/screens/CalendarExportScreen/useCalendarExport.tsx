@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import type { WritableCalendar } from '../../../clients/deviceCalendar';
 import type { CalendarExportOptions } from '../../../entities/calendarEntry';
 import type { Timetable } from '../../../entities/timetable';
-import { formatCount } from '../../../entities/timetableSummary';
 import type { CalendarContents } from '../../../usecases/calendarService';
 import { describeSeries } from '../../../usecases/describeSeries';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -12,7 +11,7 @@ import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useOutputAction } from '../../hooks/useOutputAction';
 import type { CalendarProblem } from './CalendarProblemBanner';
 import { CalendarSheet } from './CalendarSheet';
-import { describeFailedExport } from './calendarText';
+import { describeCompleteExport, describeFailedExport } from './calendarText';
 
 /** An export that waits for a calendar to be chosen and then, if it has one, for the consent to replace. */
 type PendingExport = CalendarContents & { options: CalendarExportOptions; calendar?: WritableCalendar };
@@ -61,7 +60,7 @@ export const useCalendarExport = (
       }),
     onSuccess: (report, { calendar }) => {
       const isComplete = report.failedEvents.length === 0 && report.unreplacedCount === 0;
-      if (isComplete) showSnackbar({ text: `Added ${formatCount(report.addedCount, 'event')} to “${calendar.title}”` });
+      if (isComplete) showSnackbar({ text: describeCompleteExport(report, calendar.title) });
       else setProblem({ kind: 'incomplete', text: describeFailedExport(report, calendar.title) });
     },
   });

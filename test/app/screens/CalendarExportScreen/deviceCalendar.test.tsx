@@ -63,6 +63,15 @@ describe('adding', () => {
     expect([...deviceCalendar.seriesById.keys()]).toEqual(['series-3', 'series-4']);
   });
 
+  test('again without changes says that the calendar is up to date', async () => {
+    await openScreenAfterExport();
+
+    await addToCalendar();
+    await pressButton('Replace');
+
+    expect(await screen.findByText('“Personal” is up to date')).toBeOnTheScreen();
+  });
+
   test('again changes nothing if the user declines', async () => {
     const { deviceCalendar } = await openScreenAfterExport();
 
