@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, type NativeScrollEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,12 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
   const pageIndex = clamp(scrolledIndex, 0, pages.length - 1);
   const scrollToPage = (index: number) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
 
+  const handleScroll = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
+    // A rotation can resize the list before `listWidth` changes, and so shift it by enough to name another page.
+    if (Math.abs(layoutMeasurement.width - listWidth) >= pageWidth / 2) return;
+    setScrolledIndex(Math.round(contentOffset.x / pageWidth));
+  };
+
   return (
     <>
       <FlatList
@@ -57,7 +63,7 @@ export const Carousel = ({ pages, initialIndex, children }: Props): ReactElement
         showsHorizontalScrollIndicator={false}
         snapToInterval={pageWidth}
         decelerationRate="fast"
-        onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingHorizontal: (listWidth - pageWidth) / 2 }}
       />

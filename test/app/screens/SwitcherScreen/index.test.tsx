@@ -75,6 +75,22 @@ describe('cards', () => {
 
     expect(screen.getByRole('status', { name: 'Page 2 of 3' })).toBeOnTheScreen();
   });
+
+  it('ignores the scroll event of a list that a rotation has resized', async () => {
+    await renderSwitcher(buildTimetables(3));
+    const carousel = screen.getByTestId('carousel');
+    const size = { width: carousel.props.snapToInterval, height: 500 };
+
+    fireEvent.scroll(carousel, {
+      nativeEvent: {
+        contentOffset: { x: size.width, y: 0 },
+        layoutMeasurement: { ...size, width: size.width * 2 },
+        contentSize: { ...size, width: size.width * 3 },
+      },
+    });
+
+    expect(screen.getByRole('status', { name: 'Page 1 of 3' })).toBeOnTheScreen();
+  });
 });
 
 it('announces the page that "Next timetable" turns to', async () => {
